@@ -1,0 +1,3 @@
+export * from './sessions.ts';
+export * from './units.ts';
+export * from './users.ts';

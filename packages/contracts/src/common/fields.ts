@@ -1,0 +1,76 @@
+import {
+  DIRECTIONS,
+  MAX_CHAINAGE_KM,
+  roundChainage,
+  toIsoInstant,
+  TRACKS,
+} from '@railhead/domain';
+import { z } from 'zod';
+
+export const MAX_NAME_LENGTH = 120;
+
+const MIN_YEAR = 1970;
+const MAX_YEAR = 2200;
+const YEAR_MESSAGE = `The year must be between ${MIN_YEAR} and ${MAX_YEAR}.`;
+
+/** NUL and unpaired surrogates, which PostgreSQL text and jsonb refuse. */
+const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
+
+function hasSupportedYear(isoText: string): boolean {
+  const year = Number(isoText.slice(0, 4));
+  return year >= MIN_YEAR && year <= MAX_YEAR;
+}
+
+export const idSchema = z.uuid('Choose an existing record.').toLowerCase();
+
+/** Accepts any UTC offset and yields UTC with milliseconds. */
+export const instantSchema = z.iso
+  .datetime({
+    offset: true,
+    abort: true,
+    error: 'Enter a valid date and time.',
+  })
+  .refine(hasSupportedYear, YEAR_MESSAGE)
+  .overwrite(toIsoInstant);
+
+/** A `YYYY-MM-DD` date in the time zone of the line. */
+export const localDateSchema = z.iso
+  .date({ abort: true, error: 'Enter a valid date.' })
+  .refine(hasSupportedYear, YEAR_MESSAGE);
+
+export const kmSchema = z
+  .number('Enter a chainage such as K12+350.')
+  .min(0, 'The chainage cannot be negative.')
+  .max(MAX_CHAINAGE_KM, `The chainage cannot exceed ${MAX_CHAINAGE_KM} km.`)
+  .overwrite(roundChainage);
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+export const trackSchema = z.enum(TRACKS, 'Choose up, down or both.');
+export const directionSchema = z.enum(DIRECTIONS, 'Choose up or down.');
+
+export const chainageRangeSchema = z.object({
+  fromKm: kmSchema,
+  toKm: kmSchema,
+});
+export const occupancySchema = chainageRangeSchema.extend({
+  track: trackSchema,
+});
+
+/** Trimmed user text of at most `maxLength` characters; may be empty. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string('Fill in this field.')
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .refine(
+      (text) => !UNSTORABLE_CHARACTER.test(text),
+      'The text contains a character that cannot be stored.'
+    );
+}
+
+export function createRequiredTextSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).min(1, 'Fill in this field.');
+}
+
+export const nameSchema = createRequiredTextSchema(MAX_NAME_LENGTH).normalize();

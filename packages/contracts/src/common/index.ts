@@ -1,0 +1,3 @@
+export * from './errors.ts';
+export * from './fields.ts';
+export * from './pagination.ts';

@@ -1,0 +1,3 @@
+export interface PlanChanges {
+  'plan:changed': { readonly planId: string };
+}

@@ -1,0 +1,3 @@
+export interface HazardChanges {
+  'hazard:changed': { readonly hazardId: string };
+}

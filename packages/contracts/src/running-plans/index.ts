@@ -1,0 +1,3 @@
+export interface RunningPlanChanges {
+  'running-plan:changed': { readonly runningPlanId: string };
+}
