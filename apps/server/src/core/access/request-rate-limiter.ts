@@ -1,0 +1,44 @@
+import { Inject, Injectable } from '@nestjs/common';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+
+import { SERVER_CONFIG, type ServerConfig } from '../config/server-config.ts';
+import { RateLimitError } from '../errors/request-error.ts';
+
+const WINDOW_SECONDS = 60;
+
+async function consumeQuota(
+  limiter: RateLimiterMemory,
+  key: string
+): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch {
+    throw new RateLimitError();
+  }
+}
+
+/** Request quotas of this server instance. */
+@Injectable()
+export class RequestRateLimiter {
+  private readonly userLimiter: RateLimiterMemory;
+  private readonly addressLimiter: RateLimiterMemory;
+
+  constructor(@Inject(SERVER_CONFIG) config: ServerConfig) {
+    this.userLimiter = new RateLimiterMemory({
+      points: config.REQUEST_RATE_LIMIT_PER_MINUTE,
+      duration: WINDOW_SECONDS,
+    });
+    this.addressLimiter = new RateLimiterMemory({
+      points: config.SIGN_IN_RATE_LIMIT_PER_MINUTE,
+      duration: WINDOW_SECONDS,
+    });
+  }
+
+  consumeUserQuota(userId: string): Promise<void> {
+    return consumeQuota(this.userLimiter, userId);
+  }
+
+  consumeSignInQuota(ipAddress: string): Promise<void> {
+    return consumeQuota(this.addressLimiter, ipAddress);
+  }
+}

@@ -1,0 +1,8 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+/** The row that every write to a line locks. */
+@Entity('line_state')
+export class LineStateEntity {
+  @PrimaryColumn('uuid') lineId: string;
+  @Column('bigint') revision: number;
+}

@@ -1,0 +1,51 @@
+import { createHash } from 'node:crypto';
+
+import { createParamDecorator } from '@nestjs/common';
+
+import type {
+  Actor,
+  AuthenticatedRequest,
+  LineActor,
+} from '../access/actor.ts';
+import { ValidationError } from '../errors/request-error.ts';
+
+const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
+
+export interface Idempotency {
+  readonly userId: string;
+  readonly key: string;
+  readonly requestHash: string;
+}
+
+/** The origin of a write. `actor` is null when a scheduled task writes. */
+export interface WriteRequest<Writer extends Actor | null = Actor> {
+  readonly actor: Writer;
+  readonly idempotency?: Idempotency;
+}
+
+export type LineWriteRequest = WriteRequest<LineActor>;
+
+function hashRequest(request: AuthenticatedRequest): string {
+  return createHash('sha256')
+    .update(JSON.stringify([request.method, request.originalUrl, request.body]))
+    .update(request.file?.buffer ?? '')
+    .digest('hex');
+}
+
+export const CurrentWrite = createParamDecorator(
+  (_data, context): WriteRequest => {
+    const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
+    const { actor } = request;
+    const key = request.get('Idempotency-Key');
+    if (!key) return { actor };
+    if (key.length > MAX_IDEMPOTENCY_KEY_LENGTH) {
+      throw new ValidationError(
+        `Idempotency-Key exceeds ${MAX_IDEMPOTENCY_KEY_LENGTH} characters.`
+      );
+    }
+    return {
+      actor,
+      idempotency: { userId: actor.id, key, requestHash: hashRequest(request) },
+    };
+  }
+);

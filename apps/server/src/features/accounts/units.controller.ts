@@ -1,0 +1,43 @@
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import {
+  createPageSchema,
+  type CreateUnit,
+  createUnitSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+  type Unit,
+  unitSchema,
+} from '@railhead/contracts';
+
+import { AllowRoles } from '../../core/access/access-rule.ts';
+import { ResponseSchema } from '../../core/http/route-decorators.ts';
+import {
+  CurrentWrite,
+  type WriteRequest,
+} from '../../core/writes/write-request.ts';
+import { UnitsService } from './units.service.ts';
+
+@Controller('units')
+export class UnitsController {
+  constructor(private readonly units: UnitsService) {}
+
+  @Get()
+  @AllowRoles('admin', 'dispatcher')
+  @ResponseSchema(createPageSchema(unitSchema))
+  listUnits(
+    @Query({ schema: pageQuerySchema }) query: PageQuery
+  ): Promise<Page<Unit>> {
+    return this.units.listUnits(query);
+  }
+
+  @Post()
+  @AllowRoles('admin')
+  @ResponseSchema(unitSchema)
+  createUnit(
+    @CurrentWrite() request: WriteRequest,
+    @Body({ schema: createUnitSchema }) input: CreateUnit
+  ): Promise<Unit> {
+    return this.units.createUnit(request, input);
+  }
+}

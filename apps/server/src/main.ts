@@ -1,0 +1,14 @@
+import { SystemClock } from './core/clock/clock.ts';
+import { runCommand } from './core/config/run-command.ts';
+import { loadConfig } from './core/config/server-config.ts';
+import { createSmtpMailer } from './core/mail/smtp-mailer.ts';
+import { createApp } from './create-app.ts';
+
+await runCommand(async () => {
+  const config = loadConfig(process.env);
+  const app = await createApp(config, {
+    clock: new SystemClock(),
+    mailer: createSmtpMailer(config),
+  });
+  await app.listen(config.PORT, config.HOST);
+});
