@@ -1,4 +1,15 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 
-@Module({})
+import { ProtectionZoneEntity, ZoneDeliveryEntity } from './zone.entities.ts';
+import { ZoneDeliveriesService } from './zone-deliveries.service.ts';
+import { ZonesGateway } from './zones.gateway.ts';
+
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([ProtectionZoneEntity, ZoneDeliveryEntity]),
+  ],
+  providers: [ZoneDeliveriesService, ZonesGateway],
+  exports: [ZoneDeliveriesService],
+})
 export class ZonesModule {}
