@@ -15,6 +15,7 @@ import type {
   UploadEncoder,
 } from './files';
 import type { LocationSource } from './location';
+import type { PasskeyAuthenticator } from './passkeys';
 import type { KeyValueStorage, TokenStorage } from './storage';
 import type { Clock, DeviceSystem } from './system';
 
@@ -39,6 +40,7 @@ export interface AppAdapters {
   readonly imagePicker: ImagePicker;
   readonly uploadEncoder: UploadEncoder;
   readonly documentExporter: DocumentExporter;
+  readonly passkeyAuthenticator: PasskeyAuthenticator;
   readonly DateTimePicker: DateTimePicker;
   /** Rendered below the sign-in form. */
   readonly SignInFooter?: ComponentType;
