@@ -1,1 +1,2 @@
+export { measureAheadM, type MotionHistory } from './motion.ts';
 export * from './train-position.ts';

@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 
-@Module({})
+import { TrainEntity, TrainStateEntity } from './train.entities.ts';
+import { TrainsController } from './trains.controller.ts';
+import { TrainsService } from './trains.service.ts';
+
+@Module({
+  imports: [TypeOrmModule.forFeature([TrainEntity, TrainStateEntity])],
+  controllers: [TrainsController],
+  providers: [TrainsService],
+})
 export class TrainsModule {}
