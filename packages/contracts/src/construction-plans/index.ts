@@ -1,3 +1,2 @@
-export interface PlanChanges {
-  'plan:changed': { readonly planId: string };
-}
+export * from './plan.ts';
+export * from './plan-requests.ts';

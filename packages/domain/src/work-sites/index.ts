@@ -1,1 +1,1 @@
-export {};
+export * from './work-site-state.ts';

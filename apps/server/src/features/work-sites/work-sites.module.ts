@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 
-@Module({})
+import { WorkSiteEntity } from './work-site.entity.ts';
+
+@Module({ imports: [TypeOrmModule.forFeature([WorkSiteEntity])] })
 export class WorkSitesModule {}
