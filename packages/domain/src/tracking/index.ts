@@ -1,2 +1,10 @@
-export { measureAheadM, type MotionHistory } from './motion.ts';
+export * from './alignment-index.ts';
+export * from './apply-fix.ts';
+export * from './fix-acceptance.ts';
+export {
+  measureAheadM,
+  type MotionHistory,
+  reverseDirection,
+} from './motion.ts';
 export * from './train-position.ts';
+export * from './train-status.ts';

@@ -10,13 +10,15 @@ const SPEED_INTERVAL_COUNT = 3;
 const MIN_SPEED_KMH = 3;
 const MAX_SAMPLE_GAP_MS = 60 * MS_PER_SECOND;
 const REVERSAL_DISTANCE_M = 30;
+/** A shorter step backwards can be the noise of two accepted fixes. */
+const MIN_REVERSING_STEP_M = 10;
 
-export interface MotionSample {
+interface MotionSample {
   readonly timeMs: number;
   readonly km: number;
 }
 
-export interface Heading {
+interface Heading {
   readonly direction: Direction;
   /** The furthest chainage reached in `direction`. */
   readonly furthestKm: number;
@@ -27,6 +29,10 @@ export interface MotionHistory {
   /** The newest consecutive fixes outside tunnels, oldest first. */
   readonly samples: readonly MotionSample[];
   readonly heading: Heading | null;
+}
+
+export function reverseDirection(direction: Direction): Direction {
+  return direction === 'up' ? 'down' : 'up';
 }
 
 /** Signed distance: positive when `toKm` lies ahead of `fromKm` in `direction`. */
@@ -80,5 +86,21 @@ export function updateHeading(
   const advanceM = measureAheadM(furthestKm, km, direction);
   if (advanceM > 0) return { direction, furthestKm: km };
   if (advanceM > -REVERSAL_DISTANCE_M) return heading;
-  return { direction: direction === 'up' ? 'down' : 'up', furthestKm: km };
+  return { direction: reverseDirection(direction), furthestKm: km };
+}
+
+/** Whether the train moves against its heading, short of a full reversal. */
+export function isReversing({ samples, heading }: MotionHistory): boolean {
+  const previous = samples.at(-2);
+  const newest = samples.at(-1);
+  if (!heading || !previous || !newest) return false;
+
+  const { direction, furthestKm } = heading;
+  if (measureAheadM(furthestKm, newest.km, direction) === 0) return false;
+
+  // With sparse fixes, the smoothed velocity lags behind the newest step.
+  const stepM = measureAheadM(previous.km, newest.km, direction);
+  if (stepM <= -MIN_REVERSING_STEP_M) return true;
+  const velocityKmh = measureVelocityKmh(samples) ?? 0;
+  return direction === 'up' ? velocityKmh < 0 : velocityKmh > 0;
 }

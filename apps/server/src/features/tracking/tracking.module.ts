@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 
-@Module({})
+import { PositionFixEntity } from './position-fix.entity.ts';
+
+@Module({ imports: [TypeOrmModule.forFeature([PositionFixEntity])] })
 export class TrackingModule {}

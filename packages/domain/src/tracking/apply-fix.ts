@@ -1,0 +1,110 @@
+import { round } from 'es-toolkit';
+
+import { type ChainageRange, containsChainage } from '../common/index.ts';
+import {
+  appendSample,
+  isReversing,
+  measureVelocityKmh,
+  type MotionHistory,
+  updateHeading,
+} from './motion.ts';
+import type { TrainPosition } from './train-position.ts';
+
+/** The tables of a line that a position depends on, in chainage order. */
+export interface LineProfile {
+  readonly tunnels: readonly ChainageRange[];
+  readonly gradients: readonly (ChainageRange & {
+    readonly permille: number;
+  })[];
+}
+
+export type AcceptedFix = Pick<
+  TrainPosition,
+  'trainId' | 'time' | 'receivedAt' | 'km'
+>;
+
+export interface TrackingState {
+  readonly position: TrainPosition;
+  readonly motion: MotionHistory;
+}
+
+/** A boundary between two segments belongs to the one that starts there. */
+function findGradient({ gradients }: LineProfile, km: number): number | null {
+  return (
+    gradients.findLast((segment) => containsChainage(segment, km))?.permille ??
+    null
+  );
+}
+
+function applyTunnelFix(
+  state: TrackingState | null,
+  fix: AcceptedFix,
+  { fromKm, toKm }: ChainageRange
+): TrackingState {
+  const previous = state?.position;
+  return {
+    position: {
+      trainId: fix.trainId,
+      time: fix.time,
+      receivedAt: fix.receivedAt,
+      km: previous?.km ?? fix.km,
+      lastKnownAt: previous?.lastKnownAt ?? fix.time,
+      speedKmh: null,
+      direction: previous?.direction ?? null,
+      gradient: null,
+      inTunnel: true,
+      tunnel: { fromKm, toKm },
+      lastSpeedKmh: previous?.lastSpeedKmh ?? 0,
+      reversing: previous?.reversing ?? false,
+    },
+    motion: { samples: [], heading: state?.motion.heading ?? null },
+  };
+}
+
+function applySurfaceFix(
+  state: TrackingState | null,
+  { trainId, time, receivedAt, km }: AcceptedFix,
+  gradient: number | null
+): TrackingState {
+  const samples = appendSample(state?.motion.samples ?? [], {
+    timeMs: Date.parse(time),
+    km,
+  });
+  const velocityKmh = measureVelocityKmh(samples);
+  const speedKmh =
+    velocityKmh === null ? null : round(Math.abs(velocityKmh), 2);
+  const heading = updateHeading(state?.motion.heading ?? null, km, velocityKmh);
+  const motion = { samples, heading };
+  return {
+    position: {
+      trainId,
+      time,
+      receivedAt,
+      km,
+      lastKnownAt: time,
+      speedKmh,
+      direction: heading?.direction ?? null,
+      gradient,
+      inTunnel: false,
+      tunnel: null,
+      lastSpeedKmh: speedKmh ?? state?.position.lastSpeedKmh ?? 0,
+      reversing: isReversing(motion),
+    },
+    motion,
+  };
+}
+
+/** The position reducer. Returns `state` itself unless `fix` is newer than it. */
+export function applyFix(
+  state: TrackingState | null,
+  fix: AcceptedFix,
+  line: LineProfile
+): TrackingState {
+  if (state && Date.parse(fix.time) <= Date.parse(state.position.time)) {
+    return state;
+  }
+  const tunnel = line.tunnels.find((range) => containsChainage(range, fix.km));
+  return tunnel
+    ? applyTunnelFix(state, fix, tunnel)
+    : applySurfaceFix(state, fix, findGradient(line, fix.km));
+}
