@@ -75,6 +75,7 @@ export const trainPositionSchema: z.ZodType<TrainPosition> = z.object({
   inTunnel: z.boolean(),
   tunnel: chainageRangeSchema.nullable(),
   lastSpeedKmh: z.number(),
+  velocityKmh: z.number(),
   reversing: z.boolean(),
 });
 

@@ -3,12 +3,14 @@ import { round } from 'es-toolkit';
 import { type ChainageRange, containsChainage } from '../common/index.ts';
 import {
   appendSample,
+  EMPTY_MOTION,
   isReversing,
   measureVelocityKmh,
   type MotionHistory,
   updateHeading,
 } from './motion.ts';
 import type { TrainPosition } from './train-position.ts';
+import { appendVelocitySample, estimateVelocityKmh } from './velocity.ts';
 
 /** The tables of a line that a position depends on, in chainage order. */
 export interface LineProfile {
@@ -55,9 +57,10 @@ function applyTunnelFix(
       inTunnel: true,
       tunnel: { fromKm, toKm },
       lastSpeedKmh: previous?.lastSpeedKmh ?? 0,
+      velocityKmh: previous?.velocityKmh ?? 0,
       reversing: previous?.reversing ?? false,
     },
-    motion: { samples: [], heading: state?.motion.heading ?? null },
+    motion: { ...(state?.motion ?? EMPTY_MOTION), samples: [] },
   };
 }
 
@@ -66,15 +69,18 @@ function applySurfaceFix(
   { trainId, time, receivedAt, km }: AcceptedFix,
   gradient: number | null
 ): TrackingState {
-  const samples = appendSample(state?.motion.samples ?? [], {
-    timeMs: Date.parse(time),
-    km,
-  });
+  const previousMotion = state?.motion ?? EMPTY_MOTION;
+  const sample = { timeMs: Date.parse(time), km };
+  const samples = appendSample(previousMotion.samples, sample);
   const velocityKmh = measureVelocityKmh(samples);
   const speedKmh =
     velocityKmh === null ? null : round(Math.abs(velocityKmh), 2);
-  const heading = updateHeading(state?.motion.heading ?? null, km, velocityKmh);
-  const motion = { samples, heading };
+  const heading = updateHeading(previousMotion.heading, km, velocityKmh);
+  const velocitySamples = appendVelocitySample(
+    previousMotion.velocitySamples,
+    sample
+  );
+  const motion = { samples, velocitySamples, heading };
   return {
     position: {
       trainId,
@@ -88,6 +94,7 @@ function applySurfaceFix(
       inTunnel: false,
       tunnel: null,
       lastSpeedKmh: speedKmh ?? state?.position.lastSpeedKmh ?? 0,
+      velocityKmh: estimateVelocityKmh(velocitySamples),
       reversing: isReversing(motion),
     },
     motion,

@@ -28,8 +28,16 @@ interface Heading {
 export interface MotionHistory {
   /** The newest consecutive fixes outside tunnels, oldest first. */
   readonly samples: readonly MotionSample[];
+  /** The longer window behind `TrainPosition.velocityKmh`; it never restarts. */
+  readonly velocitySamples: readonly MotionSample[];
   readonly heading: Heading | null;
 }
+
+export const EMPTY_MOTION: MotionHistory = {
+  samples: [],
+  velocitySamples: [],
+  heading: null,
+};
 
 export function reverseDirection(direction: Direction): Direction {
   return direction === 'up' ? 'down' : 'up';

@@ -19,6 +19,8 @@ export interface TrainPosition {
   readonly tunnel: ChainageRange | null;
   /** The last measured speed, retained while `speedKmh` is null. */
   readonly lastSpeedKmh: number;
+  /** Signed (positive is up) and filtered against noise; retained in a tunnel. */
+  readonly velocityKmh: number;
   /** The train moves against `direction`, by less than a full reversal. */
   readonly reversing: boolean;
 }
