@@ -1,6 +1,9 @@
 import {
   type ChainageRange,
   containsChainage,
+  createRange,
+  formatChainage,
+  formatChainageRange,
   getLineRange,
   type LineExtent,
   measureOffsetM,
@@ -9,8 +12,10 @@ import {
 
 const ZONE_MARGIN_M = 200;
 
-export type ZoneBoundsError =
-  'outside_line' | 'excludes_hazard' | 'zero_length';
+export interface ZoneBoundsError {
+  readonly field: keyof ChainageRange;
+  readonly message: string;
+}
 
 /** The initial bounds of the zone of a high-risk hazard, clamped to `line`. */
 export function computeZoneBounds(
@@ -23,20 +28,35 @@ export function computeZoneBounds(
   };
 }
 
+/** The user's message when `km` is not on `line`; null when it is. */
+export function findHazardChainageError(
+  km: number,
+  line: LineExtent
+): string | null {
+  const lineRange = getLineRange(line);
+  if (containsChainage(lineRange, km)) return null;
+  return `The chainage must lie within the line, ${formatChainageRange(lineRange)}.`;
+}
+
 /** Adjusted bounds must contain `hazardKm`, or resizing could lift the protection. */
 export function findZoneBoundsError(
   bounds: ChainageRange,
   hazardKm: number,
   line: LineExtent
 ): ZoneBoundsError | null {
-  const lineRange = getLineRange(line);
-  if (
-    !containsChainage(lineRange, bounds.fromKm) ||
-    !containsChainage(lineRange, bounds.toKm)
-  ) {
-    return 'outside_line';
+  for (const field of ['fromKm', 'toKm'] as const) {
+    const message = findHazardChainageError(bounds[field], line);
+    if (message) return { field, message };
   }
-  if (!containsChainage(bounds, hazardKm)) return 'excludes_hazard';
-  if (measureOffsetM(bounds.fromKm, bounds.toKm) === 0) return 'zero_length';
+  const range = createRange(bounds.fromKm, bounds.toKm);
+  if (!containsChainage(range, hazardKm)) {
+    return {
+      field: range.fromKm > hazardKm ? 'fromKm' : 'toKm',
+      message: `The zone must include the hazard at ${formatChainage(hazardKm)}.`,
+    };
+  }
+  if (measureOffsetM(range.fromKm, range.toKm) === 0) {
+    return { field: 'toKm', message: 'The two ends of the zone must differ.' };
+  }
   return null;
 }

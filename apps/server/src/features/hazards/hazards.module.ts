@@ -1,4 +1,26 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 
-@Module({})
+import { LinesModule } from '../lines/lines.module.ts';
+import { HazardEntity, HazardPhotoEntity } from './hazard.entities.ts';
+import { HazardPhotosController } from './hazard-photos.controller.ts';
+import { HazardPhotosService } from './hazard-photos.service.ts';
+import { HazardReportsService } from './hazard-reports.service.ts';
+import { HazardReviewsService } from './hazard-reviews.service.ts';
+import { HazardZonesService } from './hazard-zones.service.ts';
+import { HazardsController } from './hazards.controller.ts';
+
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([HazardEntity, HazardPhotoEntity]),
+    LinesModule,
+  ],
+  controllers: [HazardsController, HazardPhotosController],
+  providers: [
+    HazardPhotosService,
+    HazardReportsService,
+    HazardReviewsService,
+    HazardZonesService,
+  ],
+})
 export class HazardsModule {}
