@@ -1,0 +1,101 @@
+import { Injectable } from '@nestjs/common';
+import type {
+  CreateReceipt,
+  DispatchOrder,
+  OrderReceipt,
+} from '@railhead/contracts';
+import { advanceReceipt } from '@railhead/domain';
+
+import {
+  ForbiddenError,
+  NotFoundError,
+} from '../../core/errors/request-error.ts';
+import { getLineRoom, getRoleRoom } from '../../core/realtime/rooms.ts';
+import type { LineWriteRequest } from '../../core/writes/write-request.ts';
+import { WriteRunner } from '../../core/writes/write-runner.ts';
+import type { LineTransaction } from '../../core/writes/write-transaction.ts';
+import { TrainEntity } from '../trains/train.entities.ts';
+import { getLineOrder } from './load-orders.ts';
+import { OrderReceiptEntity } from './order.entities.ts';
+
+/** A socket event omits `trainId`: the train of the driver is implied. */
+type ReceiptReport = Omit<CreateReceipt, 'trainId'> & {
+  readonly trainId?: string;
+};
+
+async function saveReceipt(
+  transaction: LineTransaction,
+  order: DispatchOrder,
+  receipt: OrderReceipt
+): Promise<void> {
+  const { manager, lineId } = transaction;
+  const { orderId, trainId, trainCode, status } = receipt;
+  const isConfirmed = status === 'confirmed';
+  await manager.update(
+    OrderReceiptEntity,
+    { orderId, trainId },
+    isConfirmed ? { ...receipt, dueAt: null } : receipt
+  );
+  await transaction.recordAudit({
+    action: `order.${status}`,
+    subjectId: orderId,
+    trainIds: [trainId],
+    summary: isConfirmed
+      ? `Confirmed order ${order.number} on ${trainCode}`
+      : `Order ${order.number} reached the terminal of ${trainCode}`,
+  });
+  transaction.publishEvent(
+    [getRoleRoom(lineId, 'dispatcher')],
+    'order:status',
+    { receipt }
+  );
+  if (isConfirmed && order.authorisesEntry) {
+    transaction.publishEvent([getLineRoom(lineId)], 'line:changed', {});
+  }
+}
+
+@Injectable()
+export class ReceiptsService {
+  constructor(private readonly writeRunner: WriteRunner) {}
+
+  /** A repeated or outdated report succeeds and changes nothing. */
+  recordReceipt(
+    request: LineWriteRequest,
+    report: ReceiptReport
+  ): Promise<OrderReceipt> {
+    const { id: driverUserId, name, lineId } = request.actor;
+    return this.writeRunner.runLineWrite(
+      request,
+      lineId,
+      async (transaction) => {
+        const train = await transaction.manager.findOneBy(TrainEntity, {
+          lineId,
+          driverUserId,
+        });
+        if (!train || (report.trainId && report.trainId !== train.id)) {
+          throw new ForbiddenError('You are not the driver of this train.');
+        }
+        const order = await getLineOrder(transaction, report.orderId);
+        const current = order.receipts.find(
+          ({ trainId }) => trainId === train.id
+        );
+        if (!current) throw new NotFoundError('order');
+
+        const progress = advanceReceipt(current, {
+          status: report.status,
+          occurredAt: report.occurredAt ?? transaction.now,
+          issuedAt: order.issuedAt,
+          receivedAt: transaction.now,
+        });
+        if (!progress) return current;
+
+        const confirmer = progress.confirmedAt
+          ? { confirmedBy: driverUserId, confirmerName: name }
+          : {};
+        const receipt = { ...current, ...progress, ...confirmer };
+        await saveReceipt(transaction, order, receipt);
+        return receipt;
+      }
+    );
+  }
+}
