@@ -8,3 +8,4 @@ export {
 } from './motion.ts';
 export * from './train-position.ts';
 export * from './train-status.ts';
+export { KMH_PER_M_PER_SECOND } from './velocity.ts';

@@ -11,13 +11,17 @@ import {
   InvalidStateError,
 } from '../../core/errors/request-error.ts';
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
+import { AlarmEvaluator } from '../alarms/alarm-evaluator.ts';
 import { LineReader } from '../lines/line-reader.ts';
 import { confirmZone, createZone, resizeZone } from '../zones/zone-writes.ts';
 
 /** Changes the zone of a hazard, and raises the alarms that result. */
 @Injectable()
 export class HazardZonesService {
-  constructor(private readonly lineReader: LineReader) {}
+  constructor(
+    private readonly lineReader: LineReader,
+    private readonly alarmEvaluator: AlarmEvaluator
+  ) {}
 
   async protectHazard(
     transaction: LineTransaction,
@@ -29,6 +33,7 @@ export class HazardZonesService {
       ...computeZoneBounds(hazard.km, line),
       track: hazard.track,
     });
+    await this.alarmEvaluator.reevaluateLine(transaction);
   }
 
   async reviewZone(
@@ -56,5 +61,6 @@ export class HazardZonesService {
     const error = findZoneBoundsError({ fromKm, toKm }, km, line);
     if (error) throw new InvalidFieldError(error.field, error.message);
     await resizeZone(transaction, zone, bounds);
+    await this.alarmEvaluator.reevaluateLine(transaction);
   }
 }

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 
+import { AlarmsModule } from '../alarms/alarms.module.ts';
 import { LinesModule } from '../lines/lines.module.ts';
 import { HazardEntity, HazardPhotoEntity } from './hazard.entities.ts';
 import { HazardPhotosController } from './hazard-photos.controller.ts';
@@ -13,6 +14,7 @@ import { HazardsController } from './hazards.controller.ts';
 @Module({
   imports: [
     TypeOrmModule.forFeature([HazardEntity, HazardPhotoEntity]),
+    AlarmsModule,
     LinesModule,
   ],
   controllers: [HazardsController, HazardPhotosController],

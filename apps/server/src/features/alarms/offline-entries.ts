@@ -1,0 +1,125 @@
+import type { WorkSite } from '@railhead/contracts';
+import {
+  type AreaVisit,
+  type BacklogFix,
+  createWorkSiteArea,
+  createZoneArea,
+  getSubjectKey,
+  listAreaVisits,
+  type TimedArea,
+} from '@railhead/domain';
+import {
+  IsNull,
+  LessThanOrEqual,
+  MoreThan,
+  MoreThanOrEqual,
+  Or,
+} from 'typeorm';
+
+import type { LineTransaction } from '../../core/writes/write-transaction.ts';
+import { ProtectionZoneEntity } from '../zones/zone.entities.ts';
+import { AlarmEntity } from './alarm.entity.ts';
+import type { AlarmRecords } from './alarm-summary.ts';
+import { raiseAlarm } from './alarm-writes.ts';
+
+interface TrainBacklog {
+  readonly trainId: string;
+  readonly fixes: readonly BacklogFix[];
+}
+
+async function addAreasEndedAfter(
+  { manager, lineId }: LineTransaction,
+  records: AlarmRecords,
+  instant: string
+): Promise<AlarmRecords> {
+  const liftedZones = await manager.findBy(ProtectionZoneEntity, {
+    lineId,
+    liftedAt: MoreThan(instant),
+  });
+  return {
+    ...records,
+    zones: [...records.zones, ...liftedZones],
+  };
+}
+
+function getActivationTime({ checkedInAt, startAt }: WorkSite): string {
+  return checkedInAt !== null && checkedInAt < startAt ? checkedInAt : startAt;
+}
+
+function listTimedAreas(
+  { zones, workSites }: AlarmRecords,
+  nowMs: number
+): TimedArea[] {
+  const areas = [
+    ...zones.map((zone) => ({
+      ...createZoneArea(zone),
+      startAt: zone.createdAt,
+      endAt: zone.liftedAt,
+    })),
+    ...workSites.map((workSite) => ({
+      ...createWorkSiteArea(workSite, nowMs),
+      startAt: getActivationTime(workSite),
+      endAt: workSite.endedAt,
+    })),
+  ];
+  // A cancelled work site can end before it starts.
+  return areas.filter(
+    ({ startAt, endAt }) => endAt === null || startAt < endAt
+  );
+}
+
+/**
+ * A visit may have an alarm already: from before the outage, from the fix sent
+ * on reconnect, or from the previous batch. Each alarm accounts for one entry.
+ */
+async function recordVisit(
+  transaction: LineTransaction,
+  { occurrence, hasEntry, isContinuation, startAt, endAt }: AreaVisit,
+  records: AlarmRecords
+): Promise<void> {
+  const { manager } = transaction;
+  const concurrentAlarms = await manager.find(AlarmEntity, {
+    where: {
+      subjectKey: getSubjectKey(occurrence),
+      previousFixAt: Or(IsNull(), LessThanOrEqual(endAt)),
+      clearedAt: Or(IsNull(), MoreThanOrEqual(startAt)),
+    },
+    order: { occurredAt: 'ASC' },
+  });
+  const alarm = concurrentAlarms.find(
+    ({ hasBacklogMatch }) => isContinuation || !hasBacklogMatch
+  );
+
+  if (alarm) {
+    const { clearedAt, hasBacklogMatch } = alarm;
+    await manager.update(AlarmEntity, alarm.id, {
+      hasBacklogMatch: hasBacklogMatch || hasEntry,
+      clearedAt: clearedAt !== null && clearedAt < endAt ? endAt : clearedAt,
+    });
+  } else if (hasEntry) {
+    const state = { clearedAt: endAt, hasBacklogMatch: true };
+    await raiseAlarm(transaction, { ...occurrence, ...state }, records);
+  }
+}
+
+/** Raises one alarm for each entry into an area that was protected at the time. */
+export async function raiseOfflineEntries(
+  transaction: LineTransaction,
+  { trainId, fixes }: TrainBacklog,
+  currentRecords: AlarmRecords
+): Promise<void> {
+  const train = currentRecords.trains.find(({ id }) => id === trainId);
+  const [oldestFix] = fixes;
+  if (!train || !oldestFix) return;
+
+  const records = await addAreasEndedAfter(
+    transaction,
+    currentRecords,
+    oldestFix.time
+  );
+  const visits = listAreaVisits(
+    { train, fixes, tunnels: records.tunnels },
+    listTimedAreas(records, transaction.nowMs)
+  );
+  for (const visit of visits) await recordVisit(transaction, visit, records);
+}

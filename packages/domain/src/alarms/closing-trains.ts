@@ -1,0 +1,125 @@
+import {
+  intersectsRange,
+  intersectsTrack,
+  measureOffsetM,
+} from '../common/index.ts';
+import { KMH_PER_M_PER_SECOND } from '../tracking/index.ts';
+import { measureGapM, WARNING_DISTANCE_M } from './range-distance.ts';
+import type { TrainOccupancy } from './train-occupancy.ts';
+
+/** A smaller difference of two velocities is measurement noise. */
+const MIN_CLOSING_SPEED_KMH = 3;
+/** A slower approach is coupling. */
+const MIN_ALARM_SPEED_KMH = 15;
+const MIN_ALARM_DISTANCE_M = 500;
+const ALARM_LEAD_TIME_SECONDS = 60;
+
+export interface ClosingPair {
+  /** The train at the lower chainage. */
+  readonly lower: TrainOccupancy;
+  readonly upper: TrainOccupancy;
+  readonly level: 'distant' | 'warning' | 'alarm';
+  /** Between the projected ranges. */
+  readonly distanceM: number;
+  readonly closingSpeedKmh: number;
+}
+
+function getAlarmDistanceM(closingSpeedKmh: number): number {
+  return Math.max(
+    MIN_ALARM_DISTANCE_M,
+    (closingSpeedKmh * ALARM_LEAD_TIME_SECONDS) / KMH_PER_M_PER_SECOND
+  );
+}
+
+/** A train for which `mayHaveStopped` holds never counts as moving away. */
+function measureClosingSpeedKmh(
+  [lower, upper]: readonly [TrainOccupancy, TrainOccupancy],
+  mayHaveStopped: (train: TrainOccupancy) => boolean
+): number {
+  const getContributionKmh = (train: TrainOccupancy, sign: number): number => {
+    const speedKmh = sign * train.position.velocityKmh;
+    return mayHaveStopped(train) ? Math.max(0, speedKmh) : speedKmh;
+  };
+  return getContributionKmh(lower, 1) + getContributionKmh(upper, -1);
+}
+
+function isUnobserved(train: TrainOccupancy): boolean {
+  return train.status !== 'live';
+}
+
+function isObstacle(train: TrainOccupancy): boolean {
+  return train.status === 'stale' || train.status === 'overdue_in_tunnel';
+}
+
+/** Two trains that entered a tunnel by one portal are ordered by entry time. */
+function isLowerTrain(a: TrainOccupancy, b: TrainOccupancy): boolean {
+  if (!intersectsRange(a, b)) return a.fromKm < b.fromKm;
+  const { direction, km, lastKnownAt } = a.position;
+  const sharesPortal =
+    isUnobserved(a) && isUnobserved(b) && direction === b.position.direction;
+  if (!sharesPortal) return km <= b.position.km;
+  const isFollowing = lastKnownAt > b.position.lastKnownAt;
+  return direction === 'up' ? isFollowing : !isFollowing;
+}
+
+/** Null unless `a` and `b` are closing on an intersecting track. */
+export function findClosingPair(
+  a: TrainOccupancy,
+  b: TrainOccupancy
+): ClosingPair | null {
+  if (!intersectsTrack(a.track, b.track)) return null;
+  const [lower, upper] = isLowerTrain(a, b) ? [a, b] : [b, a];
+  const closingSpeedKmh = measureClosingSpeedKmh([lower, upper], isUnobserved);
+  if (closingSpeedKmh < MIN_CLOSING_SPEED_KMH) return null;
+
+  const distanceM = measureGapM(a.projectedRange, b.projectedRange);
+  const pair = { lower, upper, distanceM, closingSpeedKmh };
+  const alarmSpeedKmh = measureClosingSpeedKmh([lower, upper], isObstacle);
+  if (
+    alarmSpeedKmh >= MIN_ALARM_SPEED_KMH &&
+    measureGapM(a, b) < getAlarmDistanceM(alarmSpeedKmh)
+  ) {
+    return { ...pair, level: 'alarm' };
+  }
+  const warningDistanceM = Math.max(
+    WARNING_DISTANCE_M,
+    getAlarmDistanceM(closingSpeedKmh)
+  );
+  return {
+    ...pair,
+    level: distanceM < warningDistanceM ? 'warning' : 'distant',
+  };
+}
+
+/** The pairs at warning or alarm level, found by one sweep along the line. */
+export function listClosingPairs(
+  trains: readonly TrainOccupancy[]
+): ClosingPair[] {
+  const maxSpeedKmh = Math.max(
+    0,
+    ...trains.map((train) => Math.abs(train.position.velocityKmh))
+  );
+  const searchDistanceM = Math.max(
+    WARNING_DISTANCE_M,
+    getAlarmDistanceM(2 * maxSpeedKmh)
+  );
+  const sortedTrains = [...trains].sort(
+    (a, b) => a.projectedRange.fromKm - b.projectedRange.fromKm
+  );
+
+  const pairs: ClosingPair[] = [];
+  let neighbours: TrainOccupancy[] = [];
+  for (const train of sortedTrains) {
+    neighbours = neighbours.filter(
+      ({ projectedRange }) =>
+        measureOffsetM(projectedRange.toKm, train.projectedRange.fromKm) <
+        searchDistanceM
+    );
+    for (const neighbour of neighbours) {
+      const pair = findClosingPair(neighbour, train);
+      if (pair && pair.level !== 'distant') pairs.push(pair);
+    }
+    neighbours.push(train);
+  }
+  return pairs;
+}
