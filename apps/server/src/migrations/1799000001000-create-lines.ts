@@ -9,13 +9,14 @@ export class CreateLines1799000001000 implements MigrationInterface {
         start_mm bigint NOT NULL,
         end_mm bigint NOT NULL,
         time_zone text NOT NULL,
+        active boolean NOT NULL DEFAULT true,
         version bigserial,
         alignment json NOT NULL
       );
 
       CREATE TABLE station (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        line_id uuid NOT NULL REFERENCES line,
+        line_id uuid NOT NULL REFERENCES line ON DELETE CASCADE,
         name text NOT NULL,
         chainage_mm bigint NOT NULL
       );
@@ -23,7 +24,7 @@ export class CreateLines1799000001000 implements MigrationInterface {
 
       CREATE TABLE gradient_segment (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        line_id uuid NOT NULL REFERENCES line,
+        line_id uuid NOT NULL REFERENCES line ON DELETE CASCADE,
         from_mm bigint NOT NULL,
         to_mm bigint NOT NULL,
         permille double precision NOT NULL
@@ -32,7 +33,7 @@ export class CreateLines1799000001000 implements MigrationInterface {
 
       CREATE TABLE tunnel (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        line_id uuid NOT NULL REFERENCES line,
+        line_id uuid NOT NULL REFERENCES line ON DELETE CASCADE,
         from_mm bigint NOT NULL,
         to_mm bigint NOT NULL,
         name text

@@ -1,1 +1,3 @@
-export {};
+export * from './line-tables.ts';
+export * from './match-stations.ts';
+export * from './validate-table.ts';

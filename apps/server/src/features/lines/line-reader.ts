@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Line } from '@railhead/contracts';
+import type { Line, LineSummary } from '@railhead/contracts';
 import type { EntityManager } from 'typeorm';
 
 import { NotFoundError } from '../../core/errors/request-error.ts';
@@ -9,6 +9,9 @@ import {
   StationEntity,
   TunnelEntity,
 } from './line.entities.ts';
+
+/** The committed version, and the one that an edit is about to commit. */
+const CACHED_VERSION_COUNT = 2;
 
 async function loadLine(manager: EntityManager, lineId: string): Promise<Line> {
   const where = { lineId };
@@ -29,9 +32,13 @@ async function loadLine(manager: EntityManager, lineId: string): Promise<Line> {
   };
 }
 
+export function summarizeLine({ alignment, ...line }: Line): LineSummary {
+  return { ...line, alignmentPointCount: alignment.length };
+}
+
 @Injectable()
 export class LineReader {
-  private readonly cachedLines = new Map<string, Line>();
+  private readonly cachedLines = new Map<string, readonly Line[]>();
 
   /** The line with its tables in chainage order; the same object until `version` changes. */
   async getLine(manager: EntityManager, lineId: string): Promise<Line> {
@@ -41,11 +48,17 @@ export class LineReader {
     });
     if (!current) throw new NotFoundError('line');
 
-    const cachedLine = this.cachedLines.get(lineId);
-    if (cachedLine?.version === current.version) return cachedLine;
+    const versions = this.cachedLines.get(lineId) ?? [];
+    const cachedLine = versions.find(
+      ({ version }) => version === current.version
+    );
+    if (cachedLine) return cachedLine;
 
     const line = await loadLine(manager, lineId);
-    this.cachedLines.set(lineId, line);
+    this.cachedLines.set(
+      lineId,
+      [line, ...versions].slice(0, CACHED_VERSION_COUNT)
+    );
     return line;
   }
 }

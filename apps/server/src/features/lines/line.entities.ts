@@ -11,6 +11,7 @@ export class LineEntity {
   @ChainageColumn('start_mm') startKm: number;
   @ChainageColumn('end_mm') endKm: number;
   @Column('text') timeZone: string;
+  @Column('boolean') active: boolean;
   /** Drawn from a sequence, so a rolled-back change never shares its value. */
   @Column('bigint') version: number;
   @Column('json') alignment: AlignmentPoint[];

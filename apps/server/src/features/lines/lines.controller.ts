@@ -1,10 +1,28 @@
-import { Body, Controller, Get, Post } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  HttpStatus,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
 import {
   type CreateLine,
   createLineSchema,
+  createPageSchema,
   type Line,
   lineSchema,
+  type LineSummary,
+  lineSummarySchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
   ROLES,
+  type UpdateLine,
+  updateLineSchema,
 } from '@railhead/contracts';
 import { EntityManager } from 'typeorm';
 
@@ -30,6 +48,16 @@ export class LinesController {
     private readonly lines: LinesService
   ) {}
 
+  @Get()
+  @AllowRoles(...ROLES)
+  @ResponseSchema(createPageSchema(lineSummarySchema))
+  listLines(
+    @CurrentActor() actor: Actor,
+    @Query({ schema: pageQuerySchema }) query: PageQuery
+  ): Promise<Page<LineSummary>> {
+    return this.lines.listLines(actor, query);
+  }
+
   @Post()
   @AllowRoles('admin')
   @ResponseSchema(lineSchema)
@@ -46,5 +74,26 @@ export class LinesController {
   getLine(@CurrentActor() actor: Actor, @IdParam() id: string): Promise<Line> {
     assertLineAccess(actor, id);
     return this.lineReader.getLine(this.manager, id);
+  }
+
+  @Patch(':id')
+  @AllowRoles('admin')
+  @ResponseSchema(lineSummarySchema)
+  updateLine(
+    @CurrentWrite() request: WriteRequest,
+    @IdParam() id: string,
+    @Body({ schema: updateLineSchema }) input: UpdateLine
+  ): Promise<LineSummary> {
+    return this.lines.updateLine(request, id, input);
+  }
+
+  @Delete(':id')
+  @AllowRoles('admin')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  deleteLine(
+    @CurrentWrite() request: WriteRequest,
+    @IdParam() id: string
+  ): Promise<void> {
+    return this.lines.deleteLine(request, id);
   }
 }

@@ -7,7 +7,10 @@ import {
   StationEntity,
   TunnelEntity,
 } from './line.entities.ts';
+import { LineEditor } from './line-editor.ts';
 import { LineReader } from './line-reader.ts';
+import { LineTablesController } from './line-tables.controller.ts';
+import { LineTablesService } from './line-tables.service.ts';
 import { LinesController } from './lines.controller.ts';
 import { LinesService } from './lines.service.ts';
 
@@ -20,8 +23,8 @@ import { LinesService } from './lines.service.ts';
       TunnelEntity,
     ]),
   ],
-  controllers: [LinesController],
-  providers: [LineReader, LinesService],
-  exports: [LineReader],
+  controllers: [LinesController, LineTablesController],
+  providers: [LineEditor, LineReader, LinesService, LineTablesService],
+  exports: [LineReader, LineTablesService],
 })
 export class LinesModule {}
