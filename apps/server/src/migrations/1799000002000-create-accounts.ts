@@ -18,9 +18,13 @@ export class CreateAccounts1799000002000 implements MigrationInterface {
         line_id uuid REFERENCES line,
         unit_id uuid REFERENCES unit,
         active boolean NOT NULL,
+        sort_rank integer GENERATED ALWAYS AS (
+          CASE WHEN NOT active THEN 2 WHEN role IS NULL THEN 0 ELSE 1 END
+        ) STORED,
         CHECK (role = 'admin' OR role IS NULL OR line_id IS NOT NULL),
         CHECK ((role IS NOT DISTINCT FROM 'unit') = (unit_id IS NOT NULL))
       );
+      CREATE INDEX ON app_user (sort_rank, name, id);
 
       CREATE TABLE user_contact (
         user_id uuid PRIMARY KEY REFERENCES app_user ON DELETE CASCADE,

@@ -4,7 +4,7 @@ import { Column, Entity, PrimaryColumn, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn } from '../../core/database/columns.ts';
 
 export type SessionEndReason =
-  'signed_out' | 'session_replaced' | 'account_deactivated';
+  'signed_out' | 'session_replaced' | 'account_deactivated' | 'email_changed';
 
 @Entity('unit')
 export class UnitEntity implements Unit {
@@ -22,6 +22,9 @@ export class UserEntity implements User {
   @Column('uuid', { nullable: true }) lineId: string | null;
   @Column('uuid', { nullable: true }) unitId: string | null;
   @Column('boolean') active: boolean;
+  /** Generated: 0 awaiting assignment, 1 assigned, 2 deactivated. */
+  @Column({ type: 'integer', select: false, insert: false, update: false })
+  sortRank?: number;
 }
 
 @Entity('user_contact')

@@ -12,10 +12,13 @@ import {
 } from './account.entities.ts';
 import { AuthController } from './auth.controller.ts';
 import { ConnectionGateway } from './connection.gateway.ts';
+import { ContactsService } from './contacts.service.ts';
+import { ProfileController } from './profile.controller.ts';
 import { SessionsService } from './sessions.service.ts';
 import { SignInCodesService } from './sign-in-codes.service.ts';
 import { UnitsController } from './units.controller.ts';
 import { UnitsService } from './units.service.ts';
+import { UserChangeHooks } from './user-change-hooks.ts';
 import { UsersController } from './users.controller.ts';
 import { UsersService } from './users.service.ts';
 
@@ -29,15 +32,22 @@ import { UsersService } from './users.service.ts';
       UserEntity,
     ]),
   ],
-  controllers: [AuthController, UnitsController, UsersController],
+  controllers: [
+    AuthController,
+    ProfileController,
+    UnitsController,
+    UsersController,
+  ],
   providers: [
     { provide: APP_GUARD, useClass: AccessGuard },
     ConnectionGateway,
+    ContactsService,
     SessionsService,
     SignInCodesService,
     UnitsService,
+    UserChangeHooks,
     UsersService,
   ],
-  exports: [SessionsService, UsersService],
+  exports: [SessionsService, UserChangeHooks],
 })
 export class AccountsModule {}

@@ -5,29 +5,36 @@ import { InvalidFieldError } from '../../core/errors/request-error.ts';
 import { LineEntity } from '../lines/line.entities.ts';
 import { UnitEntity } from './account.entities.ts';
 
-type Assignment = Pick<User, 'role' | 'lineId' | 'unitId'>;
-
-/** Checks that `role` has the line and unit that it needs, and drops the others. */
+/** Checks that `user` has the line and unit that its role needs, and drops the others. */
 export async function resolveAssignment(
   manager: EntityManager,
-  { role = null, lineId, unitId }: Partial<Assignment>
-): Promise<Assignment> {
+  user: User
+): Promise<User> {
+  const { role, lineId, unitId } = user;
   if (role === null || role === 'admin')
-    return { role, lineId: null, unitId: null };
+    return { ...user, lineId: null, unitId: null };
 
-  if (!lineId || !(await manager.existsBy(LineEntity, { id: lineId }))) {
-    throw new InvalidFieldError('lineId', 'Choose a line for this role.');
+  // Only a deactivated user can belong to a deactivated line or unit.
+  const filter = user.active ? { active: true } : {};
+  if (
+    !lineId ||
+    !(await manager.existsBy(LineEntity, { ...filter, id: lineId }))
+  ) {
+    throw new InvalidFieldError(
+      'lineId',
+      'Choose an active line for this role.'
+    );
   }
-  if (role !== 'unit') return { role, lineId, unitId: null };
+  if (role !== 'unit') return { ...user, unitId: null };
 
   if (
     !unitId ||
-    !(await manager.existsBy(UnitEntity, { id: unitId, active: true }))
+    !(await manager.existsBy(UnitEntity, { ...filter, id: unitId }))
   ) {
     throw new InvalidFieldError(
       'unitId',
-      'Choose a construction unit for this role.'
+      'Choose an active construction unit for this role.'
     );
   }
-  return { role, lineId, unitId };
+  return user;
 }

@@ -8,14 +8,20 @@ import {
   MS_PER_MINUTE,
   toIsoInstant,
 } from '@railhead/domain';
-import { EntityManager, IsNull, LessThan } from 'typeorm';
+import {
+  EntityManager,
+  type FindOptionsWhere,
+  IsNull,
+  LessThan,
+  Not,
+} from 'typeorm';
 
 import type { Actor } from '../../core/access/actor.ts';
 import { Clock } from '../../core/clock/clock.ts';
 import { Scheduler } from '../../core/clock/scheduler.ts';
 import { UnauthorizedError } from '../../core/errors/request-error.ts';
 import { EventPublisher } from '../../core/realtime/event-publisher.ts';
-import { getSessionRoom } from '../../core/realtime/rooms.ts';
+import { getSessionRoom, getUserRoom } from '../../core/realtime/rooms.ts';
 import { WriteRunner } from '../../core/writes/write-runner.ts';
 import type { WriteTransaction } from '../../core/writes/write-transaction.ts';
 import {
@@ -23,6 +29,7 @@ import {
   SessionEntity,
   UserEntity,
 } from './account.entities.ts';
+import type { UserChange } from './user-change-hooks.ts';
 
 const TOKEN_BYTE_COUNT = 32;
 const IDLE_LIFETIME_MS = 30 * MS_PER_DAY;
@@ -35,6 +42,8 @@ const END_MESSAGES: Record<SessionEndReason, string> = {
     'You signed in on another device, so this one was signed out.',
   account_deactivated:
     'This account is deactivated. Contact your administrator.',
+  email_changed:
+    'The email address of this account changed. Sign in with the new one.',
 };
 
 interface SessionRow extends Actor {
@@ -127,10 +136,44 @@ export class SessionsService implements OnModuleInit {
     );
   }
 
-  /** Invalidates the matching tokens and closes their sockets after the commit. */
-  async endSessions(
+  /** Ends the sessions that the change invalidates, and makes the others reconnect. */
+  async applyUserChange(
     transaction: WriteTransaction,
-    filter: { id: string } | { userId: string },
+    { previous, current }: UserChange
+  ): Promise<void> {
+    const userId = current.id;
+    if (!current.active) {
+      await this.endSessions(transaction, { userId }, 'account_deactivated');
+    } else if (current.email !== previous.email) {
+      await this.endSessions(transaction, { userId }, 'email_changed');
+    } else if (current.role === 'driver') {
+      await this.endOlderSessions(transaction, userId);
+    }
+    transaction.runAfterCommit(() => {
+      const room = getUserRoom(userId);
+      this.publisher.emitEvent([room], 'session:changed', { userId });
+      this.publisher.disconnectRoom(room);
+    });
+  }
+
+  /** Ends every session of the user except the most recently used one. */
+  private async endOlderSessions(
+    transaction: WriteTransaction,
+    userId: string
+  ): Promise<void> {
+    const newestSession = await transaction.manager.findOne(SessionEntity, {
+      where: { userId, endReason: IsNull() },
+      order: { lastUsedAt: 'DESC' },
+    });
+    if (!newestSession) return;
+    const filter = { userId, id: Not(newestSession.id) };
+    await this.endSessions(transaction, filter, 'session_replaced');
+  }
+
+  /** Invalidates the matching tokens and closes their sockets after the commit. */
+  private async endSessions(
+    transaction: WriteTransaction,
+    filter: FindOptionsWhere<SessionEntity>,
     endReason: SessionEndReason
   ): Promise<void> {
     const where = { ...filter, endReason: IsNull() };

@@ -1,4 +1,4 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import {
   createPageSchema,
   type CreateUnit,
@@ -8,10 +8,12 @@ import {
   pageQuerySchema,
   type Unit,
   unitSchema,
+  type UpdateUnit,
+  updateUnitSchema,
 } from '@railhead/contracts';
 
 import { AllowRoles } from '../../core/access/access-rule.ts';
-import { ResponseSchema } from '../../core/http/route-decorators.ts';
+import { IdParam, ResponseSchema } from '../../core/http/route-decorators.ts';
 import {
   CurrentWrite,
   type WriteRequest,
@@ -39,5 +41,16 @@ export class UnitsController {
     @Body({ schema: createUnitSchema }) input: CreateUnit
   ): Promise<Unit> {
     return this.units.createUnit(request, input);
+  }
+
+  @Patch(':id')
+  @AllowRoles('admin')
+  @ResponseSchema(unitSchema)
+  updateUnit(
+    @CurrentWrite() request: WriteRequest,
+    @IdParam() id: string,
+    @Body({ schema: updateUnitSchema }) input: UpdateUnit
+  ): Promise<Unit> {
+    return this.units.updateUnit(request, id, input);
   }
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { Injectable } from '@nestjs/common';
 import {
   type CreateUnit,
@@ -6,20 +8,43 @@ import {
   type Page,
   type PageQuery,
   type Unit,
+  type UpdateUnit,
 } from '@railhead/contracts';
-import { EntityManager, Raw } from 'typeorm';
+import { EntityManager, Not, Raw } from 'typeorm';
 import { z } from 'zod';
 
 import { type PageOrder, readPage } from '../../core/database/read-page.ts';
-import { InvalidStateError } from '../../core/errors/request-error.ts';
+import {
+  InvalidStateError,
+  NotFoundError,
+} from '../../core/errors/request-error.ts';
 import type { WriteRequest } from '../../core/writes/write-request.ts';
 import { WriteRunner } from '../../core/writes/write-runner.ts';
-import { UnitEntity } from './account.entities.ts';
+import { UnitEntity, UserEntity } from './account.entities.ts';
 
 const NAME_ORDER: PageOrder = {
   keySchema: z.object({ name: nameSchema, id: idSchema }),
   direction: 'ASC',
 };
+
+async function saveUnit(manager: EntityManager, unit: Unit): Promise<Unit> {
+  const { id, name, active } = unit;
+  const sameName = Raw((column) => `lower(${column}) = lower(:name)`, { name });
+  if (await manager.existsBy(UnitEntity, { name: sameName, id: Not(id) })) {
+    throw new InvalidStateError(
+      'name_taken',
+      'A unit with this name already exists.'
+    );
+  }
+  const activeMembers = { unitId: id, active: true };
+  if (!active && (await manager.existsBy(UserEntity, activeMembers))) {
+    throw new InvalidStateError(
+      'unit_has_users',
+      'This unit still has active users. Move or deactivate them first.'
+    );
+  }
+  return manager.save(UnitEntity, unit);
+}
 
 @Injectable()
 export class UnitsService {
@@ -38,23 +63,32 @@ export class UnitsService {
 
   createUnit(request: WriteRequest, { name }: CreateUnit): Promise<Unit> {
     return this.writeRunner.runGlobalWrite(request, async (transaction) => {
-      const { manager } = transaction;
-      const sameName = Raw((column) => `lower(${column}) = lower(:name)`, {
-        name,
-      });
-      if (await manager.existsBy(UnitEntity, { name: sameName })) {
-        throw new InvalidStateError(
-          'name_taken',
-          'A unit with this name already exists.'
-        );
-      }
-      const unit = await manager.save(UnitEntity, { name, active: true });
+      const id = randomUUID();
       await transaction.recordAudit({
         action: 'unit.created',
-        subjectId: unit.id,
+        subjectId: id,
         summary: `Added unit ${name}`,
       });
-      return unit;
+      return saveUnit(transaction.manager, { id, name, active: true });
+    });
+  }
+
+  updateUnit(
+    request: WriteRequest,
+    id: string,
+    input: UpdateUnit
+  ): Promise<Unit> {
+    return this.writeRunner.runGlobalWrite(request, async (transaction) => {
+      const previous = await transaction.manager.findOneBy(UnitEntity, { id });
+      if (!previous) throw new NotFoundError('unit');
+
+      const unit = { ...previous, ...input };
+      await transaction.recordAudit({
+        action: 'unit.updated',
+        subjectId: id,
+        summary: `Changed unit ${unit.name} (${unit.active ? 'active' : 'deactivated'})`,
+      });
+      return saveUnit(transaction.manager, unit);
     });
   }
 }
