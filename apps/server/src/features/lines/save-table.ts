@@ -39,7 +39,7 @@ export async function saveTable(
 
   await manager.delete(ROW_ENTITIES[table], { lineId });
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
-    await manager.insert(
+    await manager.insert<TableRow>(
       ROW_ENTITIES[table],
       batch.map((row) => ({ ...row, id: row.id ?? randomUUID(), lineId }))
     );
