@@ -11,7 +11,7 @@ export class CreateWorkSites1799000010000 implements MigrationInterface {
         cancelled_at timestamptz,
         ended_at timestamptz
       );
-      CREATE INDEX ON work_site (line_id) WHERE ended_at IS NULL;
+      CREATE INDEX ON work_site (line_id, ended_at);
     `);
   }
 

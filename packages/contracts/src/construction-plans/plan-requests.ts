@@ -8,14 +8,13 @@ import {
   occupancySchema,
   pageQuerySchema,
 } from '../common/index.ts';
+import { orderTextSchema } from '../orders/index.ts';
 import { planStatusSchema, planTypeSchema } from './plan.ts';
 
 const MAX_CONTENT_LENGTH = 2000;
 const MAX_MACHINERY_LENGTH = 400;
 const MAX_CONTACT_LENGTH = 200;
 const MAX_REASON_LENGTH = 1000;
-/** Exceeds the generated text of a plan with the longest content and machinery. */
-const MAX_CONSTRUCTION_ORDER_LENGTH = 3000;
 const MAX_HEADCOUNT = 9999;
 
 export function createHeadcountSchema(minCount: number): z.ZodInt {
@@ -53,13 +52,9 @@ export type CreatePlan = z.infer<typeof createPlanSchema>;
 export const updatePlanSchema = planFieldsSchema.partial();
 export type UpdatePlan = z.infer<typeof updatePlanSchema>;
 
-export const constructionOrderTextSchema = createRequiredTextSchema(
-  MAX_CONSTRUCTION_ORDER_LENGTH
-);
-
 /** Without `orderText`, the order has the generated text. */
 export const approvePlanSchema = z
-  .object({ orderText: constructionOrderTextSchema.optional() })
+  .object({ orderText: orderTextSchema.optional() })
   .default({});
 export type ApprovePlan = z.infer<typeof approvePlanSchema>;
 

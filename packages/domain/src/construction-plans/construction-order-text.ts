@@ -7,7 +7,7 @@ import {
 } from '../common/index.ts';
 import type { PlanType } from './plan-status.ts';
 
-export const WEEKLY_ORDER_NOTICE =
+const WEEKLY_ORDER_NOTICE =
   'This order is not an authority to enter the line. Each entry needs an approved daily plan.';
 const DAILY_ORDER_NOTICE =
   'Check in before entering the line, and report the line clear when everyone has left it.';

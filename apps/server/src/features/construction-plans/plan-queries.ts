@@ -1,10 +1,17 @@
 import type { ConstructionPlan } from '@railhead/contracts';
 import type { TimeRange } from '@railhead/domain';
-import type { EntityManager, SelectQueryBuilder } from 'typeorm';
+import {
+  type EntityManager,
+  IsNull,
+  Not,
+  type SelectQueryBuilder,
+} from 'typeorm';
 
+import type { LineActor } from '../../core/access/actor.ts';
+import { NotFoundError } from '../../core/errors/request-error.ts';
 import { ConstructionPlanEntity } from './construction-plan.entities.ts';
 
-export type PlanQueryBuilder = SelectQueryBuilder<ConstructionPlanEntity>;
+type PlanQueryBuilder = SelectQueryBuilder<ConstructionPlanEntity>;
 
 /**
  * A plan that ends after `:startAt` starts at most the line's longest plan
@@ -32,15 +39,44 @@ export function selectLinePlans(
   return builder;
 }
 
+/** A unit sees its own plans; a dispatcher sees every plan that was submitted. */
+export function selectVisiblePlans(
+  manager: EntityManager,
+  actor: LineActor,
+  range?: Partial<TimeRange>
+): PlanQueryBuilder {
+  return selectLinePlans(manager, actor.lineId, range).andWhere(
+    actor.role === 'unit'
+      ? { unitId: actor.unitId }
+      : { submittedAt: Not(IsNull()) }
+  );
+}
+
+export async function getSelectedPlan(
+  builder: PlanQueryBuilder,
+  planId: string
+): Promise<ConstructionPlan> {
+  const plan = await builder.andWhere({ id: planId }).getOne();
+  if (!plan) throw new NotFoundError('plan');
+  return plan;
+}
+
 /** Approved weekly and daily plans that intersect `range`, earliest first. */
+export function selectApprovedPlans(
+  manager: EntityManager,
+  lineId: string,
+  range: TimeRange
+): PlanQueryBuilder {
+  return selectLinePlans(manager, lineId, range)
+    .andWhere({ status: 'approved' })
+    .orderBy('plan.startAt')
+    .addOrderBy('plan.id');
+}
+
 export function listApprovedPlans(
   manager: EntityManager,
   lineId: string,
   range: TimeRange
 ): Promise<ConstructionPlan[]> {
-  return selectLinePlans(manager, lineId, range)
-    .andWhere({ status: 'approved' })
-    .orderBy('plan.startAt')
-    .addOrderBy('plan.id')
-    .getMany();
+  return selectApprovedPlans(manager, lineId, range).getMany();
 }
