@@ -1,0 +1,3 @@
+import type { FeatureWiring } from '../feature-wiring';
+
+export const diagramWiring: readonly FeatureWiring[] = [];

@@ -1,0 +1,3 @@
+import type { FeatureWiring } from '../feature-wiring';
+
+export const runningWiring: readonly FeatureWiring[] = [];

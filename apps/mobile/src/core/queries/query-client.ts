@@ -1,0 +1,22 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import type { AppResult } from '../errors/app-error';
+
+/** A failed request shows its error at once; a reconnect or the user retries it. */
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** TanStack Query expects a failure as a rejection. */
+export async function unwrapResult<Value>(
+  pendingResult: AppResult<Value>
+): Promise<Value> {
+  const result = await pendingResult;
+  if (result.isErr()) throw result.error;
+  return result.value;
+}

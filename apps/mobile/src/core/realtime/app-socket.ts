@@ -1,0 +1,81 @@
+import type {
+  ClientToServerEvents,
+  ServerToClientEvents,
+} from '@railhead/contracts';
+import { io, type Socket } from 'socket.io-client';
+
+import type { Clock, DeviceSystem, Unsubscribe } from '../adapters/system';
+
+const CONNECT_TIMEOUT_MS = 8000;
+const MIN_RECONNECT_DELAY_MS = 500;
+const MAX_RECONNECT_DELAY_MS = 3000;
+
+export type AppSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
+
+export function createAppSocket(serverUrl: string, token: string): AppSocket {
+  return io(serverUrl, {
+    auth: { token },
+    transports: ['websocket'],
+    autoConnect: false,
+    forceNew: true,
+    timeout: CONNECT_TIMEOUT_MS,
+    reconnectionDelay: MIN_RECONNECT_DELAY_MS,
+    reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
+  });
+}
+
+interface ConnectionOptions {
+  readonly socket: AppSocket;
+  readonly clock: Clock;
+  readonly system: DeviceSystem;
+  /** Called when the server refuses or closes the socket, as it does after an account change. */
+  readonly onRefused: () => void;
+}
+
+/** Connects `socket`, and reconnects in the cases that Socket.IO does not. */
+export function maintainConnection({
+  socket,
+  clock,
+  system,
+  onRefused,
+}: ConnectionOptions): Unsubscribe {
+  let cancelRetry: Unsubscribe | undefined;
+
+  function handleConnectError(): void {
+    if (socket.active) return;
+    onRefused();
+    cancelRetry?.();
+    cancelRetry = clock.scheduleTimeout(
+      () => socket.connect(),
+      MAX_RECONNECT_DELAY_MS
+    );
+  }
+
+  function handleDisconnect(reason: Socket.DisconnectReason): void {
+    if (reason !== 'io server disconnect') return;
+    onRefused();
+    socket.connect();
+  }
+
+  // After a period in the background, a dead socket can still report `connected`.
+  const stopWatchingForeground = system.watchForeground((isInForeground) => {
+    if (isInForeground) socket.disconnect().connect();
+  });
+  const stopWatchingNetwork = system.watchNetworkRestored(() => {
+    if (!socket.connected) socket.disconnect().connect();
+  });
+  socket
+    .on('connect_error', handleConnectError)
+    .on('disconnect', handleDisconnect)
+    .connect();
+
+  return () => {
+    cancelRetry?.();
+    stopWatchingForeground();
+    stopWatchingNetwork();
+    socket
+      .off('connect_error', handleConnectError)
+      .off('disconnect', handleDisconnect)
+      .disconnect();
+  };
+}

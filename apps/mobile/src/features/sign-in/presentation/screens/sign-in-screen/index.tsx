@@ -1,0 +1,82 @@
+import TrainFront from 'lucide-react-native/icons/train-front';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { AppText, Column, IconBadge, Notice } from '@/core/components';
+import { useDependencies } from '@/core/dependencies/app-dependencies';
+import { formatMessage } from '@/core/i18n/format-message';
+import { sizes, spacing } from '@/core/theme/theme';
+
+import type { SignInRepository } from '../../../domain/sign-in-repository';
+import { CodeStep } from './_code-step';
+import { EmailStep } from './_email-step';
+
+const LOGO_SIZE = 72;
+
+/** `children` are the other ways to sign in, shown below the email form. */
+export function SignInScreen({
+  repository,
+  children,
+}: PropsWithChildren<{ readonly repository: SignInRepository }>): ReactNode {
+  const signOutReason = useStore(
+    useDependencies().sessionStore,
+    ({ state }) => state.status === 'signedOut' && state.reason
+  );
+  const [step, setStep] = useState({ email: '', isCodeSent: false });
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <Column gap="sm">
+          <IconBadge
+            isSolid
+            icon={TrainFront}
+            tone="primary"
+            size={LOGO_SIZE}
+          />
+          <AppText variant="headline" role="heading">
+            {formatMessage('common.appName')}
+          </AppText>
+          <AppText tone="neutral">{formatMessage('signIn.tagline')}</AppText>
+        </Column>
+        {signOutReason ? (
+          <Notice tone="warning" message={signOutReason} />
+        ) : null}
+        {step.isCodeSent ? (
+          <CodeStep
+            repository={repository}
+            email={step.email}
+            onChangeEmail={() => setStep({ ...step, isCodeSent: false })}
+          />
+        ) : (
+          <Column gap="md">
+            <EmailStep
+              repository={repository}
+              initialEmail={step.email}
+              onCodeSent={(email) => setStep({ email, isCodeSent: true })}
+            />
+            {children}
+          </Column>
+        )}
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
+    gap: spacing.xl,
+    padding: spacing.xl,
+  },
+});
