@@ -13,6 +13,7 @@ export default defineConfig({
           name: 'unit',
           include: [
             '{packages/*,apps/server,dev/server,dev/support}/src/**/*.test.ts',
+            'tests/simulation/**/*.test.ts',
           ],
         },
       },
@@ -26,6 +27,16 @@ export default defineConfig({
           name: 'faults',
           include: ['tests/faults/**/*.test.ts'],
           testTimeout: 600_000,
+          fileParallelism: false,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'native-build',
+          include: ['tests/native-build/**/*.test.ts'],
+          testTimeout: 900_000,
+          hookTimeout: 900_000,
           fileParallelism: false,
         },
       },

@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import type {
+  CreateLine,
+  CreateUser,
+  Line,
+  Train,
+  Unit,
+} from '@railhead/contracts';
+import type { ApiSession } from '@railhead/dev-support/api-session';
 import {
   generateAlignment,
   locateChainage,
@@ -25,14 +33,22 @@ const TEST_LINE = {
   tunnels: [{ name: 'Pine Tunnel', fromKm: 15.3, toKm: 16.9 }],
 };
 
+interface RunningServer {
+  readonly admin: ApiSession;
+  signIn(email: string): Promise<ApiSession>;
+}
+
 let lineCount = 0;
 
 export function createUniqueEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-/** Creates a user from `{role, lineId, unitId?, name?}` and signs it in. */
-export async function createTestUser(server, fields) {
+/** Creates a user and signs it in. */
+export async function createTestUser(
+  server: RunningServer,
+  fields: Partial<CreateUser>
+) {
   const email = createUniqueEmail();
   await server.admin.postJson('/users', {
     email,
@@ -44,11 +60,11 @@ export async function createTestUser(server, fields) {
 
 /** Creates a construction unit and returns the session of one member. */
 export async function createTestCrew(
-  server,
-  line,
+  server: RunningServer,
+  line: Line,
   unitName = `Unit ${randomUUID().slice(0, 8)}`
 ) {
-  const unit = await server.admin.postJson('/units', { name: unitName });
+  const unit = await server.admin.postJson<Unit>('/units', { name: unitName });
   return createTestUser(server, {
     role: 'unit',
     lineId: line.id,
@@ -57,9 +73,12 @@ export async function createTestCrew(
 }
 
 /** Creates a 30 km line with a dispatcher. Tests on separate lines are independent. */
-export async function createTestLine(server, overrides = {}) {
+export async function createTestLine(
+  server: RunningServer,
+  overrides: Partial<CreateLine> = {}
+) {
   const name = `Valley Line ${++lineCount}`;
-  const line = await server.admin.postJson('/lines', {
+  const line = await server.admin.postJson<Line>('/lines', {
     ...TEST_LINE,
     name,
     ...overrides,
@@ -72,12 +91,16 @@ export async function createTestLine(server, overrides = {}) {
 }
 
 /** Creates a train with a signed-in driver. */
-export async function createTestTrain(server, line, code = '57001') {
+export async function createTestTrain(
+  server: RunningServer,
+  line: Line,
+  code = '57001'
+) {
   const driver = await createTestUser(server, {
     role: 'driver',
     lineId: line.id,
   });
-  const train = await server.admin.postJson('/trains', {
+  const train = await server.admin.postJson<Train>('/trains', {
     lineId: line.id,
     code,
     driverUserId: driver.user.id,
@@ -86,7 +109,7 @@ export async function createTestTrain(server, line, code = '57001') {
 }
 
 /** An accurate GNSS reading on the centreline of `line`. */
-export function createFixReading(line, km, timeMs) {
+export function createFixReading(line: Line, km: number, timeMs: number) {
   return {
     ...locateChainage(line.alignment, km),
     time: new Date(timeMs).toISOString(),

@@ -22,6 +22,7 @@ const DEFAULT_SETTINGS = {
   PUBLIC_URL: 'http://localhost',
   LOG_LEVEL: 'error',
   SIGN_IN_RATE_LIMIT_PER_MINUTE: '100000',
+  FIX_RATE_LIMIT_PER_SECOND: '100000',
   REDIS_URL: '',
   // Differs from the zone of the test line, to expose any use of local time.
   TZ: 'America/Los_Angeles',
