@@ -9,5 +9,6 @@ import { TrainsService } from './trains.service.ts';
   imports: [TypeOrmModule.forFeature([TrainEntity, TrainStateEntity])],
   controllers: [TrainsController],
   providers: [TrainsService],
+  exports: [TrainsService],
 })
 export class TrainsModule {}

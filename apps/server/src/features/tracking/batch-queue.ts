@@ -1,0 +1,52 @@
+interface PendingItem<Item, Result> extends PromiseWithResolvers<Result> {
+  readonly item: Item;
+}
+
+/**
+ * Group commit: one batch runs at a time, and every item that arrives meanwhile
+ * joins the next. `processBatch` returns one result for each item, in order; an
+ * `Error` as a result fails only that item.
+ */
+export class BatchQueue<Item, Result> {
+  private readonly pendingItems: PendingItem<Item, Result>[] = [];
+  private isDraining = false;
+
+  constructor(
+    private readonly processBatch: (
+      items: readonly Item[]
+    ) => Promise<readonly (Result | Error)[]>
+  ) {}
+
+  get pendingCount(): number {
+    return this.pendingItems.length;
+  }
+
+  enqueueItem(item: Item): Promise<Result> {
+    const pendingItem = { item, ...Promise.withResolvers<Result>() };
+    this.pendingItems.push(pendingItem);
+    if (!this.isDraining) void this.drainQueue();
+    return pendingItem.promise;
+  }
+
+  private async drainQueue(): Promise<void> {
+    this.isDraining = true;
+    while (this.pendingItems.length > 0) {
+      await this.settleBatch(this.pendingItems.splice(0));
+    }
+    this.isDraining = false;
+  }
+
+  private async settleBatch(
+    batch: readonly PendingItem<Item, Result>[]
+  ): Promise<void> {
+    try {
+      const results = await this.processBatch(batch.map(({ item }) => item));
+      for (const [index, result] of results.entries()) {
+        if (result instanceof Error) batch[index]?.reject(result);
+        else batch[index]?.resolve(result);
+      }
+    } catch (error) {
+      for (const { reject } of batch) reject(error);
+    }
+  }
+}
