@@ -1,14 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import type {
-  BacklogOutcome,
-  FixBacklog,
-  FixOutcome,
-} from '@railhead/contracts';
+import type { BacklogOutcome, FixBacklog } from '@railhead/contracts';
 import { Mutex, partition } from 'es-toolkit';
 import { EntityManager } from 'typeorm';
 
 import type { LineActor } from '../../core/access/actor.ts';
-import { LineReader } from '../lines/line-reader.ts';
 import { TrainEntity, TrainStateEntity } from '../trains/train.entities.ts';
 import { isLateFix } from './fix-batch.ts';
 import {
@@ -16,7 +11,7 @@ import {
   IngestOverloadError,
   WrongTrainError,
 } from './fix-ingest.service.ts';
-import { storeLateFixes } from './late-fixes.ts';
+import { LateFixesService } from './late-fixes.service.ts';
 
 const MAX_PENDING_BACKLOG_COUNT = 250;
 
@@ -31,7 +26,7 @@ export class BacklogService {
 
   constructor(
     private readonly manager: EntityManager,
-    private readonly lineReader: LineReader,
+    private readonly lateFixes: LateFixesService,
     private readonly ingest: FixIngestService
   ) {}
 
@@ -45,19 +40,22 @@ export class BacklogService {
     this.pendingCount++;
     await this.mutex.acquire();
     try {
-      const outcomes = await this.storeBacklog(actor, backlog);
-      const acceptedCount = outcomes.filter(({ accepted }) => accepted).length;
-      return { acceptedCount, rejectedCount: outcomes.length - acceptedCount };
+      const acceptedCount = await this.storeBacklog(actor, backlog);
+      return {
+        acceptedCount,
+        rejectedCount: backlog.fixes.length - acceptedCount,
+      };
     } finally {
       this.pendingCount--;
       this.mutex.release();
     }
   }
 
+  /** Returns the count of accepted fixes. */
   private async storeBacklog(
     actor: LineActor,
     { trainId, fixes }: FixBacklog
-  ): Promise<FixOutcome[]> {
+  ): Promise<number> {
     const { manager } = this;
     const isDriver = await manager.existsBy(TrainEntity, {
       id: trainId,
@@ -72,18 +70,17 @@ export class BacklogService {
       (reading) => state !== null && isLateFix(state, reading)
     );
 
-    const line = await this.lineReader.getLine(manager, actor.lineId);
-    const lateOutcomes = await storeLateFixes(manager, {
-      line,
+    const lateCount = await this.lateFixes.storeLateFixes({
+      actor,
       trainId,
       readings: lateReadings,
     });
-    if (newReadings.length === 0) return lateOutcomes;
-    const newOutcomes = await this.ingest.ingestFixes({
+    if (newReadings.length === 0) return lateCount;
+    const outcomes = await this.ingest.ingestFixes({
       actor,
       trainId,
       readings: newReadings,
     });
-    return [...lateOutcomes, ...newOutcomes];
+    return lateCount + outcomes.filter(({ accepted }) => accepted).length;
   }
 }

@@ -4,6 +4,7 @@ import {
   assessFix,
   type FixReading,
   type TrackingState,
+  type TrainMovement,
   type TrainPosition,
 } from '@railhead/domain';
 
@@ -11,11 +12,6 @@ import type { LineTransaction } from '../../core/writes/write-transaction.ts';
 import { createFixRow, type FixRow } from './fix-rows.ts';
 import { getAlignmentIndex, type LineContext } from './line-context.ts';
 import type { TrainState } from './train-state-store.ts';
-
-interface Movement {
-  readonly previous: TrainPosition | null;
-  readonly current: TrainPosition;
-}
 
 const EMPTY_STATE = {
   position: null,
@@ -44,7 +40,7 @@ function getTrackingState({
 /** Applies the fixes of one transaction in memory, and collects what it must write. */
 export class FixBatch {
   readonly rows: FixRow[] = [];
-  readonly movements: Movement[] = [];
+  readonly movements: TrainMovement[] = [];
   private readonly changedStates = new Map<string, TrainState>();
 
   constructor(

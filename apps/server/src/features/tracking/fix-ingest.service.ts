@@ -22,7 +22,7 @@ import { TrainStateStore } from './train-state-store.ts';
 
 const MAX_PENDING_SUBMISSION_COUNT = 20_000;
 
-interface FixSubmission {
+export interface FixSubmission {
   readonly actor: LineActor;
   readonly trainId: string;
   /** Oldest first. */

@@ -8,6 +8,7 @@ import { BacklogService } from './backlog.service.ts';
 import { FixGateway } from './fix.gateway.ts';
 import { FixIngestService } from './fix-ingest.service.ts';
 import { FixesController } from './fixes.controller.ts';
+import { LateFixesService } from './late-fixes.service.ts';
 import { LineContextCache } from './line-context.ts';
 import { PositionBroadcaster } from './position-broadcaster.ts';
 import { PositionFixEntity } from './position-fix.entity.ts';
@@ -27,6 +28,7 @@ import { TrainStateStore } from './train-state-store.ts';
     BacklogService,
     FixGateway,
     FixIngestService,
+    LateFixesService,
     LineContextCache,
     PositionBroadcaster,
     TrainControlService,

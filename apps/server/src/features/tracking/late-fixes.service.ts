@@ -1,0 +1,105 @@
+import { Injectable } from '@nestjs/common';
+import type { Line } from '@railhead/contracts';
+import {
+  applyFix,
+  type FixReading,
+  locateReading,
+  type TrackingState,
+} from '@railhead/domain';
+import { EntityManager, LessThan } from 'typeorm';
+
+import { WriteRunner } from '../../core/writes/write-runner.ts';
+import { AlarmEvaluator } from '../alarms/alarm-evaluator.ts';
+import { LineReader } from '../lines/line-reader.ts';
+import type { FixSubmission } from './fix-ingest.service.ts';
+import { createFixRow, type FixRow, insertFixRows } from './fix-rows.ts';
+import { getAlignmentIndex } from './line-context.ts';
+import { PositionFixEntity } from './position-fix.entity.ts';
+
+/** Enough stored fixes to continue the speed window across two requests. */
+const PRECEDING_FIX_COUNT = 3;
+/** A single late fix was reordered in transit. It is not a run made offline. */
+const MIN_OFFLINE_RUN_FIX_COUNT = 2;
+
+interface LocatedReading extends FixReading {
+  readonly km: number;
+}
+
+function locateReadings(
+  line: Line,
+  readings: readonly FixReading[]
+): LocatedReading[] {
+  const alignmentIndex = getAlignmentIndex(line);
+  return readings.flatMap((reading) => {
+    const assessment = locateReading(alignmentIndex, reading);
+    return assessment.accepted ? { ...reading, km: assessment.km } : [];
+  });
+}
+
+function deriveFixRows(
+  line: Line,
+  trainId: string,
+  readings: readonly LocatedReading[]
+): FixRow[] {
+  const rows: FixRow[] = [];
+  let state: TrackingState | null = null;
+  for (const reading of readings) {
+    const { time, km } = reading;
+    state = applyFix(state, { trainId, time, receivedAt: time, km }, line);
+    rows.push(createFixRow(reading, km, state.position));
+  }
+  return rows;
+}
+
+/** Adds fixes to the history of a train, without changing its live state. */
+@Injectable()
+export class LateFixesService {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly writeRunner: WriteRunner,
+    private readonly lineReader: LineReader,
+    private readonly alarmEvaluator: AlarmEvaluator
+  ) {}
+
+  /** Returns the count of accepted readings. Only the alarm check takes the line lock. */
+  async storeLateFixes({
+    actor,
+    trainId,
+    readings,
+  }: FixSubmission): Promise<number> {
+    const line = await this.lineReader.getLine(this.manager, actor.lineId);
+    const fixes = locateReadings(line, readings);
+    const [oldestFix] = fixes;
+    if (!oldestFix) return 0;
+
+    const precedingFixes = await this.listPrecedingFixes(
+      trainId,
+      oldestFix.time
+    );
+    const rows = deriveFixRows(line, trainId, [...precedingFixes, ...fixes]);
+    await insertFixRows(this.manager, rows.slice(precedingFixes.length));
+
+    if (fixes.length >= MIN_OFFLINE_RUN_FIX_COUNT) {
+      const offlineRun = [...precedingFixes.slice(-1), ...fixes];
+      await this.writeRunner.runLineWrite(
+        { actor: null },
+        line.id,
+        (transaction) =>
+          this.alarmEvaluator.evaluateBacklog(transaction, trainId, offlineRun)
+      );
+    }
+    return fixes.length;
+  }
+
+  private async listPrecedingFixes(
+    trainId: string,
+    time: string
+  ): Promise<LocatedReading[]> {
+    const fixes = await this.manager.find(PositionFixEntity, {
+      where: { trainId, time: LessThan(time) },
+      order: { time: 'DESC' },
+      take: PRECEDING_FIX_COUNT,
+    });
+    return fixes.toReversed();
+  }
+}
