@@ -1,6 +1,6 @@
 const CHAINAGE_RANGE_DASH =
-  /(\+\s*\d{3}(?:\.\d+)?)\s*[-–—~]\s*(?=[a-z]{0,2}k\s*\d)/gi;
-const CHAINAGE = /\b(?:[A-Z]{0,2}K|d?k)\s*(\d+)\s*\+\s*(\d{3}(?:\.\d+)?)/g;
+  /(\+\s*\d{3}(?:\.\d+)?)\s*[-–—~]\s*(?=(?:d?km?\s*)?\d+\s*\+)/gi;
+const CHAINAGE = /\b(?:d?km?\s*)?(\d+)\s*\+\s*(\d{3}(?:\.\d+)?)/gi;
 
 /** Applied in sequence, so `km/h` precedes `km`. */
 const UNIT_EXPANSIONS: readonly (readonly [RegExp, string])[] = [
