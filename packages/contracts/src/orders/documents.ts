@@ -12,8 +12,6 @@ export const orderDocumentSchema = z.object({
   sealImageUri: z.string().nullable(),
   /** The public page that the QR code of a paper copy opens. */
   verificationUrl: z.string(),
-  /** The time at which `order` had this status. */
-  retrievedAt: instantSchema,
 });
 export type OrderDocument = z.infer<typeof orderDocumentSchema>;
 

@@ -1,6 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import type { OrderDocument, OrderVerification } from '@railhead/contracts';
-import { getOrderValidity, toIsoInstant } from '@railhead/domain';
+import { getOrderValidity } from '@railhead/domain';
 import { EntityManager } from 'typeorm';
 
 import type { LineActor } from '../../core/access/actor.ts';
@@ -52,7 +52,6 @@ export class OrderDocumentsService {
       timeZone: line.timeZone,
       sealImageUri: seal?.imageUri ?? null,
       verificationUrl: `${this.config.PUBLIC_URL}/api/order-verifications/${verificationToken}`,
-      retrievedAt: toIsoInstant(this.clock.getNowMs()),
     };
   }
 

@@ -6,6 +6,7 @@ import { InvalidStateError } from '../../core/errors/request-error.ts';
 import type { LineWriteRequest } from '../../core/writes/write-request.ts';
 import { WriteRunner } from '../../core/writes/write-runner.ts';
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
+import { AlarmEvaluator } from '../alarms/alarm-evaluator.ts';
 import { issueOrder } from '../orders/issue-order.ts';
 import { getLineOrder } from '../orders/load-orders.ts';
 import { DispatchOrderEntity } from '../orders/order.entities.ts';
@@ -42,7 +43,7 @@ async function findEarlierAttempt(
 
 @Injectable()
 export class RunningOrdersService {
-  constructor(private readonly writeRunner: WriteRunner) {}
+  constructor(private readonly writeRunner: WriteRunner, private readonly alarmEvaluator: AlarmEvaluator) {}
 
   createOrder(
     request: LineWriteRequest,
@@ -55,7 +56,10 @@ export class RunningOrdersService {
         const earlierOrder = await findEarlierAttempt(transaction, input);
         if (earlierOrder) return earlierOrder;
         if (input.supersedesOrderId) {
-          return correctOrder(transaction, input.supersedesOrderId, input);
+          const correction = await correctOrder(transaction, input.supersedesOrderId, input);
+// A train may be inside the work site whose entry authorisation just ended.
+await this.alarmEvaluator.reevaluateLine(transaction);
+return correction;
         }
         return issueOrder(transaction, {
           ...(await resolveOrderLinks(transaction, input)),
