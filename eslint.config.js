@@ -12,7 +12,7 @@ const SERVER_FEATURE_LEVELS = [
   ['construction-plans', 'running-plans'],
   ['work-sites', 'order-documents'],
   ['alarms'],
-  ['hazards', 'tracking', 'conflicts'],
+  ['hazards', 'tracking', 'conflicts', 'running-orders'],
   ['compliance', 'sync', 'event-log'],
 ];
 

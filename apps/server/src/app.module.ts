@@ -12,6 +12,7 @@ import { LinesModule } from './features/lines/lines.module.ts';
 import { OrderDocumentsModule } from './features/order-documents/order-documents.module.ts';
 import { OrdersModule } from './features/orders/orders.module.ts';
 import { PasskeysModule } from './features/passkeys/passkeys.module.ts';
+import { RunningOrdersModule } from './features/running-orders/running-orders.module.ts';
 import { RunningPlansModule } from './features/running-plans/running-plans.module.ts';
 import { SealsModule } from './features/seals/seals.module.ts';
 import { SyncModule } from './features/sync/sync.module.ts';
@@ -34,6 +35,7 @@ import { ZonesModule } from './features/zones/zones.module.ts';
     OrderDocumentsModule,
     OrdersModule,
     PasskeysModule,
+    RunningOrdersModule,
     RunningPlansModule,
     SealsModule,
     SyncModule,

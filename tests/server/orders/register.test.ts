@@ -66,6 +66,7 @@ test.each([
   [{ search: 'bridge works' }, [3]],
   [{ search: 'zebra' }, []],
   [{ kind: 'construction' }, [3]],
+  [{ status: 'unconfirmed' }, [2, 1]],
   [{ date: '2027-01-07' }, []],
 ])('the filter %j lists orders %j', async (query, expected) => {
   expect(await listDailyIndexes(dispatcher, query)).toEqual(expected);

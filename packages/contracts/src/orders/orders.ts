@@ -84,6 +84,8 @@ export const orderQuerySchema = pageQuerySchema.extend({
   /** Matches part of the number, text, issuer or a recipient. */
   search: createTextSchema(MAX_NAME_LENGTH).optional(),
   kind: orderKindSchema.optional(),
+  /** Valid orders that at least one train has not confirmed. */
+  status: z.literal('unconfirmed').optional(),
   trainId: idSchema.optional(),
   date: localDateSchema.optional(),
 });

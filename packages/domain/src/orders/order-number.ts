@@ -8,3 +8,7 @@ export function formatOrderNumber(
   const index = String(dailyIndex).padStart(MIN_INDEX_DIGIT_COUNT, '0');
   return `${localDate.replaceAll('-', '')}-${index}`;
 }
+
+export function getDailyIndex(orderNumber: string): number {
+  return Number(orderNumber.split('-')[1]);
+}

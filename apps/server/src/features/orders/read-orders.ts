@@ -93,9 +93,12 @@ export async function listOrders(
   const scope = await findOrderScope(manager, actor);
   if (!scope) return { items: [], nextCursor: null };
 
-  const { kind, date, trainId, search } = query;
+  const { kind, status, date, trainId, search } = query;
   const builder = selectOrders(manager, scope);
   if (kind) builder.andWhere({ kind });
+  if (status === 'unconfirmed') {
+    builder.andWhere(createReceiptCondition('due_at IS NOT NULL'));
+  }
   if (date) builder.andWhere('dispatch.localDate = :date', { date });
   if (trainId) {
     builder.andWhere(createReceiptCondition('train_id = :trainId'), {
