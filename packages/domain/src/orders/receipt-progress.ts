@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math';
 
 import { MS_PER_MINUTE, toIsoInstant } from '../common/index.ts';
 

@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit';
+import { escape } from 'es-toolkit/string';
 
 /** Markup that {@link html} inserts unescaped. Never construct it from user text. */
 export class HtmlFragment {
