@@ -1,1 +1,4 @@
-export {};
+export * from './stop-compliance.ts';
+export * from './trajectory-simplification.ts';
+export * from './trip-progress.ts';
+export { getFixWindow } from './visit-matching.ts';

@@ -1,1 +1,3 @@
-export {};
+export * from './conflict-resolution.ts';
+export * from './planned-conflicts.ts';
+export * from './trip-encounters.ts';
