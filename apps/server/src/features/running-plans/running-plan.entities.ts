@@ -1,0 +1,40 @@
+import type { RunningPlan, RunningPlanVersion } from '@railhead/contracts';
+import type { LocatedStop, Track } from '@railhead/domain';
+import { Column, Entity, PrimaryColumn, VirtualColumn } from 'typeorm';
+
+import { InstantColumn } from '../../core/database/columns.ts';
+
+@Entity('running_plan')
+export class RunningPlanEntity implements RunningPlan {
+  @PrimaryColumn('uuid') id: string;
+  @Column('uuid') lineId: string;
+  @Column('uuid') trainId: string;
+  @VirtualColumn('text', {
+    query: (alias) => `SELECT code FROM train WHERE id = ${alias}.train_id`,
+  })
+  trainCode: string;
+  @VirtualColumn('text', {
+    query: (alias) => `SELECT track FROM train WHERE id = ${alias}.train_id`,
+  })
+  track: Track;
+  @Column('date') date: string;
+  /** The local date of the last stop. */
+  @Column('date', { select: false }) endDate: string;
+  /** Holds a copy of each station, which stands in once the station is deleted. */
+  @Column('json') stops: LocatedStop[];
+  @Column('integer') version: number;
+  @InstantColumn() updatedAt: string;
+}
+
+@Entity('running_plan_version')
+export class RunningPlanVersionEntity implements RunningPlanVersion {
+  @PrimaryColumn('uuid') runningPlanId: string;
+  @PrimaryColumn('integer') version: number;
+  @Column('uuid', { select: false }) lineId: string;
+  @Column('uuid') trainId: string;
+  @Column('date') date: string;
+  @Column('json') stops: LocatedStop[];
+  @InstantColumn() replacedAt: string;
+  @Column('text') replacedByName: string;
+  @Column('boolean') tripStarted: boolean;
+}
