@@ -3,6 +3,7 @@ export * from './common/index.ts';
 export * from './compliance/index.ts';
 export * from './conflicts/index.ts';
 export * from './construction-plans/index.ts';
+export * from './imports/index.ts';
 export * from './lines/index.ts';
 export * from './orders/index.ts';
 export * from './running-plans/index.ts';

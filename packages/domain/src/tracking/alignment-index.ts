@@ -35,7 +35,7 @@ export interface AlignmentIndex {
   projectPoint(point: Coordinates, maxOffsetM: number): Projection | null;
 }
 
-function measureDegreeLengths(lat: number): DegreeLengths {
+export function measureDegreeLengths(lat: number): DegreeLengths {
   const latRadians = lat * RADIANS_PER_DEGREE;
   const curvatureTerm =
     1 - WGS84_ECCENTRICITY_SQUARED * Math.sin(latRadians) ** 2;

@@ -2,7 +2,8 @@ import { buffer } from 'node:stream/consumers';
 
 import { expect, test } from 'vitest';
 
-import { createCsvFile, type CsvRow, unescapeFormula } from './csv.ts';
+import { createCsvFile, type CsvRow } from './csv.ts';
+import { unescapeFormula } from './csv-formula.ts';
 
 async function formatRow(row: CsvRow) {
   return String(await buffer(createCsvFile('a.csv', [row]).getStream()));

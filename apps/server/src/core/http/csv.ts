@@ -1,10 +1,10 @@
 import { StreamableFile } from '@nestjs/common';
 import Papa from 'papaparse';
 
+import { FORMULA_PREFIX } from './csv-formula.ts';
+
 /** Without it, Excel decodes the file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\ufeff';
-/** Papa Parse's default pattern misses a formula that contains a line break. */
-const FORMULA_PREFIX = /^[=+\-@\t\r＝＋－＠]/;
 
 export type CsvRow = readonly (string | number | null)[];
 
@@ -24,10 +24,4 @@ export function createCsvFile(
     type: 'text/csv; charset=utf-8',
     disposition: `attachment; filename*=UTF-8''${encodedName}`,
   });
-}
-
-/** Removes the apostrophe that {@link createCsvFile} adds to a formula. */
-export function unescapeFormula(text: string): string {
-  const isEscaped = text.startsWith("'") && FORMULA_PREFIX.test(text.slice(1));
-  return isEscaped ? text.slice(1) : text;
 }

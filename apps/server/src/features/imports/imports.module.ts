@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { LinesModule } from '../lines/lines.module.ts';
+import { ImportParser } from './import-parser.ts';
+import { ImportsController } from './imports.controller.ts';
+import { ImportsService } from './imports.service.ts';
+
+@Module({
+  imports: [LinesModule],
+  controllers: [ImportsController],
+  providers: [ImportParser, ImportsService],
+})
 export class ImportsModule {}

@@ -1,0 +1,2 @@
+export * from './join-polylines.ts';
+export * from './measure-polyline.ts';
