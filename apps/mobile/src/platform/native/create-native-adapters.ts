@@ -1,0 +1,33 @@
+import type { AppAdapters } from '@/core/adapters/app-adapters';
+
+import { createSharedAdapters } from '../shared/create-shared-adapters';
+import { NativeDateTimePicker } from './date-time-picker';
+import { deviceSystem } from './device-system';
+import { documentExporter } from './document-exporter';
+import { configureAudioSession, haptics } from './feedback';
+import { createAttachmentStorage, createFileStorage } from './file-storage';
+import { createLocationSource } from './location-source';
+import { notifier } from './notifier';
+import { passkeyAuthenticator } from './passkey-authenticator';
+import { keyValueStorage, tokenStorage } from './storage';
+import { uploadEncoder } from './upload-encoder';
+
+export function createNativeAdapters(serverUrl: string): AppAdapters {
+  configureAudioSession().catch(console.warn);
+  return {
+    ...createSharedAdapters(),
+    serverUrl,
+    system: deviceSystem,
+    tokenStorage,
+    keyValueStorage,
+    fileStorage: createFileStorage(),
+    attachmentStorage: createAttachmentStorage(),
+    locationSource: createLocationSource(),
+    haptics,
+    notifier,
+    uploadEncoder,
+    documentExporter,
+    passkeyAuthenticator,
+    DateTimePicker: NativeDateTimePicker,
+  };
+}
