@@ -1,1 +1,66 @@
-export const diagramMessages = {};
+export const diagramMessages = {
+  'diagram.description':
+    'Line diagram, {range}, with {stationCount, plural, one {# station} other {# stations}} and {tunnelCount, plural, one {# tunnel} other {# tunnels}}',
+  'diagram.search': 'Train, station or chainage',
+  'diagram.noMatch': 'Nothing on this line matches.',
+  'diagram.fitLine': 'Fit the whole line',
+  'diagram.followTrain': 'Follow this train',
+  'diagram.sheetHandle': 'Resize the panel',
+  'diagram.summary':
+    '{trainCount, plural, one {# train} other {# trains}} and {headcount, plural, one {# person} other {# people}} on the line',
+  'diagram.offline': 'Offline — showing the line as it was at {time}',
+  'diagram.noTrains': 'No trains yet',
+  'diagram.noTrainsHint':
+    'An administrator adds trains and assigns their drivers.',
+  'diagram.zone': 'Zone',
+  'diagram.protectionZone': 'Protection zone',
+  'diagram.workSite': 'Work site',
+  'diagram.notCheckedIn': 'Not checked in',
+  'diagram.alarms': 'Alarms',
+  'diagram.handover': 'Handover',
+  'diagram.eventLog': 'Event log',
+
+  'train.title': 'Train {code}',
+  'train.noDriver': 'No driver assigned',
+  'train.offLine': 'Not on the line',
+  'train.stopped': 'Stopped',
+  'train.speedUnknown': 'Speed not known yet',
+  'train.arrow.up': '▲',
+  'train.arrow.down': '▼',
+  'train.towards': 'towards {station}',
+  'train.inTunnel': 'In a tunnel',
+  'train.inNamedTunnel': 'In {name}',
+  'train.stale': 'Stale',
+  'train.noSignal': 'No signal',
+  'train.lastKnown': 'last known {time}',
+  'train.chainage': 'Chainage',
+  'train.speed': 'Speed',
+  'train.direction': 'Direction',
+  'train.gradient': 'Gradient',
+  'train.unknownValue': '—',
+  'train.rejection.poor_accuracy': 'Poor GPS accuracy',
+  'train.rejection.off_alignment': 'Off the line',
+  'train.rejection.future_time': 'Terminal clock is wrong',
+  'train.remedy.poor_accuracy':
+    'Poor GPS accuracy. Ask the driver to give the receiver a clear view of the sky.',
+  'train.remedy.off_alignment':
+    'Off the line. Check that the terminal is on the train and that the alignment covers this section.',
+  'train.remedy.future_time':
+    'The terminal’s clock is wrong. Ask the driver to set the time automatically.',
+  'train.remedy.noSignal':
+    'No signal for over a minute. Confirm the position by radio.',
+  'train.trackVsPlan': 'Track vs plan',
+  'train.sendOrder': 'Send order',
+  'train.callDriver': 'Call driver',
+  'train.settings': 'Track and wagons',
+  'train.noWagons': 'no wagons',
+  'train.wagons': '{lengthM} m, wagons on the {side} side',
+  'train.length': 'Train length in metres',
+  'train.wagonSide': 'Wagon side',
+  'train.wagonSideHint': 'The side of the locomotive that the wagons are on.',
+  'train.takeOffLine': 'Take off the line',
+  'train.takeOffLineTitle': 'Take {code} off the line?',
+  'train.takeOffLineMessage':
+    'Do this only when you know that the train has left the line. Other trains and crews are not warned of it until it reports a position again.',
+  'train.takeOffLineConfirm': 'It has left the line',
+};
