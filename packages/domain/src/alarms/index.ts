@@ -16,4 +16,5 @@ export {
   type TrainMovement,
 } from './evaluate-alarms.ts';
 export * from './line-occupancy.ts';
+export { isRangeBehind, measureGapM } from './range-distance.ts';
 export type { TrainOccupancy } from './train-occupancy.ts';

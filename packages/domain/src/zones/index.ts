@@ -1,1 +1,2 @@
+export * from './affected-trains.ts';
 export * from './zone-bounds.ts';

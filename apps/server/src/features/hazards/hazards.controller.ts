@@ -20,6 +20,8 @@ import {
   hazardQuerySchema,
   hazardSchema,
   type Page,
+  type UnwarnedTrain,
+  unwarnedTrainSchema,
 } from '@railhead/contracts';
 import { EntityManager } from 'typeorm';
 
@@ -33,13 +35,15 @@ import {
 import { getHazard, listHazards } from './hazard-queries.ts';
 import { HazardReportsService } from './hazard-reports.service.ts';
 import { HazardReviewsService } from './hazard-reviews.service.ts';
+import { UnwarnedTrainsService } from './unwarned-trains.service.ts';
 
 @Controller('hazards')
 export class HazardsController {
   constructor(
     private readonly manager: EntityManager,
     private readonly reports: HazardReportsService,
-    private readonly reviews: HazardReviewsService
+    private readonly reviews: HazardReviewsService,
+    private readonly unwarnedTrains: UnwarnedTrainsService
   ) {}
 
   @Post()
@@ -70,6 +74,17 @@ export class HazardsController {
     @IdParam() id: string
   ): Promise<Hazard> {
     return getHazard(this.manager, actor.lineId, id);
+  }
+
+  @Get(':id/unwarned-trains')
+  @AllowRoles('dispatcher')
+  @ResponseSchema(createPageSchema(unwarnedTrainSchema))
+  async listUnwarnedTrains(
+    @CurrentActor() { lineId }: LineActor,
+    @IdParam() id: string
+  ): Promise<Page<UnwarnedTrain>> {
+    const items = await this.unwarnedTrains.listUnwarnedTrains(lineId, id);
+    return { items, nextCursor: null };
   }
 
   @Post(':id/raise-risk')
