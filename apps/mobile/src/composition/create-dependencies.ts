@@ -7,6 +7,7 @@ import { createConfirmationStore } from '@/core/feedback/confirmation-store';
 import { createSnackbarStore } from '@/core/feedback/snackbar-store';
 import { LineCache } from '@/core/live-line/line-cache';
 import { LineSynchronizer } from '@/core/live-line/line-synchronizer';
+import { Outbox } from '@/core/outbox/outbox';
 import { createQueryClient } from '@/core/queries/query-client';
 import { createAppSocket } from '@/core/realtime/app-socket';
 import {
@@ -42,6 +43,14 @@ export function createUserDependencies(
       void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
   });
   const announcer = new Announcer(dependencies);
+  const outbox = new Outbox({
+    ...dependencies,
+    user,
+    api,
+    socket,
+    getServerNowMs: () => lineSynchronizer.getServerNowMs(),
+  });
+  outbox.watchSentItems(() => void queryClient.invalidateQueries());
   return {
     ...dependencies,
     user,
@@ -51,5 +60,6 @@ export function createUserDependencies(
     queryClient,
     lineSynchronizer,
     announcer,
+    outbox,
   };
 }

@@ -30,6 +30,7 @@ function startUserServices(dependencies: UserDependencies): () => void {
     confirmationStore,
     announcer,
     queryClient,
+    outbox,
   } = dependencies;
   void lineSynchronizer.restoreCache();
   const closeConnection =
@@ -38,7 +39,9 @@ function startUserServices(dependencies: UserDependencies): () => void {
       ...dependencies,
       onRefused: sessionStore.getState().refreshUser,
     });
+  const stopSending = outbox.startSending();
   return () => {
+    stopSending();
     closeConnection?.();
     announcer.cancelAll();
     confirmationStore.getState().dismissRequest();

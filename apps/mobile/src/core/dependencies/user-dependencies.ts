@@ -4,6 +4,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api/api-client';
 import type { Announcer } from '../feedback/announcer';
 import type { LineSynchronizer } from '../live-line/line-synchronizer';
+import type { Outbox } from '../outbox/outbox';
 import type { AppSocket } from '../realtime/app-socket';
 import type { AppDependencies } from './app-dependencies';
 import { createRequiredContext } from './create-required-context';
@@ -18,6 +19,7 @@ export interface UserDependencies extends AppDependencies {
   readonly queryClient: QueryClient;
   readonly lineSynchronizer: LineSynchronizer;
   readonly announcer: Announcer;
+  readonly outbox: Outbox;
 }
 
 export const [UserDependenciesProvider, useUserDependencies] =
