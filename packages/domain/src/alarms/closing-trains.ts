@@ -13,6 +13,8 @@ const MIN_CLOSING_SPEED_KMH = 3;
 const MIN_ALARM_SPEED_KMH = 15;
 const MIN_ALARM_DISTANCE_M = 500;
 const ALARM_LEAD_TIME_SECONDS = 60;
+/** Keeps the warning ahead of the alarm where the alarm distance nears 2 km. */
+const WARNING_LEAD_TIME_SECONDS = 75;
 
 export interface ClosingPair {
   /** The train at the lower chainage. */
@@ -31,24 +33,19 @@ function getAlarmDistanceM(closingSpeedKmh: number): number {
   );
 }
 
-/** A train for which `mayHaveStopped` holds never counts as moving away. */
-function measureClosingSpeedKmh(
-  [lower, upper]: readonly [TrainOccupancy, TrainOccupancy],
-  mayHaveStopped: (train: TrainOccupancy) => boolean
-): number {
-  const getContributionKmh = (train: TrainOccupancy, sign: number): number => {
-    const speedKmh = sign * train.position.velocityKmh;
-    return mayHaveStopped(train) ? Math.max(0, speedKmh) : speedKmh;
-  };
-  return getContributionKmh(lower, 1) + getContributionKmh(upper, -1);
+function getWarningDistanceM(closingSpeedKmh: number): number {
+  return Math.max(
+    WARNING_DISTANCE_M,
+    (closingSpeedKmh * WARNING_LEAD_TIME_SECONDS) / KMH_PER_M_PER_SECOND
+  );
 }
 
-function isUnobserved(train: TrainOccupancy): boolean {
-  return train.status !== 'live';
-}
-
-function isObstacle(train: TrainOccupancy): boolean {
-  return train.status === 'stale' || train.status === 'overdue_in_tunnel';
+/** A stale or overdue train may have stopped, so it never counts as moving away. */
+function getApproachSpeedKmh(train: TrainOccupancy, sign: 1 | -1): number {
+  const speedKmh = sign * train.position.velocityKmh;
+  const isObstacle =
+    train.status === 'stale' || train.status === 'overdue_in_tunnel';
+  return isObstacle ? Math.max(0, speedKmh) : speedKmh;
 }
 
 /** Two trains that entered a tunnel by one portal are ordered by entry time. */
@@ -56,7 +53,7 @@ function isLowerTrain(a: TrainOccupancy, b: TrainOccupancy): boolean {
   if (!intersectsRange(a, b)) return a.fromKm < b.fromKm;
   const { direction, km, lastKnownAt } = a.position;
   const sharesPortal =
-    isUnobserved(a) && isUnobserved(b) && direction === b.position.direction;
+    a.isEstimated && b.isEstimated && direction === b.position.direction;
   if (!sharesPortal) return km <= b.position.km;
   const isFollowing = lastKnownAt > b.position.lastKnownAt;
   return direction === 'up' ? isFollowing : !isFollowing;
@@ -69,26 +66,26 @@ export function findClosingPair(
 ): ClosingPair | null {
   if (!intersectsTrack(a.track, b.track)) return null;
   const [lower, upper] = isLowerTrain(a, b) ? [a, b] : [b, a];
-  const closingSpeedKmh = measureClosingSpeedKmh([lower, upper], isUnobserved);
+  const lowerSpeedKmh = getApproachSpeedKmh(lower, 1);
+  const upperSpeedKmh = getApproachSpeedKmh(upper, -1);
+  const alarmSpeedKmh = lowerSpeedKmh + upperSpeedKmh;
+  // Without two current positions, a warning does not rely on a train moving away.
+  const closingSpeedKmh =
+    a.isEstimated || b.isEstimated
+      ? Math.max(alarmSpeedKmh, lowerSpeedKmh, upperSpeedKmh)
+      : alarmSpeedKmh;
   if (closingSpeedKmh < MIN_CLOSING_SPEED_KMH) return null;
 
   const distanceM = measureGapM(a.projectedRange, b.projectedRange);
   const pair = { lower, upper, distanceM, closingSpeedKmh };
-  const alarmSpeedKmh = measureClosingSpeedKmh([lower, upper], isObstacle);
   if (
     alarmSpeedKmh >= MIN_ALARM_SPEED_KMH &&
     measureGapM(a, b) < getAlarmDistanceM(alarmSpeedKmh)
   ) {
     return { ...pair, level: 'alarm' };
   }
-  const warningDistanceM = Math.max(
-    WARNING_DISTANCE_M,
-    getAlarmDistanceM(closingSpeedKmh)
-  );
-  return {
-    ...pair,
-    level: distanceM < warningDistanceM ? 'warning' : 'distant',
-  };
+  const isNear = distanceM < getWarningDistanceM(closingSpeedKmh);
+  return { ...pair, level: isNear ? 'warning' : 'distant' };
 }
 
 /** The pairs at warning or alarm level, found by one sweep along the line. */
@@ -99,10 +96,7 @@ export function listClosingPairs(
     0,
     ...trains.map((train) => Math.abs(train.position.velocityKmh))
   );
-  const searchDistanceM = Math.max(
-    WARNING_DISTANCE_M,
-    getAlarmDistanceM(2 * maxSpeedKmh)
-  );
+  const searchDistanceM = getWarningDistanceM(2 * maxSpeedKmh);
   const sortedTrains = [...trains].sort(
     (a, b) => a.projectedRange.fromKm - b.projectedRange.fromKm
   );

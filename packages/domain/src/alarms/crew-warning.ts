@@ -36,7 +36,7 @@ function assessTrain(
   const { speedKmh, velocityKmh } = train.position;
   const threat = { train, distanceM, arrivalSeconds: null };
 
-  if (train.status !== 'live' || speedKmh === null) {
+  if (train.isEstimated || speedKmh === null) {
     return isNear ? { ...threat, kind: 'unknown' } : null;
   }
   if (velocityKmh === 0) return isNear ? { ...threat, kind: 'standing' } : null;

@@ -18,8 +18,9 @@ import {
 import { joinRanges } from './range-distance.ts';
 
 const TUNNEL_EXIT_TOLERANCE_MS = 3 * MS_PER_MINUTE;
-/** A position younger than this is current, and is not extrapolated. */
+/** A younger position is not extrapolated. */
 const PROJECTION_DELAY_MS = 3 * MS_PER_SECOND;
+const MAX_CURRENT_AGE_MS = 15 * MS_PER_SECOND;
 
 export interface TrainFormation {
   readonly id: string;
@@ -33,6 +34,8 @@ export interface TrainFormation {
 export interface TrainOccupancy extends Occupancy, TrainFormation {
   readonly position: TrainPosition;
   readonly status: 'live' | 'stale' | 'in_tunnel' | 'overdue_in_tunnel';
+  /** The train is not live, or has been silent for over 15 s. */
+  readonly isEstimated: boolean;
   /** The occupied range, extended at the last velocity since the last known position. */
   readonly projectedRange: ChainageRange;
 }
@@ -114,6 +117,7 @@ export function resolveTrainOccupancy(
 ): TrainOccupancy {
   const { status, range } = locateLocomotive(position, context);
   const { fromKm, toKm } = extendByWagons(range, train);
+  const silenceMs = context.nowMs - Date.parse(position.receivedAt);
   const projectedKm = projectChainage(position, context.nowMs);
   return {
     id: train.id,
@@ -125,6 +129,7 @@ export function resolveTrainOccupancy(
     toKm,
     position,
     status,
+    isEstimated: status !== 'live' || silenceMs > MAX_CURRENT_AGE_MS,
     projectedRange: extendByWagons(
       joinRanges(range, createRange(projectedKm)),
       train

@@ -5,14 +5,15 @@ import { measureOffsetM, MS_PER_SECOND } from '../common/index.ts';
 export const KMH_PER_M_PER_SECOND = 3.6;
 
 const WINDOW_MS = 10 * MS_PER_SECOND;
-const MIN_SAMPLE_COUNT = 3;
+/** Kept regardless of age, so that the first fixes after a gap are not judged alone. */
+const RETAINED_SAMPLE_COUNT = 5;
 /** Bounds the sample count for receivers that report faster than 1 Hz. */
 const MIN_SAMPLE_INTERVAL_MS = 900;
 const PRECISE_SAMPLE_COUNT = 4;
 /** The scatter of an RTK receiver, whose fixes need no longer window. */
 const PRECISE_SCATTER_M = 0.05;
-/** A shorter displacement is within the error of one accepted fix. */
-const MIN_DISPLACEMENT_M = 10;
+/** The worst accuracy of an accepted fix. */
+const FIX_ERROR_M = 10;
 const MIN_VELOCITY_KMH = 3;
 
 export interface VelocitySample {
@@ -56,12 +57,24 @@ function fitSamples(samples: readonly VelocitySample[]): LinearFit | null {
 function findSignificantFit(
   samples: readonly VelocitySample[]
 ): LinearFit | null {
-  if (samples.length >= MIN_SAMPLE_COUNT) {
-    const recentFit = fitSamples(samples.slice(-PRECISE_SAMPLE_COUNT));
-    if (recentFit && recentFit.scatterM <= PRECISE_SCATTER_M) return recentFit;
+  const preciseFit = fitSamples(samples.slice(-PRECISE_SAMPLE_COUNT));
+  // Two samples have no scatter to judge.
+  if (
+    samples.length > 2 &&
+    preciseFit &&
+    preciseFit.scatterM <= PRECISE_SCATTER_M
+  ) {
+    return preciseFit;
   }
-  const fit = fitSamples(samples);
-  return fit && fit.displacementM >= MIN_DISPLACEMENT_M ? fit : null;
+
+  const newestMs = samples.at(-1)?.timeMs ?? 0;
+  const windowFit = fitSamples(
+    samples.filter(({ timeMs }) => newestMs - timeMs <= WINDOW_MS)
+  );
+  if (windowFit && windowFit.displacementM >= 2 * FIX_ERROR_M) return windowFit;
+
+  const fullFit = fitSamples(samples);
+  return fullFit && fullFit.displacementM >= FIX_ERROR_M ? fullFit : null;
 }
 
 /** Appends the newest `sample` and drops the samples that left the window. */
@@ -81,7 +94,7 @@ export function appendVelocitySample(
   return candidates.filter(
     ({ timeMs }, index) =>
       sample.timeMs - timeMs <= WINDOW_MS ||
-      index >= candidates.length - MIN_SAMPLE_COUNT
+      index >= candidates.length - RETAINED_SAMPLE_COUNT
   );
 }
 

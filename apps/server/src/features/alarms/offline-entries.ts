@@ -17,6 +17,7 @@ import {
 } from 'typeorm';
 
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
+import { listWorkSitesEndedAfter } from '../work-sites/work-site-queries.ts';
 import { ProtectionZoneEntity } from '../zones/zone.entities.ts';
 import { AlarmEntity } from './alarm.entity.ts';
 import type { AlarmRecords } from './alarm-summary.ts';
@@ -36,9 +37,15 @@ async function addAreasEndedAfter(
     lineId,
     liftedAt: MoreThan(instant),
   });
+  const endedWorkSites = await listWorkSitesEndedAfter(
+    manager,
+    lineId,
+    instant
+  );
   return {
     ...records,
     zones: [...records.zones, ...liftedZones],
+    workSites: [...records.workSites, ...endedWorkSites],
   };
 }
 
