@@ -11,17 +11,16 @@ import {
   type TrainSettings,
   type UpdateTrain,
 } from '@railhead/contracts';
-import { compact } from 'es-toolkit';
 import { EntityManager } from 'typeorm';
 import { z } from 'zod';
 
 import { type Actor, assertLineAccess } from '../../core/access/actor.ts';
 import { type PageOrder, readPage } from '../../core/database/read-page.ts';
 import { NotFoundError } from '../../core/errors/request-error.ts';
-import { getLineRoom, getUserRoom } from '../../core/realtime/rooms.ts';
 import type { WriteRequest } from '../../core/writes/write-request.ts';
 import { WriteRunner } from '../../core/writes/write-runner.ts';
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
+import { publishTrain } from './publish-train.ts';
 import { TrainEntity } from './train.entities.ts';
 import { assertTrainValid } from './train-checks.ts';
 import { getTrain } from './train-queries.ts';
@@ -45,20 +44,6 @@ function getVisibilityCondition({ lineId }: Actor): { lineId?: string } {
 function describeTrain({ code, driverName, active }: Train): string {
   if (!active) return `train ${code} (deactivated)`;
   return `train ${code} (${driverName === null ? 'no driver' : `driver ${driverName}`})`;
-}
-
-function publishTrain(
-  transaction: LineTransaction,
-  train: Train,
-  previousDriverId: string | null
-): void {
-  transaction.publishEvent([getLineRoom(train.lineId)], 'train:changed', {
-    train,
-  });
-  if (train.driverUserId === previousDriverId) return;
-  // The snapshot of a driver holds the orders and alarms of their train.
-  const driverIds = compact([previousDriverId, train.driverUserId]);
-  transaction.publishEvent(driverIds.map(getUserRoom), 'line:changed', {});
 }
 
 async function applyTrainUpdate(
