@@ -95,7 +95,6 @@ function indexSegments(segments: readonly Segment[]): Flatbush {
   return tree;
 }
 
-/** Build one index for each version of a line: building is the costly step. */
 export function createAlignmentIndex(
   alignment: readonly AlignmentPoint[]
 ): AlignmentIndex {
@@ -127,4 +126,17 @@ export function createAlignmentIndex(
         : { km: roundChainage(nearest.km), offsetM };
     },
   };
+}
+
+const cachedIndexes = new WeakMap<readonly AlignmentPoint[], AlignmentIndex>();
+
+/** Building an index is the costly step, so each alignment array is indexed once. */
+export function getAlignmentIndex({
+  alignment,
+}: {
+  readonly alignment: readonly AlignmentPoint[];
+}): AlignmentIndex {
+  const index = cachedIndexes.get(alignment) ?? createAlignmentIndex(alignment);
+  cachedIndexes.set(alignment, index);
+  return index;
 }

@@ -101,6 +101,13 @@ function applySurfaceFix(
   };
 }
 
+/** Continues from a position whose history is unknown, keeping its direction. */
+export function restoreTrackingState(position: TrainPosition): TrackingState {
+  const { direction, km } = position;
+  const heading = direction && { direction, furthestKm: km };
+  return { position, motion: { ...EMPTY_MOTION, heading } };
+}
+
 /** The position reducer. Returns `state` itself unless `fix` is newer than it. */
 export function applyFix(
   state: TrackingState | null,

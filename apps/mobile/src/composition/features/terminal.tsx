@@ -1,3 +1,38 @@
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
+
+import { useUserDependencies } from '@/core/dependencies/user-dependencies';
+import { ServerFixRepository } from '@/features/terminal/data/server-fix-repository';
+import { createTerminalStore } from '@/features/terminal/presentation/stores/terminal-store';
+import {
+  TerminalStoreProvider,
+  useOwnTrain,
+} from '@/features/terminal/presentation/use-terminal';
+
 import type { FeatureWiring } from '../feature-wiring';
 
-export const terminalWiring: readonly FeatureWiring[] = [];
+function TerminalProvider({ children }: PropsWithChildren): ReactNode {
+  const dependencies = useUserDependencies();
+  const { socket, api, system } = dependencies;
+  const [store] = useState(() =>
+    createTerminalStore(dependencies, new ServerFixRepository(socket, api))
+  );
+  const trainId = useOwnTrain()?.id;
+
+  useEffect(() => system.acquireWakeLock(), [system]);
+  useEffect(() => {
+    if (trainId) return store.getState().startSharing(trainId);
+  }, [store, trainId]);
+
+  return (
+    <TerminalStoreProvider value={store}>{children}</TerminalStoreProvider>
+  );
+}
+
+export const terminalWiring: readonly FeatureWiring[] = [
+  { roles: ['driver'], Provider: TerminalProvider },
+];

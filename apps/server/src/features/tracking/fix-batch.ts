@@ -3,6 +3,7 @@ import {
   applyFix,
   assessFix,
   type FixReading,
+  getAlignmentIndex,
   type TrackingState,
   type TrainMovement,
   type TrainPosition,
@@ -10,7 +11,7 @@ import {
 
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
 import { createFixRow, type FixRow } from './fix-rows.ts';
-import { getAlignmentIndex, type LineContext } from './line-context.ts';
+import type { LineContext } from './line-context.ts';
 import type { TrainState } from './train-state-store.ts';
 
 const EMPTY_STATE = {

@@ -3,6 +3,7 @@ import type { Line } from '@railhead/contracts';
 import {
   applyFix,
   type FixReading,
+  getAlignmentIndex,
   locateReading,
   type TrackingState,
 } from '@railhead/domain';
@@ -13,7 +14,6 @@ import { AlarmEvaluator } from '../alarms/alarm-evaluator.ts';
 import { LineReader } from '../lines/line-reader.ts';
 import type { FixSubmission } from './fix-ingest.service.ts';
 import { createFixRow, type FixRow, insertFixRows } from './fix-rows.ts';
-import { getAlignmentIndex } from './line-context.ts';
 import { PositionFixEntity } from './position-fix.entity.ts';
 
 /** Enough stored fixes to continue the speed window across two requests. */

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import type { Line } from '@railhead/contracts';
-import { type AlignmentIndex, createAlignmentIndex } from '@railhead/domain';
 
 import { getRoleRoom, getUnitRoom } from '../../core/realtime/rooms.ts';
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
@@ -15,16 +14,6 @@ export interface LineContext {
   readonly driverIdsByTrain: ReadonlyMap<string, string | null>;
   /** The recipients of positions other than dispatchers. */
   readonly fieldRooms: readonly string[];
-}
-
-const alignmentIndexes = new WeakMap<Line, AlignmentIndex>();
-
-/** `LineReader` returns one object for each version, so each is indexed once. */
-export function getAlignmentIndex(line: Line): AlignmentIndex {
-  const index =
-    alignmentIndexes.get(line) ?? createAlignmentIndex(line.alignment);
-  alignmentIndexes.set(line, index);
-  return index;
 }
 
 async function listFieldRooms({

@@ -1,0 +1,50 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Unsubscribe } from '@/core/adapters/system';
+
+import type { FixRepository } from '../../domain/fix-repository';
+import {
+  type SharingDependencies,
+  SharingSession,
+  type SharingState,
+} from '../../domain/sharing-session';
+
+export interface TerminalStore extends SharingState {
+  /** Shares the position of the device as that of `trainId`. */
+  startSharing(trainId: string): Unsubscribe;
+  retryLocation(): void;
+}
+
+const IDLE_STATE: SharingState = {
+  access: 'pending',
+  position: null,
+  newestReading: null,
+  hasStorageFailure: false,
+};
+
+export function createTerminalStore(
+  dependencies: SharingDependencies,
+  repository: FixRepository
+): StoreApi<TerminalStore> {
+  let session: SharingSession | null = null;
+  return createStore<TerminalStore>((setState) => ({
+    ...IDLE_STATE,
+
+    startSharing(trainId) {
+      session = new SharingSession({
+        ...dependencies,
+        repository,
+        trainId,
+        onChange: setState,
+      });
+      const stopSession = session.startSession();
+      return () => {
+        stopSession();
+        session = null;
+        setState(IDLE_STATE);
+      };
+    },
+
+    retryLocation: () => void session?.watcher.checkAccess(),
+  }));
+}
