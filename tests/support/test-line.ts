@@ -33,7 +33,7 @@ const TEST_LINE = {
   tunnels: [{ name: 'Pine Tunnel', fromKm: 15.3, toKm: 16.9 }],
 };
 
-interface RunningServer {
+export interface RunningServer {
   readonly admin: ApiSession;
   signIn(email: string): Promise<ApiSession>;
 }

@@ -1,7 +1,14 @@
-import { createTestCrew, createTestLine } from './test-line.ts';
+import type { ConstructionPlan, CreatePlan } from '@railhead/contracts';
+import type { ApiSession } from '@railhead/dev-support/api-session';
+
+import {
+  createTestCrew,
+  createTestLine,
+  type RunningServer,
+} from './test-line.ts';
 
 /** `time` is `HH:mm` in the zone of the test line; the default `date` is the test clock's. */
-export function toLineInstant(time, date = '2027-01-08') {
+export function toLineInstant(time: string, date = '2027-01-08') {
   return new Date(`${date}T${time}:00+08:00`).toISOString();
 }
 
@@ -13,7 +20,7 @@ export const WEEKLY_PLAN_FIELDS = {
 };
 
 /** A submitted daily plan for 10:00-12:00, which starts one hour after the test clock. */
-export function createPlanInput(overrides = {}) {
+export function createPlanInput(overrides?: Partial<CreatePlan>) {
   return {
     type: 'daily',
     startAt: toLineInstant('10:00'),
@@ -30,17 +37,23 @@ export function createPlanInput(overrides = {}) {
 }
 
 /** A test line with its dispatcher and one construction unit's `crew` session. */
-export async function createTestLineWithCrew(server) {
+export async function createTestLineWithCrew(server: RunningServer) {
   const { line, dispatcher } = await createTestLine(server);
   return { line, dispatcher, crew: await createTestCrew(server, line) };
 }
 
-export function submitTestPlan(crew, overrides) {
+export function submitTestPlan(
+  crew: ApiSession,
+  overrides?: Partial<CreatePlan>
+): Promise<ConstructionPlan> {
   return crew.postJson('/plans', createPlanInput(overrides));
 }
 
 /** Requires an uploaded seal. The id of a daily plan is also that of its work site. */
-export async function approveTestPlan({ crew, dispatcher }, overrides) {
+export async function approveTestPlan(
+  { crew, dispatcher }: Record<'crew' | 'dispatcher', ApiSession>,
+  overrides?: Partial<CreatePlan>
+): Promise<ConstructionPlan> {
   const plan = await submitTestPlan(crew, overrides);
   return dispatcher.postJson(`/plans/${plan.id}/approve`);
 }

@@ -66,11 +66,15 @@ test('pages of plans with the same start contain each plan once', async () => {
   );
 });
 
-test('the pending count includes only submitted plans', async () => {
+test('the pending count includes only submitted plans that have not ended', async () => {
   const { crew, dispatcher } = await createTestLineWithCrew(server);
   await submitTestPlan(crew);
   await submitTestPlan(crew, { status: 'draft' });
   await approveTestPlan({ crew, dispatcher });
+  await submitTestPlan(crew, {
+    startAt: toLineInstant('08:00'),
+    endAt: toLineInstant('09:00'),
+  });
   expect(await dispatcher.getJson('/plans/pending-count')).toEqual({
     count: 1,
   });

@@ -13,6 +13,8 @@ interface AppDialogProps extends PropsWithChildren {
   readonly title: string;
   /** The confirming button, shown beside Cancel. */
   readonly action?: ReactNode;
+  /** Replaces "Cancel" where that word would be ambiguous. */
+  readonly dismissLabel?: string;
   readonly onDismiss: () => void;
 }
 
@@ -20,6 +22,7 @@ interface AppDialogProps extends PropsWithChildren {
 export function AppDialog({
   title,
   action,
+  dismissLabel = formatMessage('common.cancel'),
   onDismiss,
   children,
 }: AppDialogProps): ReactNode {
@@ -45,7 +48,7 @@ export function AppDialog({
           <ButtonRow>
             <AppButton
               variant="secondary"
-              label={formatMessage('common.cancel')}
+              label={dismissLabel}
               onPress={onDismiss}
             />
             {action}

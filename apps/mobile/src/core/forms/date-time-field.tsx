@@ -65,17 +65,22 @@ export function InstantField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
-}: BoundFieldProps<Values, Output>): ReactNode {
+  onChange,
+}: BoundFieldProps<Values, Output> & {
+  readonly onChange?: (instant: string) => void;
+}): ReactNode {
   const { timeZone } = useLine();
   const { field, fieldState } = useController({ control, name });
   const date = getLocalDate(field.value, timeZone);
   const time = formatTime(field.value, timeZone, 'time');
 
   const setInstant = (newDate: string, newTime: string): void => {
-    field.onChange(
-      toIsoInstant(resolveLocalTimeMs(newDate, newTime, timeZone))
+    const instant = toIsoInstant(
+      resolveLocalTimeMs(newDate, newTime, timeZone)
     );
+    field.onChange(instant);
     field.onBlur();
+    onChange?.(instant);
   };
 
   return (

@@ -13,13 +13,15 @@ import {
 import {
   intersectsOccupancy,
   overlapsPlan,
+  toIsoInstant,
   toMillimetres,
 } from '@railhead/domain';
 import { omit } from 'es-toolkit';
-import { EntityManager, IsNull, Not } from 'typeorm';
+import { EntityManager, IsNull, MoreThan, Not } from 'typeorm';
 import { z } from 'zod';
 
 import type { LineActor } from '../../core/access/actor.ts';
+import { Clock } from '../../core/clock/clock.ts';
 import { readPage } from '../../core/database/read-page.ts';
 import { DispatchOrderEntity } from '../orders/order.entities.ts';
 import { listActiveZones } from '../zones/zone-queries.ts';
@@ -38,7 +40,10 @@ const keySchema = z.object({ startAt: instantSchema, id: idSchema });
 
 @Injectable()
 export class PlanReader {
-  constructor(private readonly manager: EntityManager) {}
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly clock: Clock
+  ) {}
 
   listPlans(
     actor: LineActor,
@@ -67,10 +72,12 @@ export class PlanReader {
     return readPage(builder, query, { keySchema, direction: 'ASC' });
   }
 
+  /** Excludes plans that have ended, which can no longer be approved. */
   async countPendingPlans(lineId: string): Promise<PendingPlanCount> {
     const count = await this.manager.countBy(ConstructionPlanEntity, {
       lineId,
       status: 'submitted',
+      endAt: MoreThan(toIsoInstant(this.clock.getNowMs())),
     });
     return { count };
   }

@@ -1,0 +1,14 @@
+import { getLocalDate, type TimeRange } from '@railhead/domain';
+
+import { formatTime } from '@/core/i18n/format-time';
+
+/** Formats as `Fri 8 Jan 10:00–12:00`, with the end's date when it differs. */
+export function formatPeriod(
+  { startAt, endAt }: TimeRange,
+  timeZone: string
+): string {
+  const start = formatTime(startAt, timeZone, 'dateTime');
+  return getLocalDate(startAt, timeZone) === getLocalDate(endAt, timeZone)
+    ? `${start}–${formatTime(endAt, timeZone, 'time')}`
+    : `${start} – ${formatTime(endAt, timeZone, 'dateTime')}`;
+}
