@@ -11,6 +11,10 @@ export const FIX_REJECTION_REASONS = [
   'future_time',
 ] as const;
 export type FixRejectionReason = (typeof FIX_REJECTION_REASONS)[number];
+export type LocationRejectionReason = Exclude<
+  FixRejectionReason,
+  'future_time'
+>;
 
 /** A GNSS reading, before it is accepted or rejected. */
 export interface FixReading extends Coordinates {
@@ -18,15 +22,15 @@ export interface FixReading extends Coordinates {
   readonly accuracyM?: number | null;
 }
 
-export type FixAssessment =
+type FixAssessment<Reason> =
   | { readonly accepted: true; readonly km: number }
-  | { readonly accepted: false; readonly reason: FixRejectionReason };
+  | { readonly accepted: false; readonly reason: Reason };
 
 /** Applies the accuracy and offset limits, which need no trusted clock. */
 export function locateReading(
   alignmentIndex: AlignmentIndex,
   reading: FixReading
-): FixAssessment {
+): FixAssessment<LocationRejectionReason> {
   const accuracyM = reading.accuracyM ?? Infinity;
   if (accuracyM < 0 || accuracyM > MAX_FIX_ACCURACY_M) {
     return { accepted: false, reason: 'poor_accuracy' };
@@ -41,7 +45,7 @@ export function assessFix(
   alignmentIndex: AlignmentIndex,
   reading: FixReading,
   nowMs: number
-): FixAssessment {
+): FixAssessment<FixRejectionReason> {
   if (Date.parse(reading.time) - nowMs > MAX_CLOCK_SKEW_MS) {
     return { accepted: false, reason: 'future_time' };
   }

@@ -2,7 +2,7 @@ import type { Line } from '@railhead/contracts';
 import {
   applyFix,
   type FixReading,
-  type FixRejectionReason,
+  type LocationRejectionReason,
   getAlignmentIndex,
   locateReading,
   MAX_CLOCK_SKEW_MS,
@@ -25,7 +25,7 @@ interface ReadingContext {
 
 type ReadingOutcome =
   | { readonly accepted: true; readonly position: TrainPosition }
-  | { readonly accepted: false; readonly reason: FixRejectionReason };
+  | { readonly accepted: false; readonly reason: LocationRejectionReason };
 
 /**
  * Derives the position of the terminal's own train with the server's rules. It

@@ -1,4 +1,4 @@
-import type { FixRejectionReason, TrainPosition } from '@railhead/domain';
+import type { LocationRejectionReason, TrainPosition } from '@railhead/domain';
 
 import type { LocationReading } from '@/core/adapters/location';
 import type { Unsubscribe } from '@/core/adapters/system';
@@ -14,7 +14,7 @@ interface ReadingSummary {
   /** Server time. */
   readonly receivedAtMs: number;
   readonly accuracyM: number | null;
-  readonly rejectionReason: FixRejectionReason | null;
+  readonly rejectionReason: LocationRejectionReason | null;
 }
 
 export interface SharingState {
@@ -27,7 +27,12 @@ export interface SharingState {
 
 export type SharingDependencies = Pick<
   UserDependencies,
-  'clock' | 'system' | 'locationSource' | 'fileStorage' | 'lineSynchronizer'
+  | 'clock'
+  | 'system'
+  | 'notifier'
+  | 'locationSource'
+  | 'fileStorage'
+  | 'lineSynchronizer'
 >;
 
 interface SharingOptions extends SharingDependencies {
@@ -42,6 +47,7 @@ export class SharingSession {
   private readonly tracker: OwnPositionTracker;
   private readonly uploader: FixUploader;
   private hasOwnPosition = false;
+  private hasRequestedNotifications = false;
 
   constructor(private readonly options: SharingOptions) {
     const { trainId, fileStorage, onChange } = options;
@@ -54,7 +60,7 @@ export class SharingSession {
     this.watcher = new LocationWatcher({
       ...options,
       onReading: (reading) => this.handleReading(reading),
-      onAccessChange: (access) => onChange({ access }),
+      onAccessChange: (access) => this.handleAccessChange(access),
     });
   }
 
@@ -77,6 +83,14 @@ export class SharingSession {
     const { lineSynchronizer, trainId, onChange } = this.options;
     const { liveLine } = lineSynchronizer.store.getState();
     onChange({ position: liveLine?.positions[trainId] ?? null });
+  }
+
+  private handleAccessChange(access: LocationAccess): void {
+    this.options.onChange({ access });
+    if (this.hasRequestedNotifications) return;
+    // Android shows one permission prompt at a time, so this one follows the location prompt.
+    this.hasRequestedNotifications = true;
+    void this.options.notifier.requestPermission();
   }
 
   private handleReading(reading: LocationReading): void {
