@@ -4,16 +4,27 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState, Screen } from '@/core/components';
+import { Card, EmptyState, Screen } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { spacing } from '@/core/theme/theme';
 import { createThemedStyles } from '@/core/theme/use-app-theme';
+import { TripProgress } from '@/features/running-plans/presentation/components/trip-progress';
 
 import { useOwnTrain } from '../../use-terminal';
 import { TerminalHeader } from './_header';
 import { LineAhead } from './_line-ahead';
 import { LiveValues } from './_live-values';
 import { TerminalNotices } from './_notices';
+import { useOwnPosition } from './_use-gps-state';
+
+function CurrentTrip({ trainId }: { readonly trainId: string }): ReactNode {
+  const { position, isCurrent } = useOwnPosition();
+  return (
+    <Card>
+      <TripProgress trainId={trainId} position={isCurrent ? position : null} />
+    </Card>
+  );
+}
 
 function TrainTerminal({ train }: { readonly train: Train }): ReactNode {
   const styles = useStyles();
@@ -32,6 +43,7 @@ function TrainTerminal({ train }: { readonly train: Train }): ReactNode {
         <TerminalNotices />
         <LiveValues />
         <LineAhead train={train} />
+        <CurrentTrip trainId={train.id} />
       </ScrollView>
     </View>
   );
