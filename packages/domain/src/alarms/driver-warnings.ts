@@ -19,23 +19,29 @@ import type { TrainOccupancy } from './train-occupancy.ts';
 const LEVELS_BY_URGENCY = ['alarm', 'warning', 'notice'] as const;
 export type WarningLevel = (typeof LEVELS_BY_URGENCY)[number];
 
-export type DriverWarning = {
+interface WarningBase {
   readonly level: WarningLevel;
   /** The least that the distance can be. */
   readonly distanceM: number;
-} & (
-  | {
-      readonly kind: 'area';
-      readonly area: ProtectedArea;
-      readonly relation: 'inside' | 'ahead' | 'nearby';
-    }
-  | {
-      readonly kind: 'train';
-      readonly otherTrain: TrainOccupancy;
-      readonly closingSpeedKmh: number;
-    }
-  | { readonly kind: 'tunnel_overdue' }
-);
+}
+
+export interface AreaWarning extends WarningBase {
+  readonly kind: 'area';
+  readonly area: ProtectedArea;
+  readonly relation: 'inside' | 'ahead' | 'nearby';
+}
+
+export interface TrainWarning extends WarningBase {
+  readonly kind: 'train';
+  readonly otherTrain: TrainOccupancy;
+  readonly closingSpeedKmh: number;
+}
+
+interface TunnelWarning extends WarningBase {
+  readonly kind: 'tunnel_overdue';
+}
+
+export type DriverWarning = AreaWarning | TrainWarning | TunnelWarning;
 
 /** Null when the train may move either way: stopped, reversing or unknown. */
 function getLookaheadDirection({ position }: TrainOccupancy): Direction | null {
@@ -65,7 +71,7 @@ function getLookaheadRange(
 function createAreaWarning(
   train: TrainOccupancy,
   area: ProtectedArea
-): DriverWarning {
+): AreaWarning {
   const isAuthorised = area.authorisedTrainIds.includes(train.id);
   if (intersectsRange(train, area)) {
     const level = isAuthorised ? 'notice' : 'alarm';
@@ -82,10 +88,10 @@ function createAreaWarning(
   };
 }
 
-function listAreaWarnings(
+export function listAreaWarnings(
   train: TrainOccupancy,
   { areas, tunnels }: LineOccupancy
-): DriverWarning[] {
+): AreaWarning[] {
   const lookaheadRange = getLookaheadRange(train, tunnels);
   return areas
     .filter(

@@ -17,4 +17,4 @@ export {
 } from './evaluate-alarms.ts';
 export * from './line-occupancy.ts';
 export { isRangeBehind, measureGapM } from './range-distance.ts';
-export type { TrainOccupancy } from './train-occupancy.ts';
+export { extendByWagons, type TrainOccupancy } from './train-occupancy.ts';

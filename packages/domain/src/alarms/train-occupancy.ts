@@ -45,7 +45,7 @@ export interface OccupancyContext {
   readonly nowMs: number;
 }
 
-function extendByWagons(
+export function extendByWagons(
   { fromKm, toKm }: ChainageRange,
   { lengthM, wagonSide }: TrainFormation
 ): ChainageRange {

@@ -25,6 +25,7 @@ import { formatTime } from '@/core/i18n/format-time';
 import { useLine, useLiveLine } from '@/core/live-line/use-live-line';
 import { useUser } from '@/core/session/use-user';
 import { useNowMs } from '@/core/time/use-now-ms';
+import { CrewWarning } from '@/features/alarms/presentation/components/crew-warning';
 import { PlanStatusPill } from '@/features/construction-plans/presentation/components/plan-row';
 import { formatPeriod } from '@/features/construction-plans/presentation/format-period';
 
@@ -58,6 +59,7 @@ export function TodayScreen(): ReactNode {
       subtitle={formatTime(nowMs, timeZone, 'date')}
       headerActions={<ConnectionPill />}
     >
+      <CrewWarning />
       {currentSites.map((workSite) => (
         <WorkSiteCard key={workSite.id} workSite={workSite}>
           <ButtonRow>

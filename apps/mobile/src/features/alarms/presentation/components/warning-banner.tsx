@@ -1,0 +1,132 @@
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '@/core/components';
+import { formatMessage } from '@/core/i18n/format-message';
+import { joinDetails } from '@/core/i18n/format-quantity';
+import { iconSizes, radii, spacing } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/use-app-theme';
+import { useBreakpoint } from '@/core/theme/use-breakpoint';
+
+import type { Alert } from '../../domain/alert';
+import { useAlerts, useAlertStore } from '../use-alerts';
+import { useDoubleTapGuard } from '../use-double-tap-guard';
+import { AcknowledgeButton } from './acknowledge-button';
+import { AlertText } from './alert-text';
+
+function PrimaryAlert({
+  alert,
+  children,
+}: PropsWithChildren<{ readonly alert: Alert }>): ReactNode {
+  const { tone, title, detail, value } = alert;
+  const { solid, onSolid } = useAppTheme().tones[tone];
+  const { isWide, isLandscape } = useBreakpoint();
+  const Icon = alert.level === 'notice' ? Info : TriangleAlert;
+  return (
+    <Column
+      gap="sm"
+      style={[
+        styles.primary,
+        isWide && styles.widePrimary,
+        { backgroundColor: solid },
+      ]}
+    >
+      <Row gap={isWide ? 'lg' : 'md'}>
+        <Icon size={isWide ? iconSizes.xl : iconSizes.lg} color={onSolid} />
+        <Column fill>
+          <AlertText
+            role="alert"
+            tone={tone}
+            variant={isWide ? 'headline' : 'title'}
+          >
+            {title}
+          </AlertText>
+          <AlertText
+            tone={tone}
+            variant={isWide ? 'body' : 'detail'}
+            numberOfLines={3}
+          >
+            {detail}
+          </AlertText>
+        </Column>
+        {value ? (
+          <AlertText
+            tone={tone}
+            variant={isWide ? 'display' : 'headline'}
+            style={styles.value}
+          >
+            {value}
+          </AlertText>
+        ) : null}
+        {isLandscape && children}
+      </Row>
+      {!isLandscape && children}
+    </Column>
+  );
+}
+
+function NextAlert({
+  alerts,
+}: {
+  readonly alerts: readonly Alert[];
+}): ReactNode {
+  const { tones } = useAppTheme();
+  const [alert, ...laterAlerts] = alerts;
+  if (!alert) return null;
+  const count = laterAlerts.length;
+  return (
+    <Row style={[styles.next, { backgroundColor: tones[alert.tone].solid }]}>
+      <AlertText tone={alert.tone} variant="strong" numberOfLines={1}>
+        {alert.title}
+      </AlertText>
+      <AlertText tone={alert.tone} variant="strong" style={styles.value}>
+        {joinDetails(
+          alert.value,
+          count > 0 && formatMessage('alert.showMore', { count })
+        )}
+      </AlertText>
+    </Row>
+  );
+}
+
+/** The warnings of a driver or a crew, above every screen and readable at arm's length. */
+export function WarningBanner(): ReactNode {
+  const alerts = useAlerts();
+  const acknowledgeAlert = useDoubleTapGuard(
+    useAlertStore().getState().acknowledgeAlert
+  );
+  const [alert, ...laterAlerts] = alerts;
+  if (!alert) return null;
+
+  const repeatingAlert = alerts.find(
+    ({ repeatIntervalMs }) => repeatIntervalMs
+  );
+  return (
+    <Column gap="xs" style={styles.banner}>
+      <PrimaryAlert alert={alert}>
+        {repeatingAlert && (
+          <AcknowledgeButton
+            tone={alert.tone}
+            onPress={() => acknowledgeAlert(repeatingAlert.id)}
+          />
+        )}
+      </PrimaryAlert>
+      <NextAlert alerts={laterAlerts} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  primary: { padding: spacing.md, borderRadius: radii.lg },
+  widePrimary: { paddingHorizontal: spacing.xl },
+  next: {
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
+  value: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+});
