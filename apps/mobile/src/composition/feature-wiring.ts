@@ -11,6 +11,8 @@ export interface FeatureWiring {
   readonly Provider?: ComponentType<PropsWithChildren>;
   /** A strip above every screen. */
   readonly Banner?: ComponentType;
+  /** Opens by itself on any screen, below the overlays. */
+  readonly Dialog?: ComponentType;
   /** Can cover every screen, but not the banners. */
   readonly Overlay?: ComponentType;
   readonly tabBadges?: Partial<Record<TabName, ComponentType>>;

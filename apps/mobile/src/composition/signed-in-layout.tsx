@@ -34,6 +34,7 @@ export function SignedInLayout(): ReactNode {
           contentStyle: { backgroundColor: colors.background },
         }}
       />
+      {features.map(({ Dialog }, index) => Dialog && <Dialog key={index} />)}
     </AppFrame>
   );
 

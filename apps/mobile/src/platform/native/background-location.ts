@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 

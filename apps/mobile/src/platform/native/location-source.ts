@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function';
 import * as Location from 'expo-location';
 
 import type { LocationSource } from '@/core/adapters/location';

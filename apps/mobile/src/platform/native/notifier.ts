@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function';
 import * as Notifications from 'expo-notifications';
 
 import type { LocalNotifier } from '@/core/adapters/feedback';

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise';
 
 type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 

@@ -1,6 +1,5 @@
 export const accountMessages = {
   'account.name': 'Name',
-  'account.email': 'Email',
   'account.role': 'Role',
   'account.noRole': 'Not assigned yet',
   'account.line': 'Line',
@@ -10,12 +9,13 @@ export const accountMessages = {
   'account.editContactPhone': 'Change your contact phone',
   'account.contactPhoneHint':
     'Used only to call you. Leave it empty to remove it.',
-  'account.noContactPhone': 'Add a number so that the dispatcher can call you',
+  'account.noContactPhone': 'Add a number for urgent calls',
   'account.contactPhoneUnavailable': 'Could not be loaded. Tap to try again.',
   'account.unsentItems': 'Unsent items',
   'account.unsentCount':
     '{count, plural, =0 {Everything has been sent} one {# item has not been sent} other {# items have not been sent}}',
   'account.signOutTitle': 'Sign out?',
+  'account.confirmSignOut': 'Yes, sign out',
   'account.signOutMessage': 'You will need a connection to sign in again.',
   'account.signOutDriverMessage':
     'This device will stop sharing your train’s position and will not receive orders or warnings.',
@@ -25,6 +25,7 @@ export const accountMessages = {
   'passkeys.title': 'Passkeys',
   'passkeys.description':
     'Sign in with your fingerprint, face or screen lock. Emailed codes keep working.',
+  'passkeys.unsupported': 'Passkeys cannot be added on this device.',
   'passkeys.add': 'Add a passkey',
   'passkeys.added': 'Passkey added',
   'passkeys.addFailed':

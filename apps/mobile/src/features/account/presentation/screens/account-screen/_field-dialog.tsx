@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
+import type { z } from 'zod';
+
+import { AppButton, AppDialog, Notice } from '@/core/components';
+import type { AppResult } from '@/core/errors/app-error';
+import { showFormError, TextField, useAppForm } from '@/core/forms';
+import { formatMessage } from '@/core/i18n/format-message';
+import { useApiMutation } from '@/core/queries/use-api-mutation';
+
+interface FieldDialogProps<Input extends FieldValues, Output> extends Pick<
+  TextInputProps,
+  'inputMode' | 'autoComplete'
+> {
+  readonly title: string;
+  readonly label: string;
+  readonly hint: string;
+  readonly name: FieldPath<Input>;
+  readonly schema: z.ZodType<Output, Input>;
+  readonly defaultValues: DefaultValues<Input>;
+  readonly saveValues: (values: Output) => AppResult<unknown>;
+  readonly onClose: () => void;
+}
+
+/** A dialog that edits and saves one text field. */
+export function FieldDialog<
+  Input extends FieldValues,
+  Output extends FieldValues,
+>({
+  title,
+  schema,
+  defaultValues,
+  saveValues,
+  onClose,
+  ...fieldProps
+}: FieldDialogProps<Input, Output>): ReactNode {
+  const form = useAppForm(schema, defaultValues);
+  const update = useApiMutation({
+    sendWrite: saveValues,
+    onSuccess: onClose,
+    onError: (error) => showFormError(form, error),
+  });
+  const submitForm = form.handleSubmit((values) => update.mutate(values));
+  const errorMessage = form.formState.errors.root?.message;
+
+  return (
+    <AppDialog
+      title={title}
+      onDismiss={onClose}
+      action={
+        <AppButton
+          label={formatMessage('common.save')}
+          isLoading={update.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <TextField
+        {...fieldProps}
+        autoFocus
+        control={form.control}
+        enterKeyHint="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+    </AppDialog>
+  );
+}
