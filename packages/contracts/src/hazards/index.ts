@@ -74,9 +74,8 @@ export const confirmZoneSchema = z
   .default({});
 export type ConfirmZone = z.infer<typeof confirmZoneSchema>;
 
-export const closeNoteSchema = createTextSchema(MAX_HAZARD_TEXT_LENGTH);
 export const closeHazardSchema = z
-  .object({ note: closeNoteSchema.optional() })
+  .object({ note: createTextSchema(MAX_HAZARD_TEXT_LENGTH).optional() })
   .default({});
 export type CloseHazard = z.infer<typeof closeHazardSchema>;
 

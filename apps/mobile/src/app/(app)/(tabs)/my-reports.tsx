@@ -1,0 +1,4 @@
+import { restrictToRoles } from '@/core/navigation/role-guard';
+import { MyReportsScreen } from '@/features/hazards/presentation/screens/my-reports-screen';
+
+export default restrictToRoles(MyReportsScreen, ['inspector']);

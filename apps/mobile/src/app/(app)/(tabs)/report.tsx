@@ -1,0 +1,4 @@
+import { restrictToRoles } from '@/core/navigation/role-guard';
+import { ReportTabScreen } from '@/features/hazards/presentation/screens/hazard-report-screen';
+
+export default restrictToRoles(ReportTabScreen, ['inspector']);
