@@ -6,15 +6,11 @@ import { InvalidFieldError } from '../errors/request-error.ts';
 const MAX_INPUT_MEGAPIXELS = 120;
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
 
-// Uploads reach only these decoders; libvips would also parse SVG, TIFF and more.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: [
-    'VipsForeignLoadJpegBuffer',
-    'VipsForeignLoadPngBuffer',
-    'VipsForeignLoadWebpBuffer',
-  ],
-});
+/** The first bytes of JPEG, PNG and WebP, in hex. sharp would also parse SVG, TIFF and more. */
+const ACCEPTED_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+const SIGNATURE_LENGTH_BYTES = 12;
+
+const REFUSAL_MESSAGE = `Choose a JPEG, PNG or WebP image of at most ${MAX_INPUT_MEGAPIXELS} megapixels.`;
 
 export interface ImageOptions {
   /** `png` retains transparency. */
@@ -31,6 +27,10 @@ export async function convertImage(
   content: Buffer,
   { format, maxSidePx }: ImageOptions
 ): Promise<Buffer> {
+  const signature = content.toString('hex', 0, SIGNATURE_LENGTH_BYTES);
+  if (!ACCEPTED_SIGNATURE.test(signature)) {
+    throw new InvalidFieldError('file', REFUSAL_MESSAGE);
+  }
   try {
     return await sharp(content, {
       autoOrient: true,
@@ -41,9 +41,6 @@ export async function convertImage(
       .toFormat(format)
       .toBuffer();
   } catch {
-    throw new InvalidFieldError(
-      'file',
-      `Choose a JPEG, PNG or WebP image of at most ${MAX_INPUT_MEGAPIXELS} megapixels.`
-    );
+    throw new InvalidFieldError('file', REFUSAL_MESSAGE);
   }
 }

@@ -1,7 +1,7 @@
+import type { Line } from '@railhead/contracts';
 import {
-  type AlignmentPoint,
-  createAlignmentIndex,
   type FixRejectionReason,
+  getAlignmentIndex,
   locateReading,
   MS_PER_SECOND,
 } from '@railhead/domain';
@@ -49,9 +49,9 @@ const SEARCHING: GpsState = { status: 'waiting', reason: 'searching' };
 /** The chainage of the device, for as long as a fresh and accurate fix gives one. */
 export function createGpsChainageStore(
   { locationSource, clock }: Pick<AppAdapters, 'locationSource' | 'clock'>,
-  alignment: readonly AlignmentPoint[]
+  line: Line
 ): StoreApi<GpsChainageStore> {
-  const alignmentIndex = createAlignmentIndex(alignment);
+  const alignmentIndex = getAlignmentIndex(line);
   const store = createStore<GpsChainageStore>(() => ({
     state: SEARCHING,
     startWatching,
@@ -88,7 +88,7 @@ export function createGpsChainageStore(
   }
 
   async function openWatch(): Promise<Unsubscribe | void> {
-    if (alignment.length === 0)
+    if (line.alignment.length === 0)
       return setState({ status: 'waiting', reason: 'no_alignment' });
     const permission = await locationSource.requestPermission();
     if (permission !== 'granted')

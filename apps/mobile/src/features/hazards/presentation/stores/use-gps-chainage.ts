@@ -10,10 +10,10 @@ import { createGpsChainageStore, type GpsState } from './gps-chainage-store';
 /** Uses the receiver only while the calling screen is in front. */
 export function useGpsChainage(): GpsState {
   const dependencies = useDependencies();
-  const { alignment } = useLine();
+  const line = useLine();
   const store = useMemo(
-    () => createGpsChainageStore(dependencies, alignment),
-    [dependencies, alignment]
+    () => createGpsChainageStore(dependencies, line),
+    [dependencies, line]
   );
   const { state, startWatching } = useStore(store);
 
