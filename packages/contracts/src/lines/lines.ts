@@ -1,7 +1,12 @@
 import { type LineExtent, MAX_TABLE_ROW_COUNT } from '@railhead/domain';
 import { z } from 'zod';
 
-import { idSchema, kmSchema, nameSchema } from '../common/index.ts';
+import {
+  chainageRangeSchema,
+  idSchema,
+  kmSchema,
+  nameSchema,
+} from '../common/index.ts';
 import {
   alignmentPointSchema,
   gradientInputSchema,
@@ -53,9 +58,11 @@ export const lineSchema = z.object({
 export type Line = z.infer<typeof lineSchema>;
 
 /** A line without its alignment, which can be several megabytes. */
-export const lineSummarySchema = lineSchema
-  .omit({ alignment: true })
-  .extend({ alignmentPointCount: z.number().int() });
+export const lineSummarySchema = lineSchema.omit({ alignment: true }).extend({
+  alignmentPointCount: z.number().int(),
+  /** Null while the alignment is empty. */
+  alignmentRange: chainageRangeSchema.nullable(),
+});
 export type LineSummary = z.infer<typeof lineSummarySchema>;
 
 const lineFields = {

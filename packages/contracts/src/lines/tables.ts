@@ -52,7 +52,10 @@ export const tunnelSchema = tunnelInputSchema.extend(storedRowFields);
 export type Tunnel = z.infer<typeof tunnelSchema>;
 
 export const TABLE_ROW_SCHEMAS: {
-  readonly [Table in LineTable]: z.ZodType<TableRow<Table>>;
+  readonly [Table in LineTable]: z.ZodType<
+    TableRow<Table>,
+    Record<string, unknown>
+  >;
 } = {
   alignment: alignmentPointSchema,
   stations: stationInputSchema,

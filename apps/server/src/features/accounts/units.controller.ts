@@ -11,6 +11,7 @@ import {
   type UpdateUnit,
   updateUnitSchema,
 } from '@railhead/contracts';
+import { EntityManager } from 'typeorm';
 
 import { AllowRoles } from '../../core/access/access-rule.ts';
 import { IdParam, ResponseSchema } from '../../core/http/route-decorators.ts';
@@ -18,11 +19,14 @@ import {
   CurrentWrite,
   type WriteRequest,
 } from '../../core/writes/write-request.ts';
-import { UnitsService } from './units.service.ts';
+import { getUnit, UnitsService } from './units.service.ts';
 
 @Controller('units')
 export class UnitsController {
-  constructor(private readonly units: UnitsService) {}
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly units: UnitsService
+  ) {}
 
   @Get()
   @AllowRoles('admin', 'dispatcher')
@@ -41,6 +45,13 @@ export class UnitsController {
     @Body({ schema: createUnitSchema }) input: CreateUnit
   ): Promise<Unit> {
     return this.units.createUnit(request, input);
+  }
+
+  @Get(':id')
+  @AllowRoles('admin')
+  @ResponseSchema(unitSchema)
+  getUnit(@IdParam() id: string): Promise<Unit> {
+    return getUnit(this.manager, id);
   }
 
   @Patch(':id')

@@ -27,6 +27,15 @@ const NAME_ORDER: PageOrder = {
   direction: 'ASC',
 };
 
+export async function getUnit(
+  manager: EntityManager,
+  id: string
+): Promise<Unit> {
+  const unit = await manager.findOneBy(UnitEntity, { id });
+  if (!unit) throw new NotFoundError('unit');
+  return unit;
+}
+
 async function saveUnit(manager: EntityManager, unit: Unit): Promise<Unit> {
   const { id, name, active } = unit;
   const sameName = Raw((column) => `lower(${column}) = lower(:name)`, { name });
@@ -79,10 +88,7 @@ export class UnitsService {
     input: UpdateUnit
   ): Promise<Unit> {
     return this.writeRunner.runGlobalWrite(request, async (transaction) => {
-      const previous = await transaction.manager.findOneBy(UnitEntity, { id });
-      if (!previous) throw new NotFoundError('unit');
-
-      const unit = { ...previous, ...input };
+      const unit = { ...(await getUnit(transaction.manager, id)), ...input };
       await transaction.recordAudit({
         action: 'unit.updated',
         subjectId: id,

@@ -33,7 +33,12 @@ async function loadLine(manager: EntityManager, lineId: string): Promise<Line> {
 }
 
 export function summarizeLine({ alignment, ...line }: Line): LineSummary {
-  return { ...line, alignmentPointCount: alignment.length };
+  const [first, last] = [alignment.at(0), alignment.at(-1)];
+  return {
+    ...line,
+    alignmentPointCount: alignment.length,
+    alignmentRange: first && last ? { fromKm: first.km, toKm: last.km } : null,
+  };
 }
 
 @Injectable()

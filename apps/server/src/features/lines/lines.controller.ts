@@ -37,7 +37,7 @@ import {
   CurrentWrite,
   type WriteRequest,
 } from '../../core/writes/write-request.ts';
-import { LineReader } from './line-reader.ts';
+import { LineReader, summarizeLine } from './line-reader.ts';
 import { LinesService } from './lines.service.ts';
 
 @Controller('lines')
@@ -74,6 +74,13 @@ export class LinesController {
   getLine(@CurrentActor() actor: Actor, @IdParam() id: string): Promise<Line> {
     assertLineAccess(actor, id);
     return this.lineReader.getLine(this.manager, id);
+  }
+
+  @Get(':id/summary')
+  @AllowRoles('admin')
+  @ResponseSchema(lineSummarySchema)
+  async getLineSummary(@IdParam() id: string): Promise<LineSummary> {
+    return summarizeLine(await this.lineReader.getLine(this.manager, id));
   }
 
   @Patch(':id')

@@ -1,0 +1,4 @@
+import { restrictToRoles } from '@/core/navigation/role-guard';
+import { TrainsScreen } from '@/features/admin/presentation/screens/trains-screen';
+
+export default restrictToRoles(TrainsScreen, ['admin']);
