@@ -60,7 +60,7 @@ export function useChartGesture({
 }: ChartGestureOptions): ComposedGesture {
   const panGesture = usePanGesture({
     averageTouches: true,
-    ...(!y && { activeOffsetX: [-PAN_THRESHOLD_PX, PAN_THRESHOLD_PX] }),
+    activeOffsetX: y ? undefined : [-PAN_THRESHOLD_PX, PAN_THRESHOLD_PX],
     onActivate: () => {
       'worklet';
       if (onPanStart) scheduleOnRN(onPanStart);
