@@ -8,7 +8,7 @@ import {
 import { measureAheadM, reverseDirection } from './motion.ts';
 import type { TrainPosition } from './train-position.ts';
 
-const STALE_TIMEOUT_MS = 60 * MS_PER_SECOND;
+export const STALE_TIMEOUT_MS = 60 * MS_PER_SECOND;
 const PORTAL_TIMEOUT_MS = 15 * MS_PER_SECOND;
 const PORTAL_DISTANCE_M = 200;
 

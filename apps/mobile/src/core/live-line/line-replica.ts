@@ -1,6 +1,7 @@
 import type { FixRejection, Line, Snapshot } from '@railhead/contracts';
 import type { TrainPosition } from '@railhead/domain';
 import { keyBy, sortBy } from 'es-toolkit/array';
+import { omit } from 'es-toolkit/object';
 
 import type { LineRecords } from './snapshot-changes';
 
@@ -83,6 +84,10 @@ export class LineReplica {
   }
 
   addPositions(positions: readonly TrainPosition[]): void {
+    this.fixRejections = omit(
+      this.fixRejections,
+      positions.map(({ trainId }) => trainId)
+    );
     this.positions = mergePositions(this.positions, positions);
     this.positionsSinceRequest = mergePositions(
       this.positionsSinceRequest,

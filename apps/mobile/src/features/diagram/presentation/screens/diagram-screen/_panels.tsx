@@ -1,0 +1,148 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BlurPanel } from '@/core/components';
+import { radii, sizes, spacing } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/use-app-theme';
+
+import type { DiagramLayout } from './_diagram-layout';
+
+const COLLAPSED_SHEET_HEIGHT = 84;
+
+interface PanelProps extends PropsWithChildren {
+  readonly layout: DiagramLayout;
+  readonly search: ReactNode;
+  readonly controls: ReactNode;
+  /** A change scrolls the content back to its top. */
+  readonly contentKey: string | undefined;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <BlurPanel style={[style, styles.sheetBackground]} />;
+}
+
+export function SheetPanel({
+  layout,
+  search,
+  controls,
+  contentKey,
+  children,
+}: PanelProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const sheetTop = useSharedValue(0);
+  const controlsStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: sheetTop.get() }],
+  }));
+
+  return (
+    <>
+      <Animated.View
+        style={[styles.controls, styles.aboveSheet, controlsStyle]}
+      >
+        {controls}
+      </Animated.View>
+      <BottomSheet
+        index={1}
+        snapPoints={[
+          COLLAPSED_SHEET_HEIGHT,
+          layout.sheetHeight,
+          layout.expandedSheetHeight,
+        ]}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        animatedPosition={sheetTop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        // By default the sheet is one accessibility element that hides its content.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <BottomSheetScrollView
+          key={contentKey}
+          contentContainerStyle={styles.sheetContent}
+        >
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+      <View style={[styles.floatingSearch, { top: insets.top + spacing.sm }]}>
+        {search}
+      </View>
+    </>
+  );
+}
+
+function SheetHandle(): ReactNode {
+  const { colors } = useAppTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.tunnel }]} />;
+}
+
+export function SidePanel({
+  layout,
+  search,
+  controls,
+  contentKey,
+  children,
+}: PanelProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      <View
+        style={[
+          styles.controls,
+          { top: insets.top + spacing.md, right: insets.right + spacing.md },
+        ]}
+      >
+        {controls}
+      </View>
+      <View
+        style={[
+          styles.side,
+          { top: insets.top, left: insets.left, width: layout.sidePanelWidth },
+        ]}
+      >
+        {search}
+        <BlurPanel style={styles.sidePanel}>
+          <ScrollView
+            key={contentKey}
+            contentContainerStyle={styles.sideContent}
+          >
+            {children}
+          </ScrollView>
+        </BlurPanel>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', flexDirection: 'row', gap: spacing.sm },
+  aboveSheet: { top: -sizes.touchTarget - spacing.sm, right: spacing.md },
+  floatingSearch: { position: 'absolute', left: spacing.md, right: spacing.md },
+  sheetBackground: { bottom: -radii.xl },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: spacing.sm,
+    borderRadius: radii.full,
+  },
+  sheetContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  side: {
+    position: 'absolute',
+    bottom: 0,
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  sidePanel: { flex: 1 },
+  sideContent: { padding: spacing.lg },
+});

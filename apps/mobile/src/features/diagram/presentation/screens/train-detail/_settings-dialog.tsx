@@ -1,0 +1,70 @@
+import {
+  type Train,
+  type TrainSettings,
+  trainSettingsSchema,
+} from '@railhead/contracts';
+import { DIRECTIONS } from '@railhead/domain';
+import type { ReactNode } from 'react';
+
+import { AppButton, AppDialog, Notice } from '@/core/components';
+import {
+  NumberField,
+  SegmentedField,
+  showFormError,
+  TrackField,
+  useAppForm,
+} from '@/core/forms';
+import { formatMessage } from '@/core/i18n/format-message';
+import { useApiMutation } from '@/core/queries/use-api-mutation';
+
+import { useTrainRepository } from '../../train-repository-context';
+
+export function SettingsDialog({
+  train,
+  onClose,
+}: {
+  readonly train: Train;
+  readonly onClose: () => void;
+}): ReactNode {
+  const repository = useTrainRepository();
+  const form = useAppForm(trainSettingsSchema, train);
+  const update = useApiMutation({
+    sendWrite: (settings: TrainSettings) =>
+      repository.updateSettings(train.id, settings),
+    onSuccess: onClose,
+    onError: (error) => showFormError(form, error),
+  });
+  const errorMessage = form.formState.errors.root?.message;
+
+  return (
+    <AppDialog
+      title={formatMessage('train.settings')}
+      onDismiss={onClose}
+      action={
+        <AppButton
+          label={formatMessage('common.save')}
+          isLoading={update.isPending}
+          onPress={form.handleSubmit((settings) => update.mutate(settings))}
+        />
+      }
+    >
+      <TrackField control={form.control} name="track" />
+      <NumberField
+        control={form.control}
+        name="lengthM"
+        label={formatMessage('train.length')}
+      />
+      <SegmentedField
+        control={form.control}
+        name="wagonSide"
+        label={formatMessage('train.wagonSide')}
+        hint={formatMessage('train.wagonSideHint')}
+        options={DIRECTIONS.map((value) => ({
+          value,
+          label: formatMessage(`direction.${value}`),
+        }))}
+      />
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+    </AppDialog>
+  );
+}
