@@ -1,0 +1,4 @@
+import { restrictToRoles } from '@/core/navigation/role-guard';
+import { HandoverScreen } from '@/features/handover/presentation/screens/handover-screen';
+
+export default restrictToRoles(HandoverScreen, ['dispatcher']);

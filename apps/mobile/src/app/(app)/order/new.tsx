@@ -1,0 +1,4 @@
+import { restrictToRoles } from '@/core/navigation/role-guard';
+import { OrderComposeScreen } from '@/features/orders/presentation/screens/order-compose-screen';
+
+export default restrictToRoles(OrderComposeScreen, ['dispatcher']);

@@ -1,0 +1,60 @@
+import Download from 'lucide-react-native/icons/download';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { ResultAsync } from 'neverthrow';
+import { type ReactNode, useState } from 'react';
+
+import { AppButton, Column, DateStepper, EmptyState, PagedList, Screen } from '@/core/components';
+import { useDependencies } from '@/core/dependencies/app-dependencies';
+import { AppError } from '@/core/errors/app-error';
+import { SelectInput } from '@/core/forms';
+import { formatMessage } from '@/core/i18n/format-message';
+import { useLine, useLiveLine } from '@/core/live-line/use-live-line';
+import { useApiMutation } from '@/core/queries/use-api-mutation';
+import { usePagedQuery } from '@/core/queries/use-api-query';
+import { useLineDate } from '@/core/time/use-line-time';
+
+import { useEventLogRepository } from '../../event-log-context';
+import { EventRow } from './_event-row';
+
+export function EventLogScreen(): ReactNode {
+  const line = useLine();
+  const trains = useLiveLine((liveLine) => liveLine.trains);
+  const repository = useEventLogRepository();
+  const { documentExporter } = useDependencies();
+  const [date, setDate] = useState(useLineDate());
+  const [trainId, setTrainId] = useState<string>();
+  const filter = { date, trainId };
+
+  const query = usePagedQuery({
+    queryKey: ['event-log', filter],
+    loadPage: (cursor) => repository.listEntries(filter, cursor),
+  });
+  const csvExport = useApiMutation({
+    sendWrite: () =>
+      repository.exportCsv(filter).andThen((text) =>
+        ResultAsync.fromPromise(documentExporter.saveCsv({ name: `event-log-${date}.csv`, text }), () => new AppError(formatMessage('printing.failed')))
+      ),
+  });
+  const trainOptions = [{ value: undefined, label: formatMessage('eventLog.allTrains') }, ...trains.map(({ id, code }) => ({ value: id, label: code }))];
+
+  return (
+    <Screen
+      layout="list"
+      title={formatMessage('eventLog.title')}
+      subtitle={line.name}
+      footer={<AppButton icon={Download} label={formatMessage('eventLog.export')} isLoading={csvExport.isPending} onPress={csvExport.mutate} />}
+    >
+      <PagedList
+        query={query}
+        header={
+          <Column gap="xs">
+            <DateStepper date={date} onChange={setDate} />
+            <SelectInput label={formatMessage('eventLog.train')} options={trainOptions} value={trainId} onChange={setTrainId} />
+          </Column>
+        }
+        renderItem={(entry) => <EventRow entry={entry} />}
+        emptyState={<EmptyState icon={ScrollText} title={formatMessage('eventLog.empty')} message={formatMessage('eventLog.emptyMessage')} />}
+      />
+    </Screen>
+  );
+}

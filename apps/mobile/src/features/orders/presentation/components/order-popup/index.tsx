@@ -1,0 +1,67 @@
+import type { DispatchOrder } from '@railhead/contracts';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { AppText, Column, Row } from '@/core/components';
+import { formatMessage } from '@/core/i18n/format-message';
+import { iconSizes, spacing } from '@/core/theme/theme';
+import { useAppTheme } from '@/core/theme/use-app-theme';
+import { useBreakpoint } from '@/core/theme/use-breakpoint';
+
+import { useOrderInbox } from '../../orders-context';
+import { useIssueTimeFormatter } from '../../use-issue-time';
+import { OrderLinks } from '../order-links';
+import { PopupActions } from './_popup-actions';
+
+interface OrderDialogProps {
+  readonly order: DispatchOrder;
+  readonly orderCount: number;
+}
+
+function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
+  const { colors, tones } = useAppTheme();
+  const { isWide } = useBreakpoint();
+  const formatIssueTime = useIssueTimeFormatter();
+
+  // The keyboard of the screen underneath would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <SafeAreaView
+      role="alertdialog"
+      aria-modal
+      aria-label={formatMessage('orderPopup.notification', { number: order.number })}
+      style={[StyleSheet.absoluteFill, styles.dialog, { backgroundColor: colors.background }]}
+    >
+      <Row gap="md">
+        <Volume2 size={iconSizes.lg} color={tones.primary.text} />
+        <Column fill>
+          <AppText tone="neutral" role="heading">
+            {formatMessage('orderPopup.heading')} <AppText variant="strong">{order.number}</AppText> · {formatIssueTime(order.issuedAt)}
+          </AppText>
+        </Column>
+        {orderCount > 1 && <AppText tone="neutral">{formatMessage('orderPopup.position', { count: orderCount })}</AppText>}
+      </Row>
+      <ScrollView persistentScrollbar tabIndex={0} contentContainerStyle={styles.content}>
+        <OrderLinks order={order} />
+        <AppText variant={isWide ? 'display' : 'headline'} maxFontSizeMultiplier={1.4}>{order.text}</AppText>
+      </ScrollView>
+      <PopupActions order={order} />
+    </SafeAreaView>
+  );
+}
+
+/** Covers the driver's screen with the oldest unconfirmed order. */
+export function OrderPopup(): ReactNode {
+  const { orders } = useStore(useOrderInbox().store);
+  const [order] = orders;
+  return order && <OrderDialog key={order.id} order={order} orderCount={orders.length} />;
+}
+
+const styles = StyleSheet.create({
+  dialog: { gap: spacing.lg, padding: spacing.lg },
+  content: { gap: spacing.md },
+});
