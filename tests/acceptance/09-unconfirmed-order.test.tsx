@@ -1,0 +1,37 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { launchApp } from '../support/app/launch-app.tsx';
+import { createOrderScenario, issueTestOrder } from '../support/test-orders.ts';
+import { startTestServer } from '../support/test-server.ts';
+
+const TWO_MINUTES_MS = 120_000;
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+test('check 9: the dispatcher is alerted to an order that is unconfirmed for 2 minutes', async () => {
+  const scenario = await createOrderScenario(server);
+  const app = await launchApp(server, scenario.dispatcher, { location: '/orders' });
+  await screen.findByText('No orders');
+  await issueTestOrder(scenario);
+  await screen.findByText('Sent, not delivered');
+
+  await app.advanceTime(TWO_MINUTES_MS);
+
+  expect(await screen.findByRole('alert', { name: /20270108-001/ })).toBeOnTheScreen();
+});
+
+test('check 9: the terminal repeats an order that is unconfirmed for 2 minutes', async () => {
+  const scenario = await createOrderScenario(server);
+  await issueTestOrder(scenario);
+  const app = await launchApp(server, scenario.driver);
+  const listAnnouncements = () => app.adapters.speech.spokenTexts.filter((text) => text.startsWith('Dispatch order 1.'));
+  await waitFor(() => expect(listAnnouncements()).toHaveLength(1));
+
+  await app.advanceTime(TWO_MINUTES_MS);
+
+  await waitFor(() => expect(listAnnouncements()).toHaveLength(2));
+});
