@@ -1,8 +1,16 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { launchApp } from '../support/app/launch-app.tsx';
-import { confirmOrderPopup, findOrderPopup, waitForReceipt } from '../support/app/order-actions.ts';
-import { enterText, pressButton, pressControl } from '../support/app/user-actions.ts';
+import {
+  confirmOrderPopup,
+  findOrderPopup,
+  waitForReceipt,
+} from '../support/app/order-actions.ts';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../support/app/user-actions.ts';
 import { createOrderScenario } from '../support/test-orders.ts';
 import { startTestServer } from '../support/test-server.ts';
 
@@ -22,13 +30,19 @@ test('check 8: the terminal pops up and speaks an order, and Order Status shows 
   await enterText('Order text', ORDER_TEXT);
   await pressButton('Send');
   await screen.findByText('Not delivered');
-  const { items: [order] } = await dispatcher.getJson('/orders');
+  const {
+    items: [order],
+  } = await dispatcher.getJson('/orders');
   await screen.unmount();
 
   const terminal = await launchApp(server, driver);
-  expect(within(await findOrderPopup(order)).getByText(ORDER_TEXT)).toBeOnTheScreen();
+  expect(
+    within(await findOrderPopup(order)).getByText(ORDER_TEXT)
+  ).toBeOnTheScreen();
   await waitFor(() =>
-    expect(terminal.adapters.speech.spokenTexts).toContain('Dispatch order 1. Do not exceed 25 kilometres per hour at kilometre 12 plus 350.')
+    expect(terminal.adapters.speech.spokenTexts).toContain(
+      'Dispatch order 1. Do not exceed 25 kilometres per hour at kilometre 12 plus 350.'
+    )
   );
   await waitForReceipt(dispatcher, order, { status: 'delivered' });
   await confirmOrderPopup(terminal, order);

@@ -14,21 +14,28 @@ afterAll(() => server.stop());
 
 test('check 9: the dispatcher is alerted to an order that is unconfirmed for 2 minutes', async () => {
   const scenario = await createOrderScenario(server);
-  const app = await launchApp(server, scenario.dispatcher, { location: '/orders' });
+  const app = await launchApp(server, scenario.dispatcher, {
+    location: '/orders',
+  });
   await screen.findByText('No orders');
   await issueTestOrder(scenario);
   await screen.findByText('Sent, not delivered');
 
   await app.advanceTime(TWO_MINUTES_MS);
 
-  expect(await screen.findByRole('alert', { name: /20270108-001/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('alert', { name: /20270108-001/ })
+  ).toBeOnTheScreen();
 });
 
 test('check 9: the terminal repeats an order that is unconfirmed for 2 minutes', async () => {
   const scenario = await createOrderScenario(server);
   await issueTestOrder(scenario);
   const app = await launchApp(server, scenario.driver);
-  const listAnnouncements = () => app.adapters.speech.spokenTexts.filter((text) => text.startsWith('Dispatch order 1.'));
+  const listAnnouncements = () =>
+    app.adapters.speech.spokenTexts.filter((text) =>
+      text.startsWith('Dispatch order 1.')
+    );
   await waitFor(() => expect(listAnnouncements()).toHaveLength(1));
 
   await app.advanceTime(TWO_MINUTES_MS);

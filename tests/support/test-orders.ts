@@ -1,6 +1,19 @@
-import { readBody } from '@railhead/dev-support/api-session';
+import type {
+  CreateLine,
+  CreateOrder,
+  CreateReceipt,
+  DispatchOrder,
+  OrderReceipt,
+  Seal,
+  Train,
+} from '@railhead/contracts';
+import { type ApiSession, readBody } from '@railhead/dev-support/api-session';
 
-import { createTestLine, createTestTrain } from './test-line.ts';
+import {
+  createTestLine,
+  createTestTrain,
+  type RunningServer,
+} from './test-line.ts';
 
 /** A red 2 x 2 PNG. */
 const TEST_SEAL_PNG = Buffer.from(
@@ -12,7 +25,7 @@ export const TEST_ORDER_TEXT =
   'Stop before K9+800 and wait for a further order.';
 
 /** The multipart body is assembled here because `FormData` differs between Jest and Vitest. */
-export function putSeal(session, content) {
+export function putSeal(session: ApiSession, content: Buffer) {
   const boundary = 'seal-boundary';
   const body = Buffer.concat([
     Buffer.from(
@@ -21,25 +34,35 @@ export function putSeal(session, content) {
     content,
     Buffer.from(`\r\n--${boundary}--\r\n`),
   ]);
-  return session.http.put('/seal', body, {
+  return session.http.put<Seal>('/seal', body, {
     headers: { 'Content-Type': `multipart/form-data; boundary=${boundary}` },
   });
 }
 
-export async function uploadTestSeal(server, content = TEST_SEAL_PNG) {
+export async function uploadTestSeal(
+  server: RunningServer,
+  content: Buffer = TEST_SEAL_PNG
+) {
   return readBody(await putSeal(server.admin, content));
 }
 
-export function issueTestOrder({ dispatcher, train }, overrides = {}) {
-  return dispatcher.postJson('/orders', {
+export function issueTestOrder(
+  { dispatcher, train }: { dispatcher: ApiSession; train: Train },
+  overrides: Partial<CreateOrder> = {}
+) {
+  return dispatcher.postJson<DispatchOrder>('/orders', {
     trainIds: [train.id],
     text: TEST_ORDER_TEXT,
     ...overrides,
   });
 }
 
-export function confirmTestOrder({ driver, train }, order, overrides = {}) {
-  return driver.postJson('/receipts', {
+export function confirmTestOrder(
+  { driver, train }: { driver: ApiSession; train: Train },
+  order: DispatchOrder,
+  overrides: Partial<CreateReceipt> = {}
+) {
+  return driver.postJson<OrderReceipt>('/receipts', {
     orderId: order.id,
     trainId: train.id,
     status: 'confirmed',
@@ -47,8 +70,10 @@ export function confirmTestOrder({ driver, train }, order, overrides = {}) {
   });
 }
 
-/** A new line with `{line, dispatcher, train, driver}`. */
-export async function createOrderScenario(server, lineOverrides = {}) {
+export async function createOrderScenario(
+  server: RunningServer,
+  lineOverrides: Partial<CreateLine> = {}
+) {
   const { line, dispatcher } = await createTestLine(server, lineOverrides);
   return { line, dispatcher, ...(await createTestTrain(server, line)) };
 }

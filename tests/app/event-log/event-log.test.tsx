@@ -3,7 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../../support/app/launch-app.tsx';
 import { pressButton, pressControl } from '../../support/app/user-actions.ts';
 import { createTestTrain } from '../../support/test-line.ts';
-import { createOrderScenario, issueTestOrder } from '../../support/test-orders.ts';
+import {
+  createOrderScenario,
+  issueTestOrder,
+} from '../../support/test-orders.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const FIRST_SUMMARY = 'Issued order 20270108-001 to 57001';
@@ -21,7 +24,9 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 async function openEventLog() {
-  const app = await launchApp(server, scenario.dispatcher, { location: '/event-log' });
+  const app = await launchApp(server, scenario.dispatcher, {
+    location: '/event-log',
+  });
   await screen.findByText(FIRST_SUMMARY);
   return app;
 }
@@ -44,6 +49,11 @@ test('"Export CSV" saves the events of the day', async () => {
   const { adapters } = await openEventLog();
   await pressButton('Export CSV');
   await waitFor(() =>
-    expect(adapters.documentExporter.savedCsvFiles).toEqual([{ name: 'event-log-2027-01-08.csv', text: expect.stringContaining(FIRST_SUMMARY) }])
+    expect(adapters.documentExporter.savedCsvFiles).toEqual([
+      {
+        name: 'event-log-2027-01-08.csv',
+        text: expect.stringContaining(FIRST_SUMMARY),
+      },
+    ])
   );
 });

@@ -4,7 +4,11 @@ import { launchApp } from '../../support/app/launch-app.tsx';
 import { printScreen } from '../../support/app/order-actions.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
 import { createFixReading, createTestCrew } from '../../support/test-line.ts';
-import { createOrderScenario, issueTestOrder, uploadTestSeal } from '../../support/test-orders.ts';
+import {
+  createOrderScenario,
+  issueTestOrder,
+  uploadTestSeal,
+} from '../../support/test-orders.ts';
 import { approveTestPlan, submitTestPlan } from '../../support/test-plans.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
@@ -22,7 +26,10 @@ beforeAll(async () => {
   await crew.postJson(`/work-sites/${plan.id}/check-in`, { headcount: 9 });
   await approveTestPlan({ dispatcher, crew });
   await submitTestPlan(await createTestCrew(server, line, 'Signal Works'));
-  await driver.postJson('/fixes', { trainId: train.id, fixes: [createFixReading(line, 5, server.getNowMs())] });
+  await driver.postJson('/fixes', {
+    trainId: train.id,
+    fixes: [createFixReading(line, 5, server.getNowMs())],
+  });
   await reportTestHazard(dispatcher, { km: 5 });
   await issueTestOrder(scenario);
   await server.advanceTime(61_000);
@@ -30,7 +37,9 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 async function openHandover() {
-  const app = await launchApp(server, scenario.dispatcher, { location: '/handover' });
+  const app = await launchApp(server, scenario.dispatcher, {
+    location: '/handover',
+  });
   await screen.findByText('Signal Works');
   return app;
 }
@@ -56,7 +65,9 @@ test('the print counts everything that is in force', async () => {
 
 test('a stale train is listed at its last known position', async () => {
   await openHandover();
-  expect(screen.getByText(/Last known K5\+000 at Fri 8 Jan 09:00/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/Last known K5\+000 at Fri 8 Jan 09:00/)
+  ).toBeOnTheScreen();
 });
 
 test('pending plans that cannot be loaded are unknown', async () => {
@@ -65,5 +76,7 @@ test('pending plans that cannot be loaded are unknown', async () => {
 });
 
 test('an offline print states the age of its data', async () => {
-  expect(await printScreen(await openHandoverOffline())).toContain('The data is from 8 Jan 2027 09:01');
+  expect(await printScreen(await openHandoverOffline())).toContain(
+    'The data is from 8 Jan 2027 09:01'
+  );
 });

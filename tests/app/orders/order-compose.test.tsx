@@ -1,10 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
-import { enterText, pressButton, pressControl } from '../../support/app/user-actions.ts';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../support/app/user-actions.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
 import { createTestCrew } from '../../support/test-line.ts';
-import { confirmTestOrder, createOrderScenario, issueTestOrder, uploadTestSeal } from '../../support/test-orders.ts';
+import {
+  confirmTestOrder,
+  createOrderScenario,
+  issueTestOrder,
+  uploadTestSeal,
+} from '../../support/test-orders.ts';
 import { approveTestPlan } from '../../support/test-plans.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
@@ -24,35 +33,45 @@ function openScreen(location) {
 }
 
 function openCompose(parameters = {}) {
-  return openScreen(`/order/new?${new URLSearchParams({ trainIds: scenario.train.id, ...parameters })}`);
+  return openScreen(
+    `/order/new?${new URLSearchParams({ trainIds: scenario.train.id, ...parameters })}`
+  );
 }
 
 describe('Order Compose', () => {
   test('requires a train', async () => {
     await openCompose({ trainIds: '' });
     await pressButton('Send');
-    expect(await screen.findByText('Choose at least one train.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Choose at least one train.')
+    ).toBeOnTheScreen();
   });
 
   test('refuses a template with an unfilled placeholder', async () => {
     await openCompose();
     await pressButton('Stop');
     await pressButton('Send');
-    expect(await screen.findByText('Fill in [chainage] before sending.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Fill in [chainage] before sending.')
+    ).toBeOnTheScreen();
   });
 
   test('fills a template with the limits of the linked zone', async () => {
     const { zone } = await reportTestHazard(scenario.dispatcher, { km: 10 });
     await openCompose({ zoneId: zone.id });
     await pressButton('Line closed');
-    expect(screen.getByLabelText('Order text')).toHaveDisplayValue(/between K9\+800 and K10\+200/);
+    expect(screen.getByLabelText('Order text')).toHaveDisplayValue(
+      /between K9\+800 and K10\+200/
+    );
   });
 
   test('appends a template to typed text', async () => {
     await openCompose();
     await enterText('Order text', 'Rockfall.');
     await pressButton('Stop');
-    expect(screen.getByLabelText('Order text')).toHaveDisplayValue(/^Rockfall\. Stop before/);
+    expect(screen.getByLabelText('Order text')).toHaveDisplayValue(
+      /^Rockfall\. Stop before/
+    );
   });
 
   test('issues one order when a lost response is retried', async () => {
@@ -64,7 +83,9 @@ describe('Order Compose', () => {
     app.link.restoreLink();
     await pressButton('Send');
     await screen.findByText('Not delivered');
-    expect((await scenario.dispatcher.getJson('/orders')).items).toHaveLength(1);
+    expect((await scenario.dispatcher.getJson('/orders')).items).toHaveLength(
+      1
+    );
   });
 
   test('authorises entry to the linked work site', async () => {
@@ -74,7 +95,9 @@ describe('Order Compose', () => {
     await enterText('Order text', 'Enter at walking pace.');
     await pressControl('checkbox', 'Authorise entry to this work site');
     await pressButton('Send');
-    expect(await screen.findByText('Authorises entry K12+000–K13+000')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Authorises entry K12+000–K13+000')
+    ).toBeOnTheScreen();
   });
 });
 
@@ -93,7 +116,9 @@ describe('Order Status', () => {
     const { id } = await issueTestOrder(scenario);
     await issueTestOrder(scenario, { supersedesOrderId: id });
     await openScreen(`/order/${id}`);
-    expect(await screen.findByText('Replaced by 20270108-002')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Replaced by 20270108-002')
+    ).toBeOnTheScreen();
   });
 
   test('shows a confirmation as it arrives', async () => {
@@ -108,7 +133,9 @@ describe('Order Status', () => {
     const { id } = await issueTestOrder(scenario);
     await server.advanceTime(160_000);
     await openScreen(`/order/${id}`);
-    expect(await screen.findByText('Unconfirmed for 2 min 40 s')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Unconfirmed for 2 min 40 s')
+    ).toBeOnTheScreen();
   });
 });
 

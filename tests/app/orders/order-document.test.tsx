@@ -4,8 +4,15 @@ import { renderSVG } from 'uqr';
 import { launchApp } from '../../support/app/launch-app.tsx';
 import { printScreen } from '../../support/app/order-actions.ts';
 import { pressButton } from '../../support/app/user-actions.ts';
-import { createOrderScenario, issueTestOrder, uploadTestSeal } from '../../support/test-orders.ts';
-import { approveTestPlan, createTestLineWithCrew } from '../../support/test-plans.ts';
+import {
+  createOrderScenario,
+  issueTestOrder,
+  uploadTestSeal,
+} from '../../support/test-orders.ts';
+import {
+  approveTestPlan,
+  createTestLineWithCrew,
+} from '../../support/test-plans.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 let server;
@@ -27,13 +34,19 @@ async function openConstructionOrder() {
 
 test('the print carries the QR code of the verification address', async () => {
   const { app, crew, plan } = await openConstructionOrder();
-  const { verificationUrl } = await crew.getJson(`/orders/${plan.orderId}/document`);
-  expect(await printScreen(app)).toContain(renderSVG(verificationUrl, { ecc: 'M' }));
+  const { verificationUrl } = await crew.getJson(
+    `/orders/${plan.orderId}/document`
+  );
+  expect(await printScreen(app)).toContain(
+    renderSVG(verificationUrl, { ecc: 'M' })
+  );
 });
 
 test('the print states the limits and period of the plan', async () => {
   const { app } = await openConstructionOrder();
-  expect(await printScreen(app)).toMatch(/K12\+000–K13\+000.*8 Jan 2027 10:00.*8 Jan 2027 12:00/s);
+  expect(await printScreen(app)).toMatch(
+    /K12\+000–K13\+000.*8 Jan 2027 10:00.*8 Jan 2027 12:00/s
+  );
 });
 
 test('an order that is voided while open prints VOID', async () => {
@@ -54,7 +67,9 @@ test('an offline print states when its status was last checked', async () => {
   const { app, location } = await openConstructionOrder();
   app.goOffline();
   await app.restartApp(location);
-  expect(await printScreen(app)).toContain('Status last checked 8 Jan 2027 09:00');
+  expect(await printScreen(app)).toContain(
+    'Status last checked 8 Jan 2027 09:00'
+  );
 });
 
 test('an offline print is VOID when only the register has seen the voiding', async () => {
@@ -69,14 +84,21 @@ test('an offline print is VOID when only the register has seen the voiding', asy
 
 test('markup in the order text prints as text', async () => {
   const scenario = await createOrderScenario(server);
-  const order = await issueTestOrder(scenario, { text: '<script>alert(1)</script>' });
-  const app = await launchApp(server, scenario.dispatcher, { location: `/order/${order.id}/document` });
-  expect(await printScreen(app)).toContain('&lt;script&gt;alert(1)&lt;/script&gt;');
+  const order = await issueTestOrder(scenario, {
+    text: '<script>alert(1)</script>',
+  });
+  const app = await launchApp(server, scenario.dispatcher, {
+    location: `/order/${order.id}/document`,
+  });
+  expect(await printScreen(app)).toContain(
+    '&lt;script&gt;alert(1)&lt;/script&gt;'
+  );
 });
 
 test('a failed PDF export is reported', async () => {
   const { app } = await openConstructionOrder();
-  app.adapters.documentExporter.savePdf = () => Promise.reject(new Error('Storage is full'));
+  app.adapters.documentExporter.savePdf = () =>
+    Promise.reject(new Error('Storage is full'));
   await pressButton('Print / Save PDF');
   await pressButton('Save PDF');
   expect(await screen.findByText(/could not be prepared/)).toBeOnTheScreen();

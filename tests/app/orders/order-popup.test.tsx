@@ -2,9 +2,18 @@ import { toIsoInstant } from '@railhead/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
-import { confirmOrderPopup, findOrderPopup, readReceipt, waitForReceipt } from '../../support/app/order-actions.ts';
+import {
+  confirmOrderPopup,
+  findOrderPopup,
+  readReceipt,
+  waitForReceipt,
+} from '../../support/app/order-actions.ts';
 import { pressButton } from '../../support/app/user-actions.ts';
-import { confirmTestOrder, createOrderScenario, issueTestOrder } from '../../support/test-orders.ts';
+import {
+  confirmTestOrder,
+  createOrderScenario,
+  issueTestOrder,
+} from '../../support/test-orders.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const TWO_MINUTES_MS = 120_000;
@@ -22,7 +31,12 @@ async function launchWithOrder() {
   const order = await issueTestOrder(scenario);
   await waitForReceipt(scenario.dispatcher, order, { status: 'delivered' });
   await findOrderPopup(order);
-  return { ...scenario, app, order, spokenTexts: app.adapters.speech.spokenTexts };
+  return {
+    ...scenario,
+    app,
+    order,
+    spokenTexts: app.adapters.speech.spokenTexts,
+  };
 }
 
 async function restartOffline(app) {
@@ -37,7 +51,8 @@ test('an order that cannot be stored pops up but is not reported as delivered', 
   const app = await launchApp(server, scenario.driver, {
     location: '/orders',
     prepareAdapters: ({ fileStorage }) => {
-      fileStorage.writeItem = () => Promise.reject(new Error('Storage is full'));
+      fileStorage.writeItem = () =>
+        Promise.reject(new Error('Storage is full'));
     },
   });
   await findOrderPopup(order);
@@ -59,9 +74,13 @@ test('a double tap does not confirm the next order', async () => {
   await screen.findByText('1 of 2');
 
   await confirmOrderPopup(scenario.app, scenario.order);
-  await fireEvent.press(screen.getByRole('button', { name: 'Confirm receipt' }));
+  await fireEvent.press(
+    screen.getByRole('button', { name: 'Confirm receipt' })
+  );
 
-  await waitForReceipt(scenario.dispatcher, scenario.order, { status: 'confirmed' });
+  await waitForReceipt(scenario.dispatcher, scenario.order, {
+    status: 'confirmed',
+  });
   expect(await findOrderPopup(nextOrder)).toBeOnTheScreen();
 });
 
@@ -76,30 +95,47 @@ test('an order is repeated every 2 minutes without a connection', async () => {
   app.goOffline();
   await app.advanceTime(TWO_MINUTES_MS);
   await app.advanceTime(TWO_MINUTES_MS);
-  expect(spokenTexts.filter((text) => text.startsWith('Dispatch order'))).toHaveLength(3);
+  expect(
+    spokenTexts.filter((text) => text.startsWith('Dispatch order'))
+  ).toHaveLength(3);
 });
 
 test('a confirmed order is not repeated', async () => {
   const { app, order, spokenTexts } = await launchWithOrder();
   await confirmOrderPopup(app, order);
   await app.advanceTime(TWO_MINUTES_MS);
-  expect(spokenTexts.filter((text) => text.startsWith('Dispatch order'))).toHaveLength(1);
+  expect(
+    spokenTexts.filter((text) => text.startsWith('Dispatch order'))
+  ).toHaveLength(1);
 });
 
 test('a correction takes over the pop-up from its original', async () => {
   const scenario = await launchWithOrder();
-  await findOrderPopup(await issueTestOrder(scenario, { text: 'Proceed.', supersedesOrderId: scenario.order.id }));
-  await waitFor(() => expect(scenario.spokenTexts.at(-1)).toBe('Dispatch order 2. Correction. This replaces order 1. Proceed.'));
+  await findOrderPopup(
+    await issueTestOrder(scenario, {
+      text: 'Proceed.',
+      supersedesOrderId: scenario.order.id,
+    })
+  );
+  await waitFor(() =>
+    expect(scenario.spokenTexts.at(-1)).toBe(
+      'Dispatch order 2. Correction. This replaces order 1. Proceed.'
+    )
+  );
 });
 
 test('a stored order that was replaced while the app was closed is not announced', async () => {
   const { app, order, spokenTexts, ...scenario } = await launchWithOrder();
   app.goOffline();
-  const correction = await issueTestOrder(scenario, { supersedesOrderId: order.id });
+  const correction = await issueTestOrder(scenario, {
+    supersedesOrderId: order.id,
+  });
   app.link.restoreLink();
   await app.restartApp('/orders');
   await findOrderPopup(correction);
-  expect(spokenTexts.filter((text) => text.startsWith('Dispatch order 1.'))).toHaveLength(1);
+  expect(
+    spokenTexts.filter((text) => text.startsWith('Dispatch order 1.'))
+  ).toHaveLength(1);
 });
 
 test('an order issued while offline pops up after the reconnect', async () => {
@@ -130,7 +166,9 @@ test('an offline confirmation is shown as not sent', async () => {
   const { app, order } = await launchWithOrder();
   app.goOffline();
   await confirmOrderPopup(app, order);
-  expect(await screen.findByText('Confirmation not sent yet')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Confirmation not sent yet')
+  ).toBeOnTheScreen();
 });
 
 test('an offline confirmation survives a restart and retains the time of the tap', async () => {
@@ -148,7 +186,11 @@ test('an order that arrives in the background raises a notification', async () =
   const { app, ...scenario } = await launchWithOrder();
   await act(() => app.adapters.system.emitForeground(false));
   const { number } = await issueTestOrder(scenario, { text: 'Proceed.' });
-  await waitFor(() => expect(app.adapters.notifier.notifications).toEqual([{ title: `Dispatch order ${number}`, body: 'Proceed.' }]));
+  await waitFor(() =>
+    expect(app.adapters.notifier.notifications).toEqual([
+      { title: `Dispatch order ${number}`, body: 'Proceed.' },
+    ])
+  );
 });
 
 test('a past order is readable after an offline restart', async () => {
@@ -159,5 +201,7 @@ test('a past order is readable after an offline restart', async () => {
   await screen.findByText(order.text);
   await restartOffline(app);
   await pressButton(new RegExp(order.number));
-  expect(await screen.findByText('Issued by Test dispatcher')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Issued by Test dispatcher')
+  ).toBeOnTheScreen();
 });

@@ -21,7 +21,9 @@ export async function readReceipt(dispatcher, order) {
 }
 
 export function waitForReceipt(dispatcher, order, expected) {
-  return waitFor(async () => expect(await readReceipt(dispatcher, order)).toMatchObject(expected));
+  return waitFor(async () =>
+    expect(await readReceipt(dispatcher, order)).toMatchObject(expected)
+  );
 }
 
 /** Returns the HTML that the current screen hands to the print dialog. */

@@ -7,7 +7,10 @@ const LETTER_ANGLE_DEG = 12.5;
 function renderInscription(): string {
   const firstAngleDeg = (-LETTER_ANGLE_DEG * (INSCRIPTION.length - 1)) / 2;
   return [...INSCRIPTION]
-    .map((letter, index) => `<text y="-178" transform="rotate(${firstAngleDeg + index * LETTER_ANGLE_DEG})">${letter}</text>`)
+    .map(
+      (letter, index) =>
+        `<text y="-178" transform="rotate(${firstAngleDeg + index * LETTER_ANGLE_DEG})">${letter}</text>`
+    )
     .join('');
 }
 

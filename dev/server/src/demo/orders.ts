@@ -6,7 +6,11 @@ import { renderDemoSeal } from './demo-seal.ts';
 
 async function uploadSeal({ admin }: DemoContext): Promise<void> {
   const form = new FormData();
-  form.append('file', new Blob([new Uint8Array(await renderDemoSeal())]), 'seal.png');
+  form.append(
+    'file',
+    new Blob([new Uint8Array(await renderDemoSeal())]),
+    'seal.png'
+  );
   readBody(await admin.http.put('/seal', form));
 }
 
@@ -21,7 +25,11 @@ async function issueConfirmedOrder(
     trainIds: recipients.map(({ train }) => train.id),
   });
   for (const { train, driver } of recipients) {
-    await driver.postJson('/receipts', { orderId: order.id, trainId: train.id, status: 'confirmed' });
+    await driver.postJson('/receipts', {
+      orderId: order.id,
+      trainId: train.id,
+      status: 'confirmed',
+    });
   }
   return order;
 }

@@ -1,7 +1,11 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
 
 import { useUserDependencies } from '@/core/dependencies/user-dependencies';
-import { useOutbox } from '@/core/outbox/use-outbox';
 import { HttpEventLogRepository } from '@/features/event-log/data/http-event-log-repository';
 import { EventLogRepositoryProvider } from '@/features/event-log/presentation/event-log-context';
 import { HttpOrderRepository } from '@/features/orders/data/http-order-repository';
@@ -10,7 +14,10 @@ import { reportDeliveries } from '@/features/orders/data/report-deliveries';
 import { announceOrders } from '@/features/orders/presentation/announce-orders';
 import { OrderPopup } from '@/features/orders/presentation/components/order-popup';
 import { OverdueOrderBadge } from '@/features/orders/presentation/components/overdue-order-badge';
-import { OrderInboxProvider, OrderRepositoryProvider } from '@/features/orders/presentation/orders-context';
+import {
+  OrderInboxProvider,
+  OrderRepositoryProvider,
+} from '@/features/orders/presentation/orders-context';
 import { OrderInbox } from '@/features/orders/presentation/stores/order-inbox';
 
 import type { FeatureWiring } from '../feature-wiring';
@@ -18,34 +25,72 @@ import type { FeatureWiring } from '../feature-wiring';
 function OrdersProvider({ children }: PropsWithChildren): ReactNode {
   const { api, fileStorage, lineSynchronizer, user } = useUserDependencies();
   const [repository] = useState(() => {
-    const keyPrefix = ['orders', user.id, user.role, user.unitId ?? user.lineId].join(':');
+    const keyPrefix = [
+      'orders',
+      user.id,
+      user.role,
+      user.unitId ?? user.lineId,
+    ].join(':');
     return new HttpOrderRepository({
       api,
       cache: new OrderCache(fileStorage, keyPrefix),
       getServerNowMs: () => lineSynchronizer.getServerNowMs(),
     });
   });
-  return <OrderRepositoryProvider value={repository}>{children}</OrderRepositoryProvider>;
+  return (
+    <OrderRepositoryProvider value={repository}>
+      {children}
+    </OrderRepositoryProvider>
+  );
 }
 
 function TerminalOrdersProvider({ children }: PropsWithChildren): ReactNode {
-  const { announcer, clock, keyValueStorage, lineSynchronizer, socket, user } = useUserDependencies();
-  const outbox = useOutbox();
-  const [inbox] = useState(() => new OrderInbox({ lineSynchronizer, outbox, keyValueStorage, storageKey: `sent-confirmations:${user.id}` }));
-  useEffect(() => announceOrders(inbox, { announcer, clock }), [inbox, announcer, clock]);
+  const {
+    announcer,
+    clock,
+    keyValueStorage,
+    lineSynchronizer,
+    outbox,
+    socket,
+    user,
+  } = useUserDependencies();
+  const [inbox] = useState(
+    () =>
+      new OrderInbox({
+        lineSynchronizer,
+        outbox,
+        keyValueStorage,
+        storageKey: `sent-confirmations:${user.id}`,
+      })
+  );
+  useEffect(
+    () => announceOrders(inbox, { announcer, clock }),
+    [inbox, announcer, clock]
+  );
   useEffect(() => inbox.watchOrders(), [inbox]);
-  useEffect(() => reportDeliveries({ socket, lineSynchronizer }), [socket, lineSynchronizer]);
+  useEffect(
+    () => reportDeliveries({ socket, lineSynchronizer }),
+    [socket, lineSynchronizer]
+  );
   return <OrderInboxProvider value={inbox}>{children}</OrderInboxProvider>;
 }
 
 function EventLogProvider({ children }: PropsWithChildren): ReactNode {
   const { api } = useUserDependencies();
   const [repository] = useState(() => new HttpEventLogRepository(api));
-  return <EventLogRepositoryProvider value={repository}>{children}</EventLogRepositoryProvider>;
+  return (
+    <EventLogRepositoryProvider value={repository}>
+      {children}
+    </EventLogRepositoryProvider>
+  );
 }
 
 export const ordersWiring: readonly FeatureWiring[] = [
   { roles: ['dispatcher', 'unit', 'driver'], Provider: OrdersProvider },
   { roles: ['driver'], Provider: TerminalOrdersProvider, Overlay: OrderPopup },
-  { roles: ['dispatcher'], Provider: EventLogProvider, tabBadges: { orders: OverdueOrderBadge } },
+  {
+    roles: ['dispatcher'],
+    Provider: EventLogProvider,
+    tabBadges: { orders: OverdueOrderBadge },
+  },
 ];

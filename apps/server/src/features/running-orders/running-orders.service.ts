@@ -43,7 +43,10 @@ async function findEarlierAttempt(
 
 @Injectable()
 export class RunningOrdersService {
-  constructor(private readonly writeRunner: WriteRunner, private readonly alarmEvaluator: AlarmEvaluator) {}
+  constructor(
+    private readonly writeRunner: WriteRunner,
+    private readonly alarmEvaluator: AlarmEvaluator
+  ) {}
 
   createOrder(
     request: LineWriteRequest,
@@ -56,10 +59,14 @@ export class RunningOrdersService {
         const earlierOrder = await findEarlierAttempt(transaction, input);
         if (earlierOrder) return earlierOrder;
         if (input.supersedesOrderId) {
-          const correction = await correctOrder(transaction, input.supersedesOrderId, input);
-// A train may be inside the work site whose entry authorisation just ended.
-await this.alarmEvaluator.reevaluateLine(transaction);
-return correction;
+          const correction = await correctOrder(
+            transaction,
+            input.supersedesOrderId,
+            input
+          );
+          // A train may be inside the work site whose entry authorisation just ended.
+          await this.alarmEvaluator.reevaluateLine(transaction);
+          return correction;
         }
         return issueOrder(transaction, {
           ...(await resolveOrderLinks(transaction, input)),

@@ -1,4 +1,10 @@
-import { createPageSchema, type EventLogEntry, eventLogEntrySchema, type EventLogFilter, type Page } from '@railhead/contracts';
+import {
+  createPageSchema,
+  type EventLogEntry,
+  eventLogEntrySchema,
+  type EventLogFilter,
+  type Page,
+} from '@railhead/contracts';
 import { z } from 'zod';
 
 import { type ApiClient, TRANSFER_TIMEOUT_MS } from '@/core/api/api-client';
@@ -11,8 +17,14 @@ const entryPageSchema = createPageSchema(eventLogEntrySchema);
 export class HttpEventLogRepository implements EventLogRepository {
   constructor(private readonly api: ApiClient) {}
 
-  listEntries(filter: EventLogFilter, cursor: string | undefined): AppResult<Page<EventLogEntry>> {
-    return this.api.getJson('/event-log', entryPageSchema, { ...filter, cursor });
+  listEntries(
+    filter: EventLogFilter,
+    cursor: string | undefined
+  ): AppResult<Page<EventLogEntry>> {
+    return this.api.getJson('/event-log', entryPageSchema, {
+      ...filter,
+      cursor,
+    });
   }
 
   exportCsv(filter: EventLogFilter): AppResult<string> {

@@ -25,22 +25,47 @@ interface HandoverContent {
 }
 
 function renderSection(section: HandoverSection): HtmlFragment {
-  const heading = formatMessage('common.labelledValue', { label: formatMessage(`handover.${section.name}`), value: formatItemCount(section) });
-  const rows = section.items?.map(({ title, statusLabel, detail }) => html`<tr><th>${title}</th><td>${joinDetails(statusLabel, detail)}</td></tr>`);
-  return html`<h2>${heading}</h2><table>${rows}</table>`;
+  const heading = formatMessage('common.labelledValue', {
+    label: formatMessage(`handover.${section.name}`),
+    value: formatItemCount(section),
+  });
+  const rows = section.items?.map(
+    ({ title, statusLabel, detail }) =>
+      html`<tr>
+        <th>${title}</th>
+        <td>${joinDetails(statusLabel, detail)}</td>
+      </tr>`
+  );
+  return html`<h2>${heading}</h2>
+    <table>
+      ${rows}
+    </table>`;
 }
 
-export function createHandoverPrintout({ sections, line, dispatcherName, nowMs, outdatedSinceMs }: HandoverContent): PrintableDocument {
+export function createHandoverPrintout({
+  sections,
+  line,
+  dispatcherName,
+  nowMs,
+  outdatedSinceMs,
+}: HandoverContent): PrintableDocument {
   const { timeZone } = line;
   const time = formatTime(nowMs, timeZone, 'dateTimeWithYear');
-  const warning = outdatedSinceMs !== null && formatMessage('handover.offline', { time: formatTime(outdatedSinceMs, timeZone, 'dateTimeWithYear') });
+  const warning =
+    outdatedSinceMs !== null &&
+    formatMessage('handover.offline', {
+      time: formatTime(outdatedSinceMs, timeZone, 'dateTimeWithYear'),
+    });
   return createPrintableDocument({
     title: formatMessage('handover.title'),
     subtitle: joinDetails(line.name, time),
     styles: STYLES,
-    body: html`${warning && html`<p class="warning">${warning}</p>`} ${sections.map(renderSection)}
+    body: html`${warning && html`<p class="warning">${warning}</p>`}
+      ${sections.map(renderSection)}
       <div class="signatures">
-        <div>${formatMessage('handover.outgoing', { name: dispatcherName })}</div>
+        <div>
+          ${formatMessage('handover.outgoing', { name: dispatcherName })}
+        </div>
         <div>${formatMessage('handover.incoming')}</div>
       </div>`,
     footer: formatMessage('printing.printedAt', { time, timeZone }),

@@ -1,4 +1,12 @@
-import { createPageSchema, type DispatchOrder, dispatchOrderSchema, instantSchema, type OrderDocument, orderDocumentSchema, type Page } from '@railhead/contracts';
+import {
+  createPageSchema,
+  type DispatchOrder,
+  dispatchOrderSchema,
+  instantSchema,
+  type OrderDocument,
+  orderDocumentSchema,
+  type Page,
+} from '@railhead/contracts';
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/core/adapters/storage';
@@ -7,7 +15,9 @@ import { readCachedJson } from '@/core/storage/read-cached-json';
 import type { LoadedOrderDocument } from '../domain/order-repository';
 
 export const orderPageSchema = createPageSchema(dispatchOrderSchema);
-const cachedDocumentSchema = orderDocumentSchema.omit({ sealImageUri: true }).extend({ cachedAt: instantSchema });
+const cachedDocumentSchema = orderDocumentSchema
+  .omit({ sealImageUri: true })
+  .extend({ cachedAt: instantSchema });
 
 /** One user's offline copies. A seal is stored once for all the documents that carry it. */
 export class OrderCache {
@@ -24,9 +34,13 @@ export class OrderCache {
     return this.readEntry('register', orderPageSchema);
   }
 
-  async writeDocument({ sealImageUri, ...document }: OrderDocument, cachedAt: string): Promise<void> {
+  async writeDocument(
+    { sealImageUri, ...document }: OrderDocument,
+    cachedAt: string
+  ): Promise<void> {
     const { id, sealVersion } = document.order;
-    if (sealImageUri) await this.writeEntry(`seal-${sealVersion}`, sealImageUri);
+    if (sealImageUri)
+      await this.writeEntry(`seal-${sealVersion}`, sealImageUri);
     await this.writeEntry(id, { ...document, cachedAt });
   }
 
@@ -35,24 +49,34 @@ export class OrderCache {
     const order = await this.readOrder(orderId);
     if (!document || !order) return null;
 
-    const sealImageUri = await this.readEntry(`seal-${order.sealVersion}`, z.string());
+    const sealImageUri = await this.readEntry(
+      `seal-${order.sealVersion}`,
+      z.string()
+    );
     if (order.sealApplied && !sealImageUri) return null;
     return { ...document, order, sealImageUri };
   }
 
   /** Voiding and correction are final, so a copy that records either is the newer one. */
   async readOrder(orderId: string): Promise<DispatchOrder | null> {
-    const documentOrder = (await this.readEntry(orderId, cachedDocumentSchema))?.order;
-    if (documentOrder?.voidedAt || documentOrder?.replacedBy) return documentOrder;
+    const documentOrder = (await this.readEntry(orderId, cachedDocumentSchema))
+      ?.order;
+    if (documentOrder?.voidedAt || documentOrder?.replacedBy)
+      return documentOrder;
     const register = await this.readRegister();
-    return register?.items.find(({ id }) => id === orderId) ?? documentOrder ?? null;
+    return (
+      register?.items.find(({ id }) => id === orderId) ?? documentOrder ?? null
+    );
   }
 
   private writeEntry(name: string, value: unknown): Promise<void> {
     return this.storage.writeItem(this.getKey(name), JSON.stringify(value));
   }
 
-  private readEntry<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null> {
+  private readEntry<Value>(
+    name: string,
+    schema: z.ZodType<Value>
+  ): Promise<Value | null> {
     return readCachedJson(this.storage, this.getKey(name), schema);
   }
 

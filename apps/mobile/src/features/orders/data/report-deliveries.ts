@@ -11,22 +11,29 @@ const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
  * Reports each order as delivered once it is on disk. A report that fails is
  * repeated at the next change of the line, which each heartbeat causes.
  */
-export function reportDeliveries({ socket, lineSynchronizer }: Pick<UserDependencies, 'socket' | 'lineSynchronizer'>): Unsubscribe {
+export function reportDeliveries({
+  socket,
+  lineSynchronizer,
+}: Pick<UserDependencies, 'socket' | 'lineSynchronizer'>): Unsubscribe {
   const reportedKeys = new Set<string>();
 
   function reportDelivery(receipt: OrderReceipt): void {
     const key = getReceiptKey(receipt);
     if (receipt.status !== 'sent' || reportedKeys.has(key)) return;
     reportedKeys.add(key);
-    socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emit('order:delivered', { orderId: receipt.orderId }, (error, reply) => {
-      if (error || !reply.ok) reportedKeys.delete(key);
-    });
+    socket
+      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+      .emit('order:delivered', { orderId: receipt.orderId }, (error, reply) => {
+        if (error || !reply.ok) reportedKeys.delete(key);
+      });
   }
 
   function reportStoredOrders(): void {
     const { storedLine, connection } = lineSynchronizer.store.getState();
     if (connection !== 'live') return;
-    storedLine?.orders.flatMap((order) => order.receipts).forEach(reportDelivery);
+    storedLine?.orders
+      .flatMap((order) => order.receipts)
+      .forEach(reportDelivery);
   }
 
   reportStoredOrders();

@@ -1,8 +1,17 @@
-import type { CreateOrder, DispatchOrder, OrderDocument, OrderQuery, Page } from '@railhead/contracts';
+import type {
+  CreateOrder,
+  DispatchOrder,
+  OrderDocument,
+  OrderQuery,
+  Page,
+} from '@railhead/contracts';
 
 import type { AppResult } from '@/core/errors/app-error';
 
-export type OrderListQuery = Pick<OrderQuery, 'search' | 'kind' | 'status' | 'cursor'>;
+export type OrderListQuery = Pick<
+  OrderQuery,
+  'search' | 'kind' | 'status' | 'cursor'
+>;
 
 export interface LoadedOrderDocument extends OrderDocument {
   /** Set on an offline copy: when the server last reported the status. */

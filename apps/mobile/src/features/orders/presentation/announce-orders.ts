@@ -10,36 +10,66 @@ import { formatMessage } from '@/core/i18n/format-message';
 import { createOrderAnnouncement } from './order-speech';
 import type { OrderInbox } from './stores/order-inbox';
 
-function createNotification({ number, text }: DispatchOrder): Announcement['notification'] {
-  return { title: formatMessage('orderPopup.notification', { number }), body: text };
+function createNotification({
+  number,
+  text,
+}: DispatchOrder): Announcement['notification'] {
+  return {
+    title: formatMessage('orderPopup.notification', { number }),
+    body: text,
+  };
 }
 
 /**
  * Speaks the oldest order of `inbox` and repeats it until it leaves. An order
  * that arrives behind it gets only a tone and a notification.
  */
-export function announceOrders(inbox: OrderInbox, { announcer, clock }: Pick<UserDependencies, 'announcer' | 'clock'>): Unsubscribe {
+export function announceOrders(
+  inbox: OrderInbox,
+  { announcer, clock }: Pick<UserDependencies, 'announcer' | 'clock'>
+): Unsubscribe {
   let cancelRepeat: Unsubscribe | undefined;
 
   function speakRepeatedly(order: DispatchOrder): void {
-    const speakOrder = (): void => announcer.addAnnouncement({ ...createOrderAnnouncement(order), notification: createNotification(order) });
+    const speakOrder = (): void =>
+      announcer.addAnnouncement({
+        ...createOrderAnnouncement(order),
+        notification: createNotification(order),
+      });
     speakOrder();
-    cancelRepeat = clock.scheduleInterval(speakOrder, ORDER_CONFIRMATION_TIMEOUT_MS);
+    cancelRepeat = clock.scheduleInterval(
+      speakOrder,
+      ORDER_CONFIRMATION_TIMEOUT_MS
+    );
   }
 
-  const unsubscribe = inbox.store.subscribe(({ orders }, { orders: previousOrders }) => {
-    const [oldestOrder, ...waitingOrders] = orders;
-    for (const { id } of differenceBy(previousOrders, orders, (order) => order.id)) {
-      announcer.cancelAnnouncement(id);
+  const unsubscribe = inbox.store.subscribe(
+    ({ orders }, { orders: previousOrders }) => {
+      const [oldestOrder, ...waitingOrders] = orders;
+      for (const { id } of differenceBy(
+        previousOrders,
+        orders,
+        (order) => order.id
+      )) {
+        announcer.cancelAnnouncement(id);
+      }
+      if (oldestOrder?.id !== previousOrders[0]?.id) {
+        cancelRepeat?.();
+        if (oldestOrder) speakRepeatedly(oldestOrder);
+      }
+      for (const order of differenceBy(
+        waitingOrders,
+        previousOrders,
+        ({ id }) => id
+      )) {
+        announcer.addAnnouncement({
+          id: order.id,
+          kind: 'order',
+          notification: createNotification(order),
+        });
+      }
     }
-    if (oldestOrder?.id !== previousOrders[0]?.id) {
-      cancelRepeat?.();
-      if (oldestOrder) speakRepeatedly(oldestOrder);
-    }
-    for (const order of differenceBy(waitingOrders, previousOrders, ({ id }) => id)) {
-      announcer.addAnnouncement({ id: order.id, kind: 'order', notification: createNotification(order) });
-    }
-  });
+  );
 
   return () => {
     unsubscribe();

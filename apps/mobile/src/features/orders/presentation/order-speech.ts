@@ -1,5 +1,9 @@
 import type { DispatchOrder } from '@railhead/contracts';
-import { expandSpeechText, formatChainageRange, getDailyIndex } from '@railhead/domain';
+import {
+  expandSpeechText,
+  formatChainageRange,
+  getDailyIndex,
+} from '@railhead/domain';
 import { compact } from 'es-toolkit/array';
 
 import type { Announcement } from '@/core/feedback/announcer';
@@ -10,9 +14,20 @@ export function createOrderAnnouncement(order: DispatchOrder): Announcement {
   const { number, supersedesNumber, authorisesEntry, planLimits } = order;
   const sentences = compact([
     formatMessage('orderSpeech.order', { index: getDailyIndex(number) }),
-    supersedesNumber && formatMessage('orderSpeech.correction', { index: getDailyIndex(supersedesNumber) }),
-    authorisesEntry && planLimits && formatMessage('orderSpeech.entry', { range: formatChainageRange(planLimits) }),
+    supersedesNumber &&
+      formatMessage('orderSpeech.correction', {
+        index: getDailyIndex(supersedesNumber),
+      }),
+    authorisesEntry &&
+      planLimits &&
+      formatMessage('orderSpeech.entry', {
+        range: formatChainageRange(planLimits),
+      }),
     order.text,
   ]);
-  return { id: order.id, kind: 'order', speechText: expandSpeechText(sentences.join(' ')) };
+  return {
+    id: order.id,
+    kind: 'order',
+    speechText: expandSpeechText(sentences.join(' ')),
+  };
 }

@@ -8,5 +8,10 @@ import { useLineDate } from '@/core/time/use-line-time';
 export function useIssueTimeFormatter(): (issuedAt: string) => string {
   const { timeZone } = useLine();
   const today = useLineDate();
-  return (issuedAt) => formatTime(issuedAt, timeZone, getLocalDate(issuedAt, timeZone) === today ? 'time' : 'dateTime');
+  return (issuedAt) =>
+    formatTime(
+      issuedAt,
+      timeZone,
+      getLocalDate(issuedAt, timeZone) === today ? 'time' : 'dateTime'
+    );
 }

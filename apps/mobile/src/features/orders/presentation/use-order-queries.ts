@@ -1,13 +1,28 @@
 import type { DispatchOrder } from '@railhead/contracts';
 
-import { type ApiQuery, type PagedQuery, useApiQuery, usePagedQuery } from '@/core/queries/use-api-query';
+import {
+  type ApiQuery,
+  type PagedQuery,
+  useApiQuery,
+  usePagedQuery,
+} from '@/core/queries/use-api-query';
 
-import type { LoadedOrderDocument, OrderListQuery } from '../domain/order-repository';
+import type {
+  LoadedOrderDocument,
+  OrderListQuery,
+} from '../domain/order-repository';
 import { useOrderRepository } from './orders-context';
 
-const ORDER_EVENTS = ['order:new', 'order:changed', 'order:status', 'order:overdue'] as const;
+const ORDER_EVENTS = [
+  'order:new',
+  'order:changed',
+  'order:status',
+  'order:overdue',
+] as const;
 
-export function useOrders(filter: Omit<OrderListQuery, 'cursor'> = {}): PagedQuery<DispatchOrder> {
+export function useOrders(
+  filter: Omit<OrderListQuery, 'cursor'> = {}
+): PagedQuery<DispatchOrder> {
   const repository = useOrderRepository();
   return usePagedQuery({
     queryKey: ['orders', 'register', filter],
@@ -25,7 +40,9 @@ export function useOrder(orderId: string): ApiQuery<DispatchOrder> {
   });
 }
 
-export function useOrderDocument(orderId: string): ApiQuery<LoadedOrderDocument> {
+export function useOrderDocument(
+  orderId: string
+): ApiQuery<LoadedOrderDocument> {
   const repository = useOrderRepository();
   return useApiQuery({
     queryKey: ['order-documents', orderId],

@@ -5,7 +5,10 @@ import { formatMessage } from '@/core/i18n/format-message';
 import { useOutboxItems } from '@/core/outbox/use-outbox';
 import { useNowMs } from '@/core/time/use-now-ms';
 
-import { CONFIRMATION_ITEM_KIND, isConfirmationQueued } from '../domain/queued-confirmations';
+import {
+  CONFIRMATION_ITEM_KIND,
+  isConfirmationQueued,
+} from '../domain/queued-confirmations';
 import { type StatusSummary, summarizeOrder } from './order-status';
 
 /** The status of `order`, including a confirmation that is still in this device's outbox. */

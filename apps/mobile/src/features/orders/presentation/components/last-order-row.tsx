@@ -16,16 +16,27 @@ import { useOrders } from '../use-order-queries';
 import { useOrderSummary } from '../use-order-summary';
 import { ReadAloudButton } from './read-aloud-button';
 
-function OrderSummaryCard({ order }: { readonly order: DispatchOrder }): ReactNode {
+function OrderSummaryCard({
+  order,
+}: {
+  readonly order: DispatchOrder;
+}): ReactNode {
   const styles = useStyles();
   const { label, tone } = useOrderSummary(order);
   return (
     <Row style={styles.card}>
-      <TouchableRipple borderless role="button" onPress={() => router.push(`/order/${order.id}`)} style={styles.button}>
+      <TouchableRipple
+        borderless
+        role="button"
+        onPress={() => router.push(`/order/${order.id}`)}
+        style={styles.button}
+      >
         <Row gap="md">
           <IconBadge icon={tone === 'primary' ? Check : Clock} tone={tone} />
           <Column fill>
-            <AppText variant="label" tone="neutral">{joinDetails(order.number, label)}</AppText>
+            <AppText variant="label" tone="neutral">
+              {joinDetails(order.number, label)}
+            </AppText>
             <AppText numberOfLines={2}>{order.text}</AppText>
           </Column>
         </Row>
@@ -40,11 +51,18 @@ export function LastOrderRow(): ReactNode {
   const registeredOrders = useOrders().data ?? [];
   // An order that arrived just before the connection failed is only in the live line.
   const openOrders = useLiveLine(({ orders }) => orders);
-  const order = maxBy([...registeredOrders, ...openOrders], ({ sequence }) => sequence);
+  const order = maxBy(
+    [...registeredOrders, ...openOrders],
+    ({ sequence }) => sequence
+  );
   return order && <OrderSummaryCard order={order} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { paddingRight: spacing.sm, borderRadius: radii.lg, backgroundColor: colors.surface },
+  card: {
+    paddingRight: spacing.sm,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
   button: { flex: 1, padding: spacing.md, borderRadius: radii.lg },
 }));

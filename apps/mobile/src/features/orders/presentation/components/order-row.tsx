@@ -17,7 +17,11 @@ interface OrderRowProps {
   readonly onPress: () => void;
 }
 
-export function OrderRow({ order, isSelected, onPress }: OrderRowProps): ReactNode {
+export function OrderRow({
+  order,
+  isSelected,
+  onPress,
+}: OrderRowProps): ReactNode {
   const summary = useOrderSummary(order);
   const formatIssueTime = useIssueTimeFormatter();
   return (
@@ -29,9 +33,14 @@ export function OrderRow({ order, isSelected, onPress }: OrderRowProps): ReactNo
       isSelected={isSelected}
       onPress={onPress}
     >
-      <AppText variant="detail" numberOfLines={2}>{order.text}</AppText>
+      <AppText variant="detail" numberOfLines={2}>
+        {order.text}
+      </AppText>
       <AppText variant="detail" tone="neutral" numberOfLines={1}>
-        {joinDetails(formatIssueTime(order.issuedAt), formatMessage('orders.recipients', { names: formatRecipients(order) }))}
+        {joinDetails(
+          formatIssueTime(order.issuedAt),
+          formatMessage('orders.recipients', { names: formatRecipients(order) })
+        )}
       </AppText>
     </ListRow>
   );

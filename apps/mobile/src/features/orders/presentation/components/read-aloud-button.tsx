@@ -9,8 +9,18 @@ import { formatMessage } from '@/core/i18n/format-message';
 import { createOrderAnnouncement } from '../order-speech';
 
 /** Absent for a replaced or void order, which must not be heard as valid. */
-export function ReadAloudButton({ order }: { readonly order: DispatchOrder }): ReactNode {
+export function ReadAloudButton({
+  order,
+}: {
+  readonly order: DispatchOrder;
+}): ReactNode {
   const { announcer } = useUserDependencies();
   if (order.replacedBy || order.voidedAt) return null;
-  return <RoundButton icon={Volume2} label={formatMessage('orders.readAloud')} onPress={() => announcer.addAnnouncement(createOrderAnnouncement(order))} />;
+  return (
+    <RoundButton
+      icon={Volume2}
+      label={formatMessage('orders.readAloud')}
+      onPress={() => announcer.addAnnouncement(createOrderAnnouncement(order))}
+    />
+  );
 }

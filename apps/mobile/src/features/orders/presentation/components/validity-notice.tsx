@@ -9,20 +9,46 @@ import { useTimeFormatter } from '@/core/time/use-line-time';
 import { useTimedValue } from '@/core/time/use-now-ms';
 
 /** States why `order` is no longer valid; empty while it is. */
-export function ValidityNotice({ order }: { readonly order: DispatchOrder }): ReactNode {
+export function ValidityNotice({
+  order,
+}: {
+  readonly order: DispatchOrder;
+}): ReactNode {
   const formatLineTime = useTimeFormatter();
-  const isExpired = useTimedValue((nowMs) => getOrderValidity(order, nowMs) === 'expired');
+  const isExpired = useTimedValue(
+    (nowMs) => getOrderValidity(order, nowMs) === 'expired'
+  );
   const { voidedAt, replacedBy } = order;
 
   if (voidedAt) {
-    return <Notice tone="danger" message={formatMessage('orders.voidNotice', { time: formatLineTime(voidedAt, 'dateTime') })} />;
+    return (
+      <Notice
+        tone="danger"
+        message={formatMessage('orders.voidNotice', {
+          time: formatLineTime(voidedAt, 'dateTime'),
+        })}
+      />
+    );
   }
   if (replacedBy) {
     return (
-      <Notice tone="warning" message={formatMessage('orders.replacedBy', { number: replacedBy.number })}>
-        <AppButton variant="text" label={formatMessage('orders.openCorrection')} onPress={() => router.push(`/order/${replacedBy.id}`)} />
+      <Notice
+        tone="warning"
+        message={formatMessage('orders.replacedBy', {
+          number: replacedBy.number,
+        })}
+      >
+        <AppButton
+          variant="text"
+          label={formatMessage('orders.openCorrection')}
+          onPress={() => router.push(`/order/${replacedBy.id}`)}
+        />
       </Notice>
     );
   }
-  return isExpired && <Notice tone="neutral" message={formatMessage('orders.expiredNotice')} />;
+  return (
+    isExpired && (
+      <Notice tone="neutral" message={formatMessage('orders.expiredNotice')} />
+    )
+  );
 }

@@ -18,7 +18,9 @@ const DEFAULT_WIDTH_EM = 0.54;
 
 function estimateWidthEm(character: string): number {
   if (WIDE_CHARACTER.test(character)) return 1;
-  return UPPERCASE_LETTER.test(character) ? UPPERCASE_WIDTH_EM : DEFAULT_WIDTH_EM;
+  return UPPERCASE_LETTER.test(character)
+    ? UPPERCASE_WIDTH_EM
+    : DEFAULT_WIDTH_EM;
 }
 
 /**
@@ -26,9 +28,13 @@ function estimateWidthEm(character: string): number {
  * because the print services run no script that could measure the text.
  */
 export function fitFontSizePt(text: string): number {
-  const paragraphWidthsEm = text.split('\n').map((paragraph) => sumBy([...paragraph], estimateWidthEm));
+  const paragraphWidthsEm = text
+    .split('\n')
+    .map((paragraph) => sumBy([...paragraph], estimateWidthEm));
   const fittingSizePt = FONT_SIZES_PT.find((sizePt) => {
-    const lineCount = sumBy(paragraphWidthsEm, (widthEm) => Math.max(1, Math.ceil((widthEm * sizePt) / TEXT_BOX_WIDTH_PT)));
+    const lineCount = sumBy(paragraphWidthsEm, (widthEm) =>
+      Math.max(1, Math.ceil((widthEm * sizePt) / TEXT_BOX_WIDTH_PT))
+    );
     return lineCount * sizePt * TEXT_LINE_HEIGHT <= TEXT_BOX_HEIGHT_PT;
   });
   return fittingSizePt ?? MIN_FONT_SIZE_PT;

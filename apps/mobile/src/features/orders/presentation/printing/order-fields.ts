@@ -13,9 +13,13 @@ interface OrderField {
 }
 
 /** The fields of the form that apply to this order, for the screen and for paper. */
-export function listOrderFields({ order, lineName, timeZone }: OrderDocument, nowMs: number): OrderField[] {
+export function listOrderFields(
+  { order, lineName, timeZone }: OrderDocument,
+  nowMs: number
+): OrderField[] {
   const { planLimits, zoneLimits, period, replacedBy } = order;
-  const formatInstant = (instant: string): string => formatTime(instant, timeZone, 'dateTimeWithYear');
+  const formatInstant = (instant: string): string =>
+    formatTime(instant, timeZone, 'dateTimeWithYear');
   const validity = getOrderValidity(order, nowMs);
   const status =
     validity === 'replaced' && replacedBy
@@ -34,8 +38,13 @@ export function listOrderFields({ order, lineName, timeZone }: OrderDocument, no
     ['orderDocument.validFrom', period && formatInstant(period.startAt)],
     ['orderDocument.validUntil', period && formatInstant(period.endAt)],
     ['orderDocument.zone', zoneLimits && formatOccupancy(zoneLimits)],
-    ['orderDocument.entry', order.authorisesEntry && formatMessage('orderDocument.entryAuthorised')],
+    [
+      'orderDocument.entry',
+      order.authorisesEntry && formatMessage('orderDocument.entryAuthorised'),
+    ],
     ['orderDocument.replaces', order.supersedesNumber],
   ];
-  return fields.flatMap(([labelId, value]) => (value ? [{ label: formatMessage(labelId), value }] : []));
+  return fields.flatMap(([labelId, value]) =>
+    value ? [{ label: formatMessage(labelId), value }] : []
+  );
 }

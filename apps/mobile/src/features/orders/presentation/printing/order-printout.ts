@@ -28,18 +28,39 @@ const STYLES = `
 .watermark { position: fixed; top: 38%; left: 0; width: 100%; transform: rotate(-30deg); color: rgba(208, 33, 28, 0.35); font-size: 84pt; font-weight: 700; line-height: 1; text-align: center; white-space: nowrap; }
 .watermark.void { font-size: 170pt; }`;
 
-function renderFields(document: LoadedOrderDocument, nowMs: number): HtmlFragment {
-  const rows = chunk(listOrderFields(document, nowMs), FIELDS_PER_ROW).map((fields) => {
-    const columnSpan = fields.length < FIELDS_PER_ROW ? 3 : 1;
-    const cells = fields.map(({ label, value }) => html`<th>${label}</th><td colspan="${columnSpan}">${value}</td>`);
-    return html`<tr>${cells}</tr>`;
-  });
-  return html`<table class="fields">${rows}</table>`;
+function renderFields(
+  document: LoadedOrderDocument,
+  nowMs: number
+): HtmlFragment {
+  const rows = chunk(listOrderFields(document, nowMs), FIELDS_PER_ROW).map(
+    (fields) => {
+      const columnSpan = fields.length < FIELDS_PER_ROW ? 3 : 1;
+      const cells = fields.map(
+        ({ label, value }) =>
+          html`<th>${label}</th>
+            <td colspan="${columnSpan}">${value}</td>`
+      );
+      return html`<tr>
+        ${cells}
+      </tr>`;
+    }
+  );
+  return html`<table class="fields">
+    ${rows}
+  </table>`;
 }
 
-function renderClosing({ order, timeZone, sealImageUri, verificationUrl }: LoadedOrderDocument): HtmlFragment {
+function renderClosing({
+  order,
+  timeZone,
+  sealImageUri,
+  verificationUrl,
+}: LoadedOrderDocument): HtmlFragment {
   const seal = sealImageUri
-    ? html`<img src="${sealImageUri}" alt="${formatMessage('orderDocument.seal')}" />`
+    ? html`<img
+        src="${sealImageUri}"
+        alt="${formatMessage('orderDocument.seal')}"
+      />`
     : html`<div>${formatMessage('orderDocument.noSeal')}</div>`;
   return html`<div class="closing">
     ${new HtmlFragment(renderSVG(verificationUrl, { ecc: 'M' }))}
@@ -52,11 +73,18 @@ function renderClosing({ order, timeZone, sealImageUri, verificationUrl }: Loade
   </div>`;
 }
 
-export function createOrderPrintout(document: LoadedOrderDocument, nowMs: number): PrintableDocument {
+export function createOrderPrintout(
+  document: LoadedOrderDocument,
+  nowMs: number
+): PrintableDocument {
   const { order, lineName, timeZone, cachedAt } = document;
   const validity = getOrderValidity(order, nowMs);
-  const watermarkText = formatMessage(`orders.validity.${validity}`).toUpperCase();
-  const watermark = validity !== 'valid' && html`<div class="watermark ${validity}">${watermarkText}</div>`;
+  const watermarkText = formatMessage(
+    `orders.validity.${validity}`
+  ).toUpperCase();
+  const watermark =
+    validity !== 'valid' &&
+    html`<div class="watermark ${validity}">${watermarkText}</div>`;
 
   return createPrintableDocument({
     title: formatMessage('orderDocument.printTitle', { number: order.number }),
@@ -67,8 +95,14 @@ export function createOrderPrintout(document: LoadedOrderDocument, nowMs: number
       ${renderClosing(document)} ${watermark}`,
     footer: joinDetails(
       order.number,
-      formatMessage('printing.printedAt', { time: formatTime(nowMs, timeZone, 'dateTimeWithYear'), timeZone }),
-      cachedAt && formatMessage('orderDocument.checkedAt', { time: formatTime(cachedAt, timeZone, 'dateTimeWithYear') })
+      formatMessage('printing.printedAt', {
+        time: formatTime(nowMs, timeZone, 'dateTimeWithYear'),
+        timeZone,
+      }),
+      cachedAt &&
+        formatMessage('orderDocument.checkedAt', {
+          time: formatTime(cachedAt, timeZone, 'dateTimeWithYear'),
+        })
     ),
   });
 }

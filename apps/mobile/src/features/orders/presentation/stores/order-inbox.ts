@@ -11,7 +11,11 @@ import type { OutboxItem } from '@/core/outbox/outbox-item';
 import { readCachedJson } from '@/core/storage/read-cached-json';
 import { noop } from 'es-toolkit/function';
 
-import { CONFIRMATION_ITEM_KIND, getReceiptKey, isConfirmationQueued } from '../../domain/queued-confirmations';
+import {
+  CONFIRMATION_ITEM_KIND,
+  getReceiptKey,
+  isConfirmationQueued,
+} from '../../domain/queued-confirmations';
 
 /** A key is needed only until the next snapshot, which omits its order. */
 const MAX_SENT_KEY_COUNT = 200;
@@ -26,7 +30,9 @@ interface OrderInboxOptions {
 /** The open orders of the driver's train that were not yet confirmed on this terminal. */
 export class OrderInbox {
   /** Oldest first. */
-  readonly store = createStore<{ readonly orders: readonly DispatchOrder[] }>(() => ({ orders: [] }));
+  readonly store = createStore<{ readonly orders: readonly DispatchOrder[] }>(
+    () => ({ orders: [] })
+  );
   /** The receipts whose confirmation left the outbox; null until read from storage. */
   private sentKeys: readonly string[] | null = null;
   private hasAttemptedConnection = false;
@@ -46,7 +52,11 @@ export class OrderInbox {
 
   private async restoreSentKeys(): Promise<void> {
     const { keyValueStorage, storageKey } = this.options;
-    const storedKeys = await readCachedJson(keyValueStorage, storageKey, z.array(z.string()));
+    const storedKeys = await readCachedJson(
+      keyValueStorage,
+      storageKey,
+      z.array(z.string())
+    );
     this.addSentKeys(storedKeys ?? []);
   }
 
@@ -55,25 +65,36 @@ export class OrderInbox {
     const { keyValueStorage, storageKey } = this.options;
     this.addSentKeys([recordId]);
     // After a failed write, an offline restart only asks for the confirmation again.
-    keyValueStorage.writeItem(storageKey, JSON.stringify(this.sentKeys)).catch(noop);
+    keyValueStorage
+      .writeItem(storageKey, JSON.stringify(this.sentKeys))
+      .catch(noop);
   }
 
   private addSentKeys(keys: readonly string[]): void {
-    this.sentKeys = [...(this.sentKeys ?? []), ...keys].slice(-MAX_SENT_KEY_COUNT);
+    this.sentKeys = [...(this.sentKeys ?? []), ...keys].slice(
+      -MAX_SENT_KEY_COUNT
+    );
     this.updateOrders();
   }
 
   private updateOrders(): void {
-    const { liveLine, connection } = this.options.lineSynchronizer.store.getState();
+    const { liveLine, connection } =
+      this.options.lineSynchronizer.store.getState();
     const { isLoaded, items } = this.options.outbox.store.getState();
     const { sentKeys } = this;
     // A cached order may have been replaced, so it waits for the first snapshot or its failure.
     this.hasAttemptedConnection ||= connection !== 'connecting';
-    if (!liveLine || !isLoaded || !sentKeys || !this.hasAttemptedConnection) return;
+    if (!liveLine || !isLoaded || !sentKeys || !this.hasAttemptedConnection)
+      return;
 
     const orders = liveLine.orders.filter(
-      (order) => !isConfirmationQueued(order, items) && !order.receipts.some((receipt) => sentKeys.includes(getReceiptKey(receipt)))
+      (order) =>
+        !isConfirmationQueued(order, items) &&
+        !order.receipts.some((receipt) =>
+          sentKeys.includes(getReceiptKey(receipt))
+        )
     );
-    if (!shallow(orders, this.store.getState().orders)) this.store.setState({ orders });
+    if (!shallow(orders, this.store.getState().orders))
+      this.store.setState({ orders });
   }
 }

@@ -36,7 +36,11 @@ const APPEARANCES: Readonly<Record<string, RecordAppearance>> = {
   zone: { icon: ShieldAlert, tone: 'danger' },
 };
 
-export function EventRow({ entry }: { readonly entry: EventLogEntry }): ReactNode {
+export function EventRow({
+  entry,
+}: {
+  readonly entry: EventLogEntry;
+}): ReactNode {
   const formatLineTime = useTimeFormatter();
   const [recordName = ''] = entry.action.split('.');
   const { icon, tone, route } = APPEARANCES[recordName] ?? { icon: Settings };
@@ -45,7 +49,11 @@ export function EventRow({ entry }: { readonly entry: EventLogEntry }): ReactNod
       icon={icon}
       tone={tone}
       title={entry.actorName ?? formatMessage('common.appName')}
-      status={<AppText variant="detail" tone="neutral">{formatLineTime(entry.occurredAt, 'timeWithSeconds')}</AppText>}
+      status={
+        <AppText variant="detail" tone="neutral">
+          {formatLineTime(entry.occurredAt, 'timeWithSeconds')}
+        </AppText>
+      }
       trailing={false}
       onPress={route && (() => router.push(`${route}/${entry.subjectId}`))}
     >

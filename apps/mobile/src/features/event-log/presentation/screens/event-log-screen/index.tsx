@@ -3,7 +3,14 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { ResultAsync } from 'neverthrow';
 import { type ReactNode, useState } from 'react';
 
-import { AppButton, Column, DateStepper, EmptyState, PagedList, Screen } from '@/core/components';
+import {
+  AppButton,
+  Column,
+  DateStepper,
+  EmptyState,
+  PagedList,
+  Screen,
+} from '@/core/components';
 import { useDependencies } from '@/core/dependencies/app-dependencies';
 import { AppError } from '@/core/errors/app-error';
 import { SelectInput } from '@/core/forms';
@@ -31,29 +38,55 @@ export function EventLogScreen(): ReactNode {
   });
   const csvExport = useApiMutation({
     sendWrite: () =>
-      repository.exportCsv(filter).andThen((text) =>
-        ResultAsync.fromPromise(documentExporter.saveCsv({ name: `event-log-${date}.csv`, text }), () => new AppError(formatMessage('printing.failed')))
-      ),
+      repository
+        .exportCsv(filter)
+        .andThen((text) =>
+          ResultAsync.fromPromise(
+            documentExporter.saveCsv({ name: `event-log-${date}.csv`, text }),
+            () => new AppError(formatMessage('printing.failed'))
+          )
+        ),
   });
-  const trainOptions = [{ value: undefined, label: formatMessage('eventLog.allTrains') }, ...trains.map(({ id, code }) => ({ value: id, label: code }))];
+  const trainOptions = [
+    { value: undefined, label: formatMessage('eventLog.allTrains') },
+    ...trains.map(({ id, code }) => ({ value: id, label: code })),
+  ];
 
   return (
     <Screen
       layout="list"
       title={formatMessage('eventLog.title')}
       subtitle={line.name}
-      footer={<AppButton icon={Download} label={formatMessage('eventLog.export')} isLoading={csvExport.isPending} onPress={csvExport.mutate} />}
+      footer={
+        <AppButton
+          icon={Download}
+          label={formatMessage('eventLog.export')}
+          isLoading={csvExport.isPending}
+          onPress={csvExport.mutate}
+        />
+      }
     >
       <PagedList
         query={query}
         header={
           <Column gap="xs">
             <DateStepper date={date} onChange={setDate} />
-            <SelectInput label={formatMessage('eventLog.train')} options={trainOptions} value={trainId} onChange={setTrainId} />
+            <SelectInput
+              label={formatMessage('eventLog.train')}
+              options={trainOptions}
+              value={trainId}
+              onChange={setTrainId}
+            />
           </Column>
         }
         renderItem={(entry) => <EventRow entry={entry} />}
-        emptyState={<EmptyState icon={ScrollText} title={formatMessage('eventLog.empty')} message={formatMessage('eventLog.emptyMessage')} />}
+        emptyState={
+          <EmptyState
+            icon={ScrollText}
+            title={formatMessage('eventLog.empty')}
+            message={formatMessage('eventLog.emptyMessage')}
+          />
+        }
       />
     </Screen>
   );

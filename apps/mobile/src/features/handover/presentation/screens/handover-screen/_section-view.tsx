@@ -9,7 +9,13 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 
-import { AppText, Column, ListRow, Section, StatusPill } from '@/core/components';
+import {
+  AppText,
+  Column,
+  ListRow,
+  Section,
+  StatusPill,
+} from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 
 import { formatItemCount, type HandoverSection } from '../../handover-sections';
@@ -23,22 +29,39 @@ const ICONS: Record<HandoverSection['name'], LucideIcon> = {
   plans: ClipboardList,
 };
 
-export function SectionView({ section }: { readonly section: HandoverSection }): ReactNode {
+export function SectionView({
+  section,
+}: {
+  readonly section: HandoverSection;
+}): ReactNode {
   return (
-    <Section title={formatMessage(`handover.${section.name}`)} trailing={<AppText tone={section.items ? 'neutral' : 'warning'}>{formatItemCount(section)}</AppText>}>
+    <Section
+      title={formatMessage(`handover.${section.name}`)}
+      trailing={
+        <AppText tone={section.items ? 'neutral' : 'warning'}>
+          {formatItemCount(section)}
+        </AppText>
+      }
+    >
       <Column>
         <Divider />
-        {section.items?.map(({ id, title, detail, statusLabel, tone, href }) => (
-          <ListRow
-            key={id}
-            icon={ICONS[section.name]}
-            tone={tone}
-            title={title}
-            subtitle={detail}
-            status={statusLabel ? <StatusPill label={statusLabel} tone={tone} /> : null}
-            onPress={() => router.navigate(href)}
-          />
-        ))}
+        {section.items?.map(
+          ({ id, title, detail, statusLabel, tone, href }) => (
+            <ListRow
+              key={id}
+              icon={ICONS[section.name]}
+              tone={tone}
+              title={title}
+              subtitle={detail}
+              status={
+                statusLabel ? (
+                  <StatusPill label={statusLabel} tone={tone} />
+                ) : null
+              }
+              onPress={() => router.navigate(href)}
+            />
+          )
+        )}
       </Column>
     </Section>
   );

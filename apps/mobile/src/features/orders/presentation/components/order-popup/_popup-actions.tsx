@@ -7,9 +7,14 @@ import { TouchableRipple } from 'react-native-paper';
 import { AppText, Column, Notice, Row } from '@/core/components';
 import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { formatMessage } from '@/core/i18n/format-message';
-import { useOutbox } from '@/core/outbox/use-outbox';
 import { useApiMutation } from '@/core/queries/use-api-mutation';
-import { iconSizes, opacities, radii, sizes, spacing } from '@/core/theme/theme';
+import {
+  iconSizes,
+  opacities,
+  radii,
+  sizes,
+  spacing,
+} from '@/core/theme/theme';
 import { createThemedStyles } from '@/core/theme/use-app-theme';
 import { useBreakpoint } from '@/core/theme/use-breakpoint';
 
@@ -20,37 +25,75 @@ import { createOrderAnnouncement } from '../../order-speech';
 const CONFIRMATION_DELAY_MS = 1000;
 const CONFIRM_BUTTON_HEIGHT = 104;
 
-export function PopupActions({ order }: { readonly order: DispatchOrder }): ReactNode {
+export function PopupActions({
+  order,
+}: {
+  readonly order: DispatchOrder;
+}): ReactNode {
   const styles = useStyles();
   const { isLandscape } = useBreakpoint();
-  const { announcer, clock, haptics, lineSynchronizer } = useUserDependencies();
-  const outbox = useOutbox();
+  const { announcer, clock, haptics, lineSynchronizer, outbox } =
+    useUserDependencies();
   const [isEnabled, setIsEnabled] = useState(false);
-  useEffect(() => clock.scheduleTimeout(() => setIsEnabled(true), CONFIRMATION_DELAY_MS), [clock]);
+  useEffect(
+    () =>
+      clock.scheduleTimeout(() => setIsEnabled(true), CONFIRMATION_DELAY_MS),
+    [clock]
+  );
 
   const confirmation = useApiMutation({
-    sendWrite: () => enqueueConfirmation(outbox, order, toIsoInstant(lineSynchronizer.getServerNowMs())),
+    sendWrite: () =>
+      enqueueConfirmation(
+        outbox,
+        order,
+        toIsoInstant(lineSynchronizer.getServerNowMs())
+      ),
     onSuccess: () => haptics.playPattern('confirm'),
     onError: () => haptics.playPattern('warning'),
   });
 
   return (
     <>
-      {confirmation.error && <Notice tone="danger" message={confirmation.error.message} />}
+      {confirmation.error && (
+        <Notice tone="danger" message={confirmation.error.message} />
+      )}
       <Column gap="md" style={isLandscape && styles.sideBySide}>
-        <TouchableRipple borderless role="button" onPress={() => announcer.addAnnouncement(createOrderAnnouncement(order))} style={styles.button}>
-          <AppText variant="title">{formatMessage('orderPopup.readAgain')}</AppText>
+        <TouchableRipple
+          borderless
+          role="button"
+          onPress={() =>
+            announcer.addAnnouncement(createOrderAnnouncement(order))
+          }
+          style={styles.button}
+        >
+          <AppText variant="title">
+            {formatMessage('orderPopup.readAgain')}
+          </AppText>
         </TouchableRipple>
         <TouchableRipple
           borderless
           role="button"
           disabled={!isEnabled || confirmation.isPending}
           onPress={() => confirmation.mutate()}
-          style={[styles.button, styles.confirmButton, !isEnabled && styles.disabled]}
+          style={[
+            styles.button,
+            styles.confirmButton,
+            !isEnabled && styles.disabled,
+          ]}
         >
           <Row gap="md">
-            <Check size={iconSizes.lg} strokeWidth={3} color={styles.confirmLabel.color} />
-            <AppText variant="headline" maxFontSizeMultiplier={1.4} style={styles.confirmLabel}>{formatMessage('orderPopup.confirm')}</AppText>
+            <Check
+              size={iconSizes.lg}
+              strokeWidth={3}
+              color={styles.confirmLabel.color}
+            />
+            <AppText
+              variant="headline"
+              maxFontSizeMultiplier={1.4}
+              style={styles.confirmLabel}
+            >
+              {formatMessage('orderPopup.confirm')}
+            </AppText>
           </Row>
         </TouchableRipple>
       </Column>
@@ -69,7 +112,12 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderRadius: radii.xl,
     backgroundColor: colors.raised,
   },
-  confirmButton: { flexGrow: 1, minHeight: CONFIRM_BUTTON_HEIGHT, paddingHorizontal: spacing.lg, backgroundColor: tones.primary.solid },
+  confirmButton: {
+    flexGrow: 1,
+    minHeight: CONFIRM_BUTTON_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: tones.primary.solid,
+  },
   confirmLabel: { color: tones.primary.onSolid },
   disabled: { opacity: opacities.disabled },
 }));

@@ -33,21 +33,42 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
     <SafeAreaView
       role="alertdialog"
       aria-modal
-      aria-label={formatMessage('orderPopup.notification', { number: order.number })}
-      style={[StyleSheet.absoluteFill, styles.dialog, { backgroundColor: colors.background }]}
+      aria-label={formatMessage('orderPopup.notification', {
+        number: order.number,
+      })}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.dialog,
+        { backgroundColor: colors.background },
+      ]}
     >
       <Row gap="md">
         <Volume2 size={iconSizes.lg} color={tones.primary.text} />
         <Column fill>
           <AppText tone="neutral" role="heading">
-            {formatMessage('orderPopup.heading')} <AppText variant="strong">{order.number}</AppText> · {formatIssueTime(order.issuedAt)}
+            {formatMessage('orderPopup.heading')}{' '}
+            <AppText variant="strong">{order.number}</AppText> ·{' '}
+            {formatIssueTime(order.issuedAt)}
           </AppText>
         </Column>
-        {orderCount > 1 && <AppText tone="neutral">{formatMessage('orderPopup.position', { count: orderCount })}</AppText>}
+        {orderCount > 1 && (
+          <AppText tone="neutral">
+            {formatMessage('orderPopup.position', { count: orderCount })}
+          </AppText>
+        )}
       </Row>
-      <ScrollView persistentScrollbar tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView
+        persistentScrollbar
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      >
         <OrderLinks order={order} />
-        <AppText variant={isWide ? 'display' : 'headline'} maxFontSizeMultiplier={1.4}>{order.text}</AppText>
+        <AppText
+          variant={isWide ? 'display' : 'headline'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {order.text}
+        </AppText>
       </ScrollView>
       <PopupActions order={order} />
     </SafeAreaView>
@@ -58,7 +79,11 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
 export function OrderPopup(): ReactNode {
   const { orders } = useStore(useOrderInbox().store);
   const [order] = orders;
-  return order && <OrderDialog key={order.id} order={order} orderCount={orders.length} />;
+  return (
+    order && (
+      <OrderDialog key={order.id} order={order} orderCount={orders.length} />
+    )
+  );
 }
 
 const styles = StyleSheet.create({

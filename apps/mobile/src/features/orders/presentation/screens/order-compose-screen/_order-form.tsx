@@ -6,7 +6,12 @@ import { type ReactNode, useState } from 'react';
 import { AppButton, Notice, Screen } from '@/core/components';
 import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { ApiError } from '@/core/errors/app-error';
-import { showFormError, TextField, useAppForm, useDiscardGuard } from '@/core/forms';
+import {
+  showFormError,
+  TextField,
+  useAppForm,
+  useDiscardGuard,
+} from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLine } from '@/core/live-line/use-live-line';
 import { useApiMutation } from '@/core/queries/use-api-mutation';
@@ -24,13 +29,20 @@ interface OrderFormProps {
   readonly original?: DispatchOrder;
 }
 
-export function OrderForm({ initialValues, original }: OrderFormProps): ReactNode {
+export function OrderForm({
+  initialValues,
+  original,
+}: OrderFormProps): ReactNode {
   const line = useLine();
   const { system } = useUserDependencies();
   const repository = useOrderRepository();
   // One id for every attempt, so that a retry after a lost response is not issued again.
   const [id] = useState(() => system.createUuid());
-  const form = useAppForm(orderFormSchema, { ...initialValues, id, authorisesEntry: false });
+  const form = useAppForm(orderFormSchema, {
+    ...initialValues,
+    id,
+    authorisesEntry: false,
+  });
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
 
   const creation = useApiMutation({
@@ -41,15 +53,24 @@ export function OrderForm({ initialValues, original }: OrderFormProps): ReactNod
     },
     onError: (error) => {
       if (error instanceof ApiError) showFormError(form, error);
-      else form.setError('root', { message: formatMessage('orderCompose.noResponse') });
+      else
+        form.setError('root', {
+          message: formatMessage('orderCompose.noResponse'),
+        });
     },
   });
   const isRunningOrder = original?.kind !== 'construction';
 
   return (
     <Screen
-      title={formatMessage(original ? 'orderCompose.correctionTitle' : 'orders.new')}
-      subtitle={original ? formatMessage('orders.replaces', { number: original.number }) : line.name}
+      title={formatMessage(
+        original ? 'orderCompose.correctionTitle' : 'orders.new'
+      )}
+      subtitle={
+        original
+          ? formatMessage('orders.replaces', { number: original.number })
+          : line.name
+      }
       errorMessage={form.formState.errors.root?.message}
       footer={
         <AppButton
@@ -60,10 +81,27 @@ export function OrderForm({ initialValues, original }: OrderFormProps): ReactNod
         />
       }
     >
-      {original && <Notice tone="neutral" message={formatMessage('orderCompose.correctionNotice', { names: formatRecipients(original) })} />}
-      {original?.authorisesEntry && <Notice tone="warning" message={formatMessage('orderCompose.entryEndsNotice')} />}
+      {original && (
+        <Notice
+          tone="neutral"
+          message={formatMessage('orderCompose.correctionNotice', {
+            names: formatRecipients(original),
+          })}
+        />
+      )}
+      {original?.authorisesEntry && (
+        <Notice
+          tone="warning"
+          message={formatMessage('orderCompose.entryEndsNotice')}
+        />
+      )}
       {isRunningOrder && <TrainPicker form={form} original={original} />}
-      <TextField multiline control={form.control} name="text" label={formatMessage('orderCompose.text')} />
+      <TextField
+        multiline
+        control={form.control}
+        name="text"
+        label={formatMessage('orderCompose.text')}
+      />
       {isRunningOrder && <TemplateChips form={form} />}
       {isRunningOrder && <LinkFields form={form} />}
     </Screen>

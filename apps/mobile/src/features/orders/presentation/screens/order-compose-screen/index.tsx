@@ -9,7 +9,11 @@ import { useOrder } from '../../use-order-queries';
 import { OrderForm } from './_order-form';
 
 /** The entry authorisation is not copied: continuing it must be a decision. */
-function CorrectionForm({ originalId }: { readonly originalId: string }): ReactNode {
+function CorrectionForm({
+  originalId,
+}: {
+  readonly originalId: string;
+}): ReactNode {
   const query = useOrder(originalId);
   if (!query.data) {
     return (
@@ -19,22 +23,43 @@ function CorrectionForm({ originalId }: { readonly originalId: string }): ReactN
     );
   }
   const { text, zoneId, planId } = query.data;
-  return <OrderForm original={query.data} initialValues={{ trainIds: [], text, zoneId, planId, supersedesOrderId: originalId }} />;
+  return (
+    <OrderForm
+      original={query.data}
+      initialValues={{
+        trainIds: [],
+        text,
+        zoneId,
+        planId,
+        supersedesOrderId: originalId,
+      }}
+    />
+  );
 }
 
 export function OrderComposeScreen(): ReactNode {
-  const { trainIds = '', zoneId, planId, supersedesOrderId } = useLocalSearchParams<{
+  const {
+    trainIds = '',
+    zoneId,
+    planId,
+    supersedesOrderId,
+  } = useLocalSearchParams<{
     trainIds?: string;
     zoneId?: string;
     planId?: string;
     supersedesOrderId?: string;
   }>();
-  const activeTrainIds = useLiveLine(({ trains }) => trains.map((train) => train.id));
-  if (supersedesOrderId) return <CorrectionForm originalId={supersedesOrderId} />;
+  const activeTrainIds = useLiveLine(({ trains }) =>
+    trains.map((train) => train.id)
+  );
+  if (supersedesOrderId)
+    return <CorrectionForm originalId={supersedesOrderId} />;
   return (
     <OrderForm
       initialValues={{
-        trainIds: trainIds.split(',').filter((id) => activeTrainIds.includes(id)),
+        trainIds: trainIds
+          .split(',')
+          .filter((id) => activeTrainIds.includes(id)),
         text: '',
         zoneId: zoneId || null,
         planId: planId || null,

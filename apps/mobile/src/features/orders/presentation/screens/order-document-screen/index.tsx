@@ -9,17 +9,29 @@ import { createOrderPrintout } from '../../printing/order-printout';
 import { useOrderDocument } from '../../use-order-queries';
 import { DocumentPreview } from './_document-preview';
 
-export function OrderDocumentView({ orderId }: { readonly orderId: string }): ReactNode {
+export function OrderDocumentView({
+  orderId,
+}: {
+  readonly orderId: string;
+}): ReactNode {
   const query = useOrderDocument(orderId);
   const document = query.data;
   return (
     <Screen
       title={formatMessage('orderDocument.title')}
       subtitle={document && formatMessage(`orders.kind.${document.order.kind}`)}
-      footer={document && <PrintButton createDocument={(nowMs) => createOrderPrintout(document, nowMs)} />}
+      footer={
+        document && (
+          <PrintButton
+            createDocument={(nowMs) => createOrderPrintout(document, nowMs)}
+          />
+        )
+      }
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>{(loadedDocument) => <DocumentPreview document={loadedDocument} />}</QueryView>
+      <QueryView query={query}>
+        {(loadedDocument) => <DocumentPreview document={loadedDocument} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -8,7 +8,15 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { AppText, Column, IconBadge, Row, StatusPill, StatusTimeline, type TimelineStep } from '@/core/components';
+import {
+  AppText,
+  Column,
+  IconBadge,
+  Row,
+  StatusPill,
+  StatusTimeline,
+  type TimelineStep,
+} from '@/core/components';
 import { formatMessage, type MessageId } from '@/core/i18n/format-message';
 import { formatDuration } from '@/core/i18n/format-quantity';
 import { formatTime } from '@/core/i18n/format-time';
@@ -19,7 +27,12 @@ import { useOrderSummary } from '../../use-order-summary';
 
 function OverduePill({ issuedAt }: { readonly issuedAt: string }): ReactNode {
   const duration = formatDuration(useNowMs() - Date.parse(issuedAt));
-  return <StatusPill tone="danger" label={formatMessage('receipt.unconfirmedFor', { duration })} />;
+  return (
+    <StatusPill
+      tone="danger"
+      label={formatMessage('receipt.unconfirmedFor', { duration })}
+    />
+  );
 }
 
 interface ReceiptProgressProps {
@@ -32,18 +45,41 @@ function ReceiptProgress({ order, receipt }: ReceiptProgressProps): ReactNode {
   const { label, tone } = useOrderSummary({ ...order, receipts: [receipt] });
   const { deliveredAt, confirmedAt, confirmerName } = receipt;
 
-  const createCompletedStep = (labelId: MessageId, instant: string): TimelineStep => {
-    const isIssueDate = getLocalDate(instant, timeZone) === getLocalDate(order.issuedAt, timeZone);
-    const time = formatTime(instant, timeZone, isIssueDate ? 'timeWithSeconds' : 'dateTime');
-    return { label: formatMessage(labelId), icon: Check, tone: 'primary', time };
+  const createCompletedStep = (
+    labelId: MessageId,
+    instant: string
+  ): TimelineStep => {
+    const isIssueDate =
+      getLocalDate(instant, timeZone) ===
+      getLocalDate(order.issuedAt, timeZone);
+    const time = formatTime(
+      instant,
+      timeZone,
+      isIssueDate ? 'timeWithSeconds' : 'dateTime'
+    );
+    return {
+      label: formatMessage(labelId),
+      icon: Check,
+      tone: 'primary',
+      time,
+    };
   };
-  const createPendingStep = (labelId: MessageId): TimelineStep => ({ label: formatMessage(labelId), icon: Clock, tone });
+  const createPendingStep = (labelId: MessageId): TimelineStep => ({
+    label: formatMessage(labelId),
+    icon: Clock,
+    tone,
+  });
 
   const steps = [
     createCompletedStep('receipt.sent', order.issuedAt),
-    deliveredAt ? createCompletedStep('receipt.delivered', deliveredAt) : createPendingStep('receipt.notDelivered'),
+    deliveredAt
+      ? createCompletedStep('receipt.delivered', deliveredAt)
+      : createPendingStep('receipt.notDelivered'),
     confirmedAt
-      ? { ...createCompletedStep('receipt.confirmed', confirmedAt), detail: confirmerName ?? undefined }
+      ? {
+          ...createCompletedStep('receipt.confirmed', confirmedAt),
+          detail: confirmerName ?? undefined,
+        }
       : createPendingStep('receipt.notConfirmed'),
   ];
 
@@ -52,8 +88,14 @@ function ReceiptProgress({ order, receipt }: ReceiptProgressProps): ReactNode {
       <Row gap="md">
         <IconBadge icon={TrainFront} tone={tone} />
         <Row fill wrap style={styles.heading}>
-          <AppText variant="strong" role="heading">{receipt.trainCode}</AppText>
-          {tone === 'danger' ? <OverduePill issuedAt={order.issuedAt} /> : <StatusPill label={label} tone={tone} />}
+          <AppText variant="strong" role="heading">
+            {receipt.trainCode}
+          </AppText>
+          {tone === 'danger' ? (
+            <OverduePill issuedAt={order.issuedAt} />
+          ) : (
+            <StatusPill label={label} tone={tone} />
+          )}
         </Row>
       </Row>
       <StatusTimeline steps={steps} />
@@ -62,8 +104,14 @@ function ReceiptProgress({ order, receipt }: ReceiptProgressProps): ReactNode {
 }
 
 /** The progress of each train, least advanced first. */
-export function ReceiptList({ order }: { readonly order: DispatchOrder }): ReactNode {
-  const receipts = sortBy(order.receipts, [({ status }) => RECEIPT_STATUSES.indexOf(status)]);
+export function ReceiptList({
+  order,
+}: {
+  readonly order: DispatchOrder;
+}): ReactNode {
+  const receipts = sortBy(order.receipts, [
+    ({ status }) => RECEIPT_STATUSES.indexOf(status),
+  ]);
   return receipts.map((receipt, index) => (
     <Fragment key={receipt.trainId}>
       {index > 0 && <Divider />}

@@ -3,7 +3,14 @@ import { router } from 'expo-router';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import { type ReactNode, useEffect } from 'react';
 
-import { AppButton, AppText, Card, ListRow, QueryView, Screen } from '@/core/components';
+import {
+  AppButton,
+  AppText,
+  Card,
+  ListRow,
+  QueryView,
+  Screen,
+} from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
 import { useUser } from '@/core/session/use-user';
@@ -17,13 +24,23 @@ import { useOrder } from '../../use-order-queries';
 import { ReceiptList } from './_receipt-list';
 
 function OrderActions({ order }: { readonly order: DispatchOrder }): ReactNode {
-  const isCorrectable = useUser().role === 'dispatcher' && !order.replacedBy && !order.voidedAt;
+  const isCorrectable =
+    useUser().role === 'dispatcher' && !order.replacedBy && !order.voidedAt;
   return (
     <>
       {isCorrectable && (
-        <AppButton variant="secondary" label={formatMessage('orders.correct')} onPress={() => router.push(`/order/new?supersedesOrderId=${order.id}`)} />
+        <AppButton
+          variant="secondary"
+          label={formatMessage('orders.correct')}
+          onPress={() =>
+            router.push(`/order/new?supersedesOrderId=${order.id}`)
+          }
+        />
       )}
-      <AppButton label={formatMessage('orders.viewDocument')} onPress={() => router.push(`/order/${order.id}/document`)} />
+      <AppButton
+        label={formatMessage('orders.viewDocument')}
+        onPress={() => router.push(`/order/${order.id}/document`)}
+      />
     </>
   );
 }
@@ -35,17 +52,29 @@ function OrderContent({ order }: { readonly order: DispatchOrder }): ReactNode {
       <Card>
         <AppText selectable>{order.text}</AppText>
         <OrderLinks order={order} />
-        <AppText variant="detail" tone="neutral">{formatMessage('orders.issuedBy', { name: order.issuerName })}</AppText>
+        <AppText variant="detail" tone="neutral">
+          {formatMessage('orders.issuedBy', { name: order.issuerName })}
+        </AppText>
       </Card>
       {order.unitName ? (
-        <ListRow icon={HardHat} tone="warning" title={order.unitName} subtitle={formatMessage('orders.openPlan')} onPress={() => router.push(`/plan/${order.planId}`)} />
+        <ListRow
+          icon={HardHat}
+          tone="warning"
+          title={order.unitName}
+          subtitle={formatMessage('orders.openPlan')}
+          onPress={() => router.push(`/plan/${order.planId}`)}
+        />
       ) : null}
       <ReceiptList order={order} />
     </>
   );
 }
 
-export function OrderStatusView({ orderId }: { readonly orderId: string }): ReactNode {
+export function OrderStatusView({
+  orderId,
+}: {
+  readonly orderId: string;
+}): ReactNode {
   const { role } = useUser();
   const repository = useOrderRepository();
   const formatIssueTime = useIssueTimeFormatter();
@@ -57,13 +86,29 @@ export function OrderStatusView({ orderId }: { readonly orderId: string }): Reac
 
   return (
     <Screen
-      title={order ? formatMessage('orders.title', { number: order.number }) : formatMessage('orderPopup.heading')}
-      subtitle={order && joinDetails(formatMessage(`orders.kind.${order.kind}`), formatMessage('orders.issuedAt', { time: formatIssueTime(order.issuedAt) }))}
-      headerActions={order && role === 'driver' && <ReadAloudButton order={order} />}
+      title={
+        order
+          ? formatMessage('orders.title', { number: order.number })
+          : formatMessage('orderPopup.heading')
+      }
+      subtitle={
+        order &&
+        joinDetails(
+          formatMessage(`orders.kind.${order.kind}`),
+          formatMessage('orders.issuedAt', {
+            time: formatIssueTime(order.issuedAt),
+          })
+        )
+      }
+      headerActions={
+        order && role === 'driver' && <ReadAloudButton order={order} />
+      }
       footer={order && <OrderActions order={order} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>{(loadedOrder) => <OrderContent order={loadedOrder} />}</QueryView>
+      <QueryView query={query}>
+        {(loadedOrder) => <OrderContent order={loadedOrder} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -13,7 +13,12 @@ export function OrdersScreen(): ReactNode {
       renderList={(selection) => <OrderRegister {...selection} />}
       renderDetail={(orderId) => <OrderDetail orderId={orderId} />}
       getDetailHref={(orderId) => `/order/${orderId}`}
-      emptyDetail={<EmptyState icon={FileText} title={formatMessage('orders.selectOrder')} />}
+      emptyDetail={
+        <EmptyState
+          icon={FileText}
+          title={formatMessage('orders.selectOrder')}
+        />
+      }
     />
   );
 }
