@@ -1,6 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { ResultAsync } from 'neverthrow';
 import { type ReactNode, useState } from 'react';
 
 import {
@@ -11,12 +10,10 @@ import {
   PagedList,
   Screen,
 } from '@/core/components';
-import { useDependencies } from '@/core/dependencies/app-dependencies';
-import { AppError } from '@/core/errors/app-error';
 import { SelectInput } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLine, useLiveLine } from '@/core/live-line/use-live-line';
-import { useApiMutation } from '@/core/queries/use-api-mutation';
+import { useCsvExport } from '@/core/printing/use-csv-export';
 import { usePagedQuery } from '@/core/queries/use-api-query';
 import { useLineDate } from '@/core/time/use-line-time';
 
@@ -27,7 +24,6 @@ export function EventLogScreen(): ReactNode {
   const line = useLine();
   const trains = useLiveLine((liveLine) => liveLine.trains);
   const repository = useEventLogRepository();
-  const { documentExporter } = useDependencies();
   const [date, setDate] = useState(useLineDate());
   const [trainId, setTrainId] = useState<string>();
   const filter = { date, trainId };
@@ -36,17 +32,9 @@ export function EventLogScreen(): ReactNode {
     queryKey: ['event-log', filter],
     loadPage: (cursor) => repository.listEntries(filter, cursor),
   });
-  const csvExport = useApiMutation({
-    sendWrite: () =>
-      repository
-        .exportCsv(filter)
-        .andThen((text) =>
-          ResultAsync.fromPromise(
-            documentExporter.saveCsv({ name: `event-log-${date}.csv`, text }),
-            () => new AppError(formatMessage('printing.failed'))
-          )
-        ),
-  });
+  const { exportCsv, isExporting } = useCsvExport(`event-log-${date}.csv`, () =>
+    repository.exportCsv(filter)
+  );
   const trainOptions = [
     { value: undefined, label: formatMessage('eventLog.allTrains') },
     ...trains.map(({ id, code }) => ({ value: id, label: code })),
@@ -61,8 +49,8 @@ export function EventLogScreen(): ReactNode {
         <AppButton
           icon={Download}
           label={formatMessage('eventLog.export')}
-          isLoading={csvExport.isPending}
-          onPress={csvExport.mutate}
+          isLoading={isExporting}
+          onPress={exportCsv}
         />
       }
     >
