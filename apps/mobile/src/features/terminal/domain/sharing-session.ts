@@ -21,6 +21,8 @@ export interface SharingState {
   readonly access: LocationAccess;
   /** Computed on the device; the server's position until the first accepted reading. */
   readonly position: TrainPosition | null;
+  /** False while `position` is still the server's. */
+  readonly hasOwnPosition: boolean;
   readonly newestReading: ReadingSummary | null;
   readonly hasStorageFailure: boolean;
 }
@@ -114,7 +116,11 @@ export class SharingSession {
     if (outcome.accepted) {
       this.hasOwnPosition = true;
       void this.uploader.sendAcceptedReading(reading);
-      onChange({ newestReading, position: outcome.position });
+      onChange({
+        newestReading,
+        position: outcome.position,
+        hasOwnPosition: true,
+      });
     } else {
       void this.uploader.sendRejectedReading(reading);
       onChange({ newestReading });

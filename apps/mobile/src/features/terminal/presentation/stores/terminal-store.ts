@@ -18,6 +18,7 @@ export interface TerminalStore extends SharingState {
 const IDLE_STATE: SharingState = {
   access: 'pending',
   position: null,
+  hasOwnPosition: false,
   newestReading: null,
   hasStorageFailure: false,
 };
