@@ -6,6 +6,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
+// Gesture Handler requests the UI runtime on load, and Jest has none.
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  getUIRuntimeHolder: undefined,
+}));
+
 configure({ asyncUtilTimeout: 20_000 });
 
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
