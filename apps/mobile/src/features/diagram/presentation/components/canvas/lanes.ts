@@ -1,4 +1,5 @@
 import type { Track } from '@railhead/domain';
+import { range } from 'es-toolkit/math';
 
 export const TRACK_SPACING_PX = 20;
 
@@ -20,7 +21,8 @@ export interface DiagramLanes {
 }
 
 export interface LiveDiagramLanes extends DiagramLanes {
-  readonly callouts: Lane;
+  /** Nearest to the tracks first. */
+  readonly callouts: readonly Lane[];
 }
 
 function createLane(fromPx: number, toPx: number): Lane {
@@ -49,18 +51,21 @@ export function createVerticalLanes(widthPx: number): LiveDiagramLanes {
     ticks: createLane(8, 48),
     grid: createLane(48, widthPx - 38),
     names: createLane(48, centerPx - 30),
-    callouts: createLane(centerPx + 32, widthPx - 38),
+    callouts: [createLane(centerPx + 32, widthPx - 38)],
     gradients: createLane(widthPx - 34, widthPx - 4),
   };
 }
 
 export function createHorizontalLanes(heightPx: number): LiveDiagramLanes {
-  const centerPx = Math.round(Math.min(heightPx / 2, heightPx - 120));
+  const centerPx = Math.round(Math.min(heightPx * 0.62, heightPx - 120));
   return {
     isVertical: false,
     centerPx,
     grid: createLane(0, heightPx - 54),
-    callouts: createLane(centerPx - 96, centerPx - 48),
+    callouts: range(centerPx - 90, 0, -54).map((offsetPx) => ({
+      offsetPx,
+      sizePx: 48,
+    })),
     names: createLane(centerPx + 30, centerPx + 64),
     ticks: createLane(heightPx - 52, heightPx - 34),
     gradients: createLane(heightPx - 30, heightPx - 8),

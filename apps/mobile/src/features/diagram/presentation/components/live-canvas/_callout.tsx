@@ -9,14 +9,17 @@ import { createThemedStyles, useAppTheme } from '@/core/theme/use-app-theme';
 import { PointAnchor } from '../canvas/anchors';
 import { CanvasText } from '../canvas/canvas-text';
 import { useDiagramScale } from '../canvas/diagram-scale';
-import { getTrackCenterPx, type Lane } from '../canvas/lanes';
-import { getCalloutSizePx, useCalloutLayout } from './callout-layout';
+import { getTrackCenterPx } from '../canvas/lanes';
+import {
+  type CalloutSlot,
+  getCalloutSizePx,
+  useCalloutLayout,
+} from './callout-layout';
 
 interface CalloutProps {
   readonly id: string;
   readonly km: number;
   readonly track: Track;
-  readonly lane: Lane;
   readonly tone: Tone;
   readonly title: string;
   readonly detail: string;
@@ -31,7 +34,7 @@ function LeaderLine({
   lane,
   tone,
   shiftPx,
-}: CalloutProps & { readonly shiftPx: number }): ReactNode {
+}: CalloutProps & CalloutSlot): ReactNode {
   const { tones } = useAppTheme();
   const { lanes } = useDiagramScale();
   const trackPx = getTrackCenterPx(lanes, track);
@@ -55,21 +58,21 @@ function LeaderLine({
 
 /** The label card of a train, zone or work site. Renders nothing when it has no room. */
 export function Callout(props: CalloutProps): ReactNode {
-  const { id, km, lane, tone, title, detail, isSelected, onPress } = props;
+  const { id, km, tone, title, detail, isSelected, onPress } = props;
   const styles = useStyles();
   const scale = useDiagramScale();
   const getLayout = useCalloutLayout();
-  const shiftPx = useLiveLine((liveLine) => getLayout(liveLine).get(id));
-  if (shiftPx === undefined) return null;
+  const slot = useLiveLine((liveLine) => getLayout(liveLine).get(id));
+  if (!slot) return null;
 
   return (
     <>
-      <LeaderLine {...props} shiftPx={shiftPx} />
+      <LeaderLine {...props} {...slot} />
       <PointAnchor
         km={km}
-        lane={lane}
+        {...slot}
         sizePx={getCalloutSizePx(scale)}
-        shiftPx={shiftPx}
+        style={styles.anchor}
       >
         <Pressable
           role="button"
@@ -95,6 +98,7 @@ export function Callout(props: CalloutProps): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
+  anchor: { zIndex: 1 },
   card: {
     flex: 1,
     justifyContent: 'center',

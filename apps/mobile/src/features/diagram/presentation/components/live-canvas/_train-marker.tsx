@@ -8,14 +8,12 @@ import { useLine } from '@/core/live-line/use-live-line';
 import { describeLastKnown, describeMotion } from '../../describe-train';
 import { useTrackedTrain } from '../../use-tracked-train';
 import { isRangeRendered, useDiagramScale } from '../canvas/diagram-scale';
-import type { Lane } from '../canvas/lanes';
 import { OccupancyBand } from '../canvas/occupancy-band';
 import { TrainIcon } from '../canvas/train-icon';
 import { Callout } from './_callout';
 
 interface TrainMarkerProps {
   readonly train: Train;
-  readonly calloutLane: Lane;
   readonly isSelected: boolean;
   readonly onPress: () => void;
 }
@@ -23,7 +21,6 @@ interface TrainMarkerProps {
 /** Subscribes to its own train, so a position update renders no other marker. */
 export function TrainMarker({
   train,
-  calloutLane,
   isSelected,
   onPress,
 }: TrainMarkerProps): ReactNode {
@@ -43,7 +40,6 @@ export function TrainMarker({
         id={train.id}
         km={position.km}
         track={train.track}
-        lane={calloutLane}
         tone={isLive ? 'live' : 'neutral'}
         title={joinDetails(train.code, formatChainage(position.km))}
         detail={

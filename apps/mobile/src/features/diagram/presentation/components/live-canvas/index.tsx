@@ -72,7 +72,6 @@ export function LiveCanvas({
                   id={workSite.id}
                   km={getLabelKm(scale, workSite)}
                   track={workSite.track}
-                  lane={lanes.callouts}
                   tone="warning"
                   title={joinDetails(
                     formatMessage('diagram.workSite'),
@@ -92,7 +91,6 @@ export function LiveCanvas({
                   id={zone.id}
                   km={getLabelKm(scale, zone)}
                   track={zone.track}
-                  lane={lanes.callouts}
                   tone="danger"
                   title={formatMessage('diagram.protectionZone')}
                   detail={formatChainageRange(zone)}
@@ -105,7 +103,6 @@ export function LiveCanvas({
               <TrainMarker
                 key={train.id}
                 train={train}
-                calloutLane={lanes.callouts}
                 isSelected={train.id === selectedTrainId}
                 onPress={() => actions.openTrain(train.id)}
               />
@@ -118,5 +115,10 @@ export function LiveCanvas({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
+  canvas: {
+    flex: 1,
+    zIndex: 0,
+    overflow: 'hidden',
+    backgroundColor: colors.canvas,
+  },
 }));

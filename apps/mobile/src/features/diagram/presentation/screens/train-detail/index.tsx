@@ -6,6 +6,7 @@ import { AppButton, ButtonRow, Column } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useAndroidBack } from '@/core/navigation/use-android-back';
 import { useUser } from '@/core/session/use-user';
+import { TrainOpenOrders } from '@/features/orders/presentation/components/train-open-orders';
 
 import { PanelHeader } from '../../components/panel-header';
 import { DispatcherActions } from './_dispatcher-actions';
@@ -18,7 +19,8 @@ export function TrainDetail({
   readonly train: Train;
   readonly onClose: () => void;
 }): ReactNode {
-  const isDispatcher = useUser().role === 'dispatcher';
+  const user = useUser();
+  const isDispatcher = user.role === 'dispatcher';
   useAndroidBack(onClose);
   return (
     <Column gap="md">
@@ -41,6 +43,9 @@ export function TrainDetail({
           />
         )}
       </ButtonRow>
+      {(isDispatcher || user.id === train.driverUserId) && (
+        <TrainOpenOrders trainId={train.id} />
+      )}
       {isDispatcher && <DispatcherActions train={train} />}
     </Column>
   );
