@@ -8,7 +8,7 @@ import { createSnackbarStore } from '@/core/feedback/snackbar-store';
 import { LineCache } from '@/core/live-line/line-cache';
 import { LineSynchronizer } from '@/core/live-line/line-synchronizer';
 import { Outbox } from '@/core/outbox/outbox';
-import { createQueryClient } from '@/core/queries/query-client';
+import { createQueryClient, reloadQueries } from '@/core/queries/query-client';
 import { createAppSocket } from '@/core/realtime/app-socket';
 import {
   createSessionStore,
@@ -39,8 +39,7 @@ export function createUserDependencies(
     socket,
     clock,
     cache: new LineCache(fileStorage, cacheKey),
-    onSynchronized: () =>
-      void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
+    onSynchronized: () => void reloadQueries(queryClient),
   });
   const announcer = new Announcer(dependencies);
   const outbox = new Outbox({
@@ -50,7 +49,7 @@ export function createUserDependencies(
     socket,
     getServerNowMs: () => lineSynchronizer.getServerNowMs(),
   });
-  outbox.watchSentItems(() => void queryClient.invalidateQueries());
+  outbox.watchSentItems(() => void reloadQueries(queryClient));
   return {
     ...dependencies,
     user,

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
 
 import type { AppResult } from '../errors/app-error';
 
@@ -19,4 +19,18 @@ export async function unwrapResult<Value>(
   const result = await pendingResult;
   if (result.isErr()) throw result.error;
   return result.value;
+}
+
+/**
+ * Reloads the queries that match `filters`. A request in flight may predate the
+ * change, so it is followed by another; a burst of calls shares both requests.
+ */
+export async function reloadQueries(
+  queryClient: QueryClient,
+  filters?: QueryFilters
+): Promise<void> {
+  const hasRequestInFlight = queryClient.isFetching(filters) > 0;
+  await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+  if (hasRequestInFlight)
+    await queryClient.invalidateQueries(filters, { cancelRefetch: false });
 }

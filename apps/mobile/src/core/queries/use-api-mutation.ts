@@ -8,7 +8,7 @@ import { useRef } from 'react';
 
 import { useDependencies } from '../dependencies/app-dependencies';
 import type { AppError, AppResult } from '../errors/app-error';
-import { unwrapResult } from './query-client';
+import { reloadQueries, unwrapResult } from './query-client';
 
 interface ApiMutationOptions<Input, Output> {
   readonly sendWrite: (
@@ -47,7 +47,7 @@ export function useApiMutation<Output, Input = void>({
     },
     onSuccess: (output, input) => {
       attemptRef.current = null;
-      void queryClient.invalidateQueries();
+      void reloadQueries(queryClient);
       onSuccess?.(output, input);
     },
     onError:

@@ -12,7 +12,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { PageLoader } from '../api/load-all-pages';
 import { useUserDependencies } from '../dependencies/user-dependencies';
 import type { AppError, AppResult } from '../errors/app-error';
-import { unwrapResult } from './query-client';
+import { reloadQueries, unwrapResult } from './query-client';
 
 interface SharedOptions {
   readonly queryKey: QueryKey;
@@ -48,7 +48,7 @@ function useRefreshOnEvents(
   const { socket, queryClient } = useUserDependencies();
   const handleEvent = useEffectEvent((name: string) => {
     if (eventNames.includes(name))
-      void queryClient.invalidateQueries({ queryKey, exact: true });
+      void reloadQueries(queryClient, { queryKey, exact: true });
   });
   useEffect(() => {
     const listener = (name: string): void => handleEvent(name);
