@@ -6,14 +6,18 @@ import {
 import type { Express } from 'express';
 
 import type { ConsoleMailer } from './console-mailer.ts';
+import { SCENARIO_TRAIN } from './demo/alarms.ts';
 
-/** Lets the account picker read the codes of the test logins, and no others. */
+/** Lets the account picker and the scenarios read the codes of their logins, and no others. */
 export function addSignInCodeRoutes(
   express: Express,
   mailer: ConsoleMailer,
   databaseUrl: string
 ): void {
-  for (const { email } of Object.values(TEST_LOGINS)) {
+  for (const { email } of [
+    ...Object.values(TEST_LOGINS),
+    SCENARIO_TRAIN.driver,
+  ]) {
     express.get(
       `/api${SIGN_IN_CODES_PATH}/${email}`,
       async (_request, response) => {

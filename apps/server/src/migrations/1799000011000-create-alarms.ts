@@ -16,7 +16,7 @@ export class CreateAlarms1799000011000 implements MigrationInterface {
         chainage_mm bigint NOT NULL,
         summary text NOT NULL,
         previous_fix_at timestamptz,
-        has_backlog_match boolean NOT NULL,
+        backlog_entry_at timestamptz,
         occurred_at timestamptz NOT NULL,
         raised_at timestamptz NOT NULL,
         cleared_at timestamptz,

@@ -52,7 +52,10 @@ function DriverAlertsProvider({ children }: PropsWithChildren): ReactNode {
   const { user } = useUserDependencies();
   const terminalStore = useTerminalStore();
   const store = useMonitoredStore(() =>
-    createDriverAlertSource(user.id, () => terminalStore.getState().position)
+    createDriverAlertSource(user.id, () => {
+      const { position, hasOwnPosition } = terminalStore.getState();
+      return hasOwnPosition ? position : null;
+    })
   );
   useEffect(
     () => terminalStore.subscribe(store.getState().refreshAlerts),

@@ -23,7 +23,7 @@ import { AlarmEntity, toAlarm } from './alarm.entity.ts';
 import { type AlarmRecords, formatAlarmSummary } from './alarm-summary.ts';
 
 type NewAlarm = AlarmOccurrence &
-  Partial<Pick<AlarmEntity, 'clearedAt' | 'hasBacklogMatch'>>;
+  Partial<Pick<AlarmEntity, 'clearedAt' | 'backlogEntryAt'>>;
 
 function listTrainIds({ trainId, otherTrainId }: AlarmSubject): string[] {
   return compact([trainId, otherTrainId]);
@@ -55,7 +55,7 @@ export async function raiseAlarm(
   const workSite = records.workSites.find(({ id }) => id === input.workSiteId);
   const alarm: AlarmEntity = {
     clearedAt: null,
-    hasBacklogMatch: false,
+    backlogEntryAt: null,
     ...input,
     id: randomUUID(),
     lineId: transaction.lineId,

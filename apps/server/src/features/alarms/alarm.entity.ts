@@ -21,8 +21,8 @@ export class AlarmEntity implements Alarm {
   @ChainageColumn('chainage_mm') km: number;
   @Column('text') summary: string;
   @InstantColumn({ nullable: true }) previousFixAt: string | null;
-  /** An entry in an uploaded backlog has been attributed to this alarm. */
-  @Column('boolean') hasBacklogMatch: boolean;
+  /** The time of the entry in an uploaded backlog that this alarm accounts for. */
+  @InstantColumn({ nullable: true }) backlogEntryAt: string | null;
   @InstantColumn() occurredAt: string;
   @InstantColumn() raisedAt: string;
   @InstantColumn({ nullable: true }) clearedAt: string | null;
@@ -32,10 +32,5 @@ export class AlarmEntity implements Alarm {
 }
 
 export function toAlarm(row: AlarmEntity): Alarm {
-  return omit(row, [
-    'subjectKey',
-    'unitId',
-    'previousFixAt',
-    'hasBacklogMatch',
-  ]);
+  return omit(row, ['subjectKey', 'unitId', 'previousFixAt', 'backlogEntryAt']);
 }

@@ -77,7 +77,7 @@ function listTimedAreas(
 
 /**
  * A visit may have an alarm already: from before the outage, from the fix sent
- * on reconnect, or from the previous batch. Each alarm accounts for one entry.
+ * on reconnect, or from an earlier upload. Each alarm accounts for one entry.
  */
 async function recordVisit(
   transaction: LineTransaction,
@@ -93,19 +93,23 @@ async function recordVisit(
     },
     order: { occurredAt: 'ASC' },
   });
+  const backlogEntryAt = hasEntry ? occurrence.occurredAt : null;
   const alarm = concurrentAlarms.find(
-    ({ hasBacklogMatch }) => isContinuation || !hasBacklogMatch
+    (candidate) =>
+      isContinuation ||
+      candidate.backlogEntryAt === null ||
+      candidate.backlogEntryAt === backlogEntryAt
   );
 
   if (alarm) {
-    const { clearedAt, hasBacklogMatch } = alarm;
+    const { clearedAt } = alarm;
     await manager.update(AlarmEntity, alarm.id, {
-      hasBacklogMatch: hasBacklogMatch || hasEntry,
+      backlogEntryAt: alarm.backlogEntryAt ?? backlogEntryAt,
       clearedAt: clearedAt !== null && clearedAt < endAt ? endAt : clearedAt,
     });
   } else if (hasEntry) {
-    const state = { clearedAt: endAt, hasBacklogMatch: true };
-    await raiseAlarm(transaction, { ...occurrence, ...state }, records);
+    const input = { ...occurrence, backlogEntryAt, clearedAt: endAt };
+    await raiseAlarm(transaction, input, records);
   }
 }
 

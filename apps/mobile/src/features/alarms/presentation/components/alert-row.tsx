@@ -33,7 +33,7 @@ export function AlertRow({
       >
         <Row style={styles.content}>
           <TriangleAlert size={iconSizes.md} color={onSolid} />
-          <Column fill role="alert">
+          <Column fill accessible role="alert">
             <AlertText tone={tone} variant="label" numberOfLines={2}>
               {title}
             </AlertText>
