@@ -47,7 +47,7 @@ export interface OccupancyContext {
 
 export function extendByWagons(
   { fromKm, toKm }: ChainageRange,
-  { lengthM, wagonSide }: TrainFormation
+  { lengthM, wagonSide }: Pick<TrainFormation, 'lengthM' | 'wagonSide'>
 ): ChainageRange {
   return wagonSide === 'up'
     ? { fromKm, toKm: offsetChainage(toKm, lengthM) }
