@@ -38,6 +38,10 @@ export function createAppConfig(appDirectory: string): ExpoConfig {
       associatedDomains: serverUrl
         ? [`webcredentials:${new URL(serverUrl).hostname}`]
         : undefined,
+      infoPlist: {
+        NSLocalNetworkUsageDescription:
+          'Railhead connects to the dispatch server on your site’s network.',
+      },
       entitlements: {
         'com.apple.developer.usernotifications.time-sensitive': true,
       },

@@ -27,6 +27,6 @@ Test logins (tap one on the sign-in screen, or type it and read the code here)
 
 ${logins.join('\n')}
 
-Ctrl-C stops everything.
+Stage an alarm with "npm run scenario" in another terminal. Ctrl-C stops everything.
 `;
 }
