@@ -13,6 +13,8 @@ interface PagedListProps<Item> {
   readonly query: PagedQuery<Item>;
   readonly renderItem: (item: Item) => ReactElement;
   readonly emptyState: ReactNode;
+  /** Replaces the default view of a first page that failed to load. */
+  readonly errorState?: ReactElement;
   /** Scrolls with the list, and is also shown while it is loading or failed. */
   readonly header?: ReactElement;
 }
@@ -37,6 +39,7 @@ export function PagedList<Item extends { readonly id: string | number }>({
   query,
   renderItem,
   emptyState,
+  errorState,
   header,
 }: PagedListProps<Item>): ReactNode {
   const pullToRefresh = usePullToRefresh(query.refetch);
@@ -60,7 +63,11 @@ export function PagedList<Item extends { readonly id: string | number }>({
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryView query={query}>{() => emptyState}</QueryView>
+        query.isLoadingError && errorState ? (
+          errorState
+        ) : (
+          <QueryView query={query}>{() => emptyState}</QueryView>
+        )
       }
       ListFooterComponent={<NextPageState query={query} />}
     />

@@ -23,6 +23,7 @@ export const hazardsMessages = {
   'hazard.list.noSelection': 'Choose a hazard',
   'hazard.list.radioReport': 'Enter a radio report',
   'hazard.list.alarmHistory': 'Alarm history',
+  'hazard.myReports.unavailable': 'Earlier reports not loaded',
   'hazard.myReports.empty':
     'What you report appears here, with what the dispatcher did about it.',
 
@@ -39,7 +40,7 @@ export const hazardsMessages = {
   'hazard.report.queued':
     'Report queued. It is sent as soon as there is a connection.',
   'hazard.report.sent': 'Report sent.',
-  'hazard.report.sentWithZone': 'Report sent. The zone {range} is in place.',
+  'hazard.report.sentWithZone': 'Report sent. Zone {range} is active.',
   'hazard.report.photosNotSaved':
     'The report is saved, but {count, plural, one {# photo} other {# photos}} could not be stored on this device.',
   'hazard.report.unsent':

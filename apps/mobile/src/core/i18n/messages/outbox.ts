@@ -6,6 +6,7 @@ export const outboxMessages = {
     'Anything that you send without a connection waits here until there is one.',
   'outbox.sendNow': 'Send now',
   'outbox.discard': 'Discard',
+  'outbox.discard.confirm': 'Yes, discard',
   'outbox.discard.title': 'Discard this item?',
   'outbox.discard.message':
     '{title} will not be sent.{dependantCount, plural, =0 {} one { One item that belongs to it is discarded too.} other { # items that belong to it are discarded too.}}',

@@ -1,5 +1,5 @@
 import type { ChainageRange, Occupancy } from '@railhead/domain';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
@@ -15,7 +15,7 @@ import { TrainIcon, type TrainIconProps } from './canvas/train-icon';
 
 type OccupancyRecord = Occupancy & { readonly id: string };
 
-interface LineStripProps {
+interface LineStripProps extends PropsWithChildren {
   /** The text equivalent, for screen readers. */
   readonly label: string;
   readonly line: LineDrawing;
@@ -28,7 +28,7 @@ interface LineStripProps {
   readonly train?: TrainIconProps;
 }
 
-/** A compact horizontal view of part of the line. */
+/** A compact horizontal view of part of the line. `children` are further layers. */
 export function LineStrip({
   label,
   line,
@@ -37,6 +37,7 @@ export function LineStrip({
   workSites,
   plan,
   train,
+  children,
 }: LineStripProps): ReactNode {
   const styles = useStyles();
   const [{ width }, handleLayout] = useLayoutSize();
@@ -72,6 +73,7 @@ export function LineStrip({
         ))}
         {plan && <OccupancyBand kind="plan" occupancy={plan} />}
         {train && <TrainIcon {...train} />}
+        {children}
       </DiagramScaleContext>
     </View>
   );

@@ -1,6 +1,7 @@
 import type { Hazard } from '@railhead/contracts';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 
@@ -77,6 +78,19 @@ export function MyReportsScreen(): ReactNode {
       <PagedList
         query={query}
         header={unlistedRows}
+        errorState={
+          <EmptyState
+            icon={CloudOff}
+            title={formatMessage('hazard.myReports.unavailable')}
+            message={query.error?.message}
+          >
+            <AppButton
+              variant="secondary"
+              label={formatMessage('common.retry')}
+              onPress={query.refetch}
+            />
+          </EmptyState>
+        }
         renderItem={renderHazard}
         emptyState={
           queuedItems.length + sentReports.length === 0 && <NoReports />

@@ -12,7 +12,13 @@ import { joinDetails } from '@/core/i18n/format-quantity';
 import { useConnection } from '@/core/live-line/use-live-line';
 import type { OutboxItem } from '@/core/outbox/outbox-item';
 import { useOutboxItems } from '@/core/outbox/use-outbox';
-import { iconSizes, sizes, spacing, type Tone } from '@/core/theme/theme';
+import {
+  iconSizes,
+  radii,
+  sizes,
+  spacing,
+  type Tone,
+} from '@/core/theme/theme';
 import { useAppTheme } from '@/core/theme/use-app-theme';
 import { useTimedValue } from '@/core/time/use-now-ms';
 
@@ -29,18 +35,19 @@ function UnsentStrip({ tone, message, items }: UnsentStripProps): ReactNode {
   const { solid, onSolid: color } = useAppTheme().tones[tone];
   return (
     <TouchableRipple
+      borderless
       role="button"
       aria-live="assertive"
       onPress={() => router.navigate('/unsent')}
-      style={{ backgroundColor: solid }}
+      style={[styles.strip, { backgroundColor: solid }]}
     >
-      <Row gap="md" style={styles.content}>
-        <CloudAlert size={iconSizes.lg} color={color} />
+      <Row style={styles.content}>
+        <CloudAlert size={iconSizes.md} color={color} />
         <Column fill>
           <AppText variant="label" style={{ color }}>
             {message}
           </AppText>
-          <AppText variant="caption" numberOfLines={1} style={{ color }}>
+          <AppText variant="detail" numberOfLines={1} style={{ color }}>
             {joinDetails(...items.map((item) => item.title))}
           </AppText>
         </Column>
@@ -81,9 +88,10 @@ export function OutboxBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  strip: { margin: spacing.sm, borderRadius: radii.lg },
   content: {
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
 });

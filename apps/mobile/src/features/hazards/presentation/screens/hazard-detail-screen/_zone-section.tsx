@@ -1,18 +1,20 @@
 import type { Hazard, ProtectionZone } from '@railhead/contracts';
 import {
+  containsChainage,
   formatChainageRange,
   isTrainAffected,
+  type LineOccupancy,
   offsetChainage,
-  resolveLineOccupancy,
 } from '@railhead/domain';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { AppButton, AppText, ButtonRow, Section } from '@/core/components';
-import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { formatMessage } from '@/core/i18n/format-message';
-import type { LineSynchronizer } from '@/core/live-line/line-synchronizer';
-import { useLine } from '@/core/live-line/use-live-line';
+import { useLine, useLiveLine } from '@/core/live-line/use-live-line';
+import { useNowMs } from '@/core/time/use-now-ms';
+import { resolveLiveOccupancy } from '@/features/alarms/domain/live-occupancy';
+import { TrainIcon } from '@/features/diagram/presentation/components/canvas/train-icon';
 import { LineStrip } from '@/features/diagram/presentation/components/line-strip';
 
 import { ZoneBoundsDialog } from './_zone-bounds-dialog';
@@ -20,8 +22,7 @@ import { ZoneBoundsDialog } from './_zone-bounds-dialog';
 /** The length of line that the strip shows on each side of the zone. */
 const STRIP_MARGIN_M = 2000;
 
-interface ZoneSectionProps {
-  readonly hazard: Hazard;
+interface ZoneProps {
   readonly zone: ProtectionZone;
 }
 
@@ -31,42 +32,69 @@ export function formatZoneLabel(zone: ProtectionZone): string {
   });
 }
 
-function listAffectedTrainIds(
-  lineSynchronizer: LineSynchronizer,
-  zone: ProtectionZone
-): string[] {
-  const { liveLine } = lineSynchronizer.store.getState();
-  if (!liveLine) return [];
-  const { trains } = resolveLineOccupancy(
-    {
-      ...liveLine,
-      tunnels: liveLine.line.tunnels,
-      positions: Object.values(liveLine.positions),
-    },
-    lineSynchronizer.getServerNowMs()
+function useLineOccupancy(): LineOccupancy {
+  return resolveLiveOccupancy(
+    useLiveLine((liveLine) => liveLine),
+    useNowMs()
   );
-  return trains
-    .filter((train) => isTrainAffected(train, zone))
-    .map((train) => train.id);
 }
 
-export function ZoneSection({ hazard, zone }: ZoneSectionProps): ReactNode {
+function ZoneStrip({ zone }: ZoneProps): ReactNode {
   const line = useLine();
-  const { lineSynchronizer } = useUserDependencies();
-  const [isAdjusting, setIsAdjusting] = useState(false);
-  const stripRange = {
+  const { trains, areas } = useLineOccupancy();
+  const range = {
     fromKm: offsetChainage(zone.fromKm, -STRIP_MARGIN_M),
     toKm: offsetChainage(zone.toKm, STRIP_MARGIN_M),
   };
+  const nearbyTrains = trains.filter(({ position }) =>
+    containsChainage(range, position.km)
+  );
 
+  return (
+    <LineStrip
+      label={formatZoneLabel(zone)}
+      line={line}
+      range={range}
+      zones={areas.filter((area) => area.kind === 'zone')}
+      workSites={areas.filter((area) => area.kind === 'work_site')}
+    >
+      {nearbyTrains.map(({ id, position, track, status }) => (
+        <TrainIcon
+          key={id}
+          km={position.km}
+          track={track}
+          isLive={status === 'live'}
+        />
+      ))}
+    </LineStrip>
+  );
+}
+
+function WriteOrderButton({ zone }: ZoneProps): ReactNode {
+  const { trains } = useLineOccupancy();
   const composeOrder = (): void => {
-    const trainIds = listAffectedTrainIds(lineSynchronizer, zone).join(',');
+    const trainIds = trains
+      .filter((train) => isTrainAffected(train, zone))
+      .map((train) => train.id);
     router.push({
       pathname: '/order/new',
-      params: { zoneId: zone.id, trainIds },
+      params: { zoneId: zone.id, trainIds: trainIds.join(',') },
     });
   };
+  return (
+    <AppButton
+      variant="secondary"
+      label={formatMessage('hazard.zone.writeOrder')}
+      onPress={composeOrder}
+    />
+  );
+}
 
+export function ZoneSection({
+  hazard,
+  zone,
+}: ZoneProps & { readonly hazard: Hazard }): ReactNode {
+  const [isAdjusting, setIsAdjusting] = useState(false);
   return (
     <Section title={formatMessage('hazard.zone.title')}>
       {zone.confirmedAt === null && (
@@ -74,23 +102,14 @@ export function ZoneSection({ hazard, zone }: ZoneSectionProps): ReactNode {
           {formatMessage('hazard.zone.unconfirmed')}
         </AppText>
       )}
-      <LineStrip
-        label={formatZoneLabel(zone)}
-        line={line}
-        range={stripRange}
-        zones={[zone]}
-      />
+      <ZoneStrip zone={zone} />
       <ButtonRow>
         <AppButton
           variant="secondary"
           label={formatMessage('hazard.zone.adjust')}
           onPress={() => setIsAdjusting(true)}
         />
-        <AppButton
-          variant="secondary"
-          label={formatMessage('hazard.zone.writeOrder')}
-          onPress={composeOrder}
-        />
+        <WriteOrderButton zone={zone} />
       </ButtonRow>
       {isAdjusting && (
         <ZoneBoundsDialog

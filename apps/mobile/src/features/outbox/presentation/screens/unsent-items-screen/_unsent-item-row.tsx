@@ -43,7 +43,7 @@ function ItemActions({ item }: UnsentItemProps): ReactNode {
         title,
         dependantCount: dependants.length,
       }),
-      confirmLabel: formatMessage('outbox.discard'),
+      confirmLabel: formatMessage('outbox.discard.confirm'),
       isDestructive: true,
       onConfirm: () => outbox.discardItem(item).orTee(showError),
     });
