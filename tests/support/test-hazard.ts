@@ -22,8 +22,8 @@ export function reportTestHazard(reporter, fields = {}) {
 }
 
 /** Creates a line with a dispatcher and an inspector. */
-export async function createInspectedLine(server) {
-  const { line, dispatcher } = await createTestLine(server);
+export async function createInspectedLine(server, lineOverrides) {
+  const { line, dispatcher } = await createTestLine(server, lineOverrides);
   const inspector = await createTestUser(server, {
     role: 'inspector',
     lineId: line.id,

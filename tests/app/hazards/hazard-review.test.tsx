@@ -1,0 +1,157 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  fillReport,
+  waitForHazards,
+} from '../../support/app/hazard-actions.ts';
+import { launchApp } from '../../support/app/launch-app.tsx';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../support/app/user-actions.ts';
+import {
+  createInspectedLine,
+  reportTestHazard,
+} from '../../support/test-hazard.ts';
+import { startTestServer } from '../../support/test-server.ts';
+import { connectTestTerminal } from '../../support/test-terminal.ts';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+let line, dispatcher, inspector;
+beforeEach(async () => {
+  ({ line, dispatcher, inspector } = await createInspectedLine(server));
+});
+
+async function openHazardList() {
+  await launchApp(server, dispatcher, { location: '/hazards' });
+  await screen.findByText('No hazards');
+}
+
+async function openHazard(fields) {
+  const hazard = await reportTestHazard(inspector, { km: 10, ...fields });
+  const app = await launchApp(server, dispatcher, {
+    location: `/hazard/${hazard.id}`,
+  });
+  return { app, hazard };
+}
+
+function waitForStoredHazard(hazard, expectedFields) {
+  return waitFor(async () =>
+    expect(await dispatcher.getJson(`/hazards/${hazard.id}`)).toMatchObject(
+      expectedFields
+    )
+  );
+}
+
+test('a new report appears in the list', async () => {
+  await openHazardList();
+  await reportTestHazard(inspector, {
+    risk: 'low',
+    description: 'Blocked drain',
+  });
+  expect(await screen.findByText('Blocked drain')).toBeOnTheScreen();
+});
+
+test('the tab badge counts open hazards and unconfirmed zones', async () => {
+  await openHazardList();
+  await reportTestHazard(inspector, { risk: 'low' });
+  await reportTestHazard(inspector, { risk: 'high' });
+  await waitFor(() =>
+    expect(screen.getByRole('tab', { name: /Hazards/ })).toHaveTextContent(/2/)
+  );
+});
+
+test('a closed hazard is listed under Closed', async () => {
+  const { id } = await reportTestHazard(inspector, { description: 'Washout' });
+  await dispatcher.postJson(`/hazards/${id}/close`);
+  await openHazardList();
+  await pressControl('radio', 'Closed');
+  expect(await screen.findByText('Washout')).toBeOnTheScreen();
+});
+
+test('a radio report records its caller', async () => {
+  await openHazardList();
+  await pressButton('Enter a radio report');
+  await fillReport({ chainage: 'K18+060' });
+  await enterText('Reported by (optional)', 'Driver of 57001');
+  await pressButton('Send report');
+  expect(await waitForHazards(dispatcher, 1)).toMatchObject([
+    { km: 18.06, source: 'radio', callerName: 'Driver of 57001' },
+  ]);
+});
+
+test('Confirm zone clears the new-zone alert', async () => {
+  await openHazard();
+  await screen.findByText('New protection zone');
+  await pressButton('Confirm zone');
+  await waitFor(() =>
+    expect(screen.queryByText('New protection zone')).not.toBeOnTheScreen()
+  );
+});
+
+test('adjusted bounds are stored', async () => {
+  const { hazard } = await openHazard();
+  await pressButton('Adjust bounds');
+  await enterText('To', 'K10+600');
+  await pressButton('Confirm bounds');
+  await waitForStoredHazard(hazard, { zone: { fromKm: 9.8, toKm: 10.6 } });
+});
+
+test('bounds that exclude the hazard are refused with a message', async () => {
+  await openHazard();
+  await pressButton('Adjust bounds');
+  await enterText('To', 'K9+900');
+  await pressButton('Confirm bounds');
+  expect(
+    await screen.findByText('The zone must include the hazard at K10+000.')
+  ).toBeOnTheScreen();
+});
+
+test('raising the risk creates the zone', async () => {
+  await openHazard({ risk: 'medium' });
+  await pressButton('Raise to high');
+  await pressButton('Create zone');
+  expect(await screen.findByText('Zone K9+800–K10+200')).toBeOnTheScreen();
+});
+
+test('Close hazard lifts the zone and stores the note', async () => {
+  const { hazard } = await openHazard();
+  await pressButton('Close hazard');
+  await enterText('Note (optional)', 'Rock removed');
+  await pressButton('Lift zone');
+  await waitForStoredHazard(hazard, {
+    closeNote: 'Rock removed',
+    zone: { active: false },
+  });
+});
+
+test('lifting a zone offline fails visibly and is not queued', async () => {
+  const { app } = await openHazard();
+  await pressButton('Close hazard');
+  app.goOffline();
+  await pressButton('Lift zone');
+  await screen.findByText(/cannot be reached/);
+  expect(await app.adapters.keyValueStorage.listKeys('outbox:')).toEqual([]);
+});
+
+test('a train whose terminal lacks the zone is listed with its distance', async () => {
+  await (await connectTestTerminal(server, line)).sendFix(7.45);
+  await openHazard();
+  expect(await screen.findByText('2.3 km away')).toBeOnTheScreen();
+});
+
+test('the terminals are not shown as warned while that cannot be checked', async () => {
+  const { app } = await openHazard();
+  await screen.findByText(/Every terminal has received/);
+  app.goOffline();
+  await screen.findByText(/Cannot check which terminals/);
+  expect(
+    screen.queryByText(/Every terminal has received/)
+  ).not.toBeOnTheScreen();
+});
