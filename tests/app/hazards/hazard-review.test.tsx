@@ -1,5 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
+import {
+  createTestFile,
+  nodeUploadEncoder,
+} from '../../support/app/fake-files.ts';
 import {
   fillReport,
   waitForHazards,
@@ -12,6 +18,7 @@ import {
 } from '../../support/app/user-actions.ts';
 import {
   createInspectedLine,
+  createPhotoImage,
   reportTestHazard,
 } from '../../support/test-hazard.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -29,8 +36,9 @@ beforeEach(async () => {
 });
 
 async function openHazardList() {
-  await launchApp(server, dispatcher, { location: '/hazards' });
+  const app = await launchApp(server, dispatcher, { location: '/hazards' });
   await screen.findByText('No hazards');
+  return app;
 }
 
 async function openHazard(fields) {
@@ -84,6 +92,17 @@ test('a radio report records its caller', async () => {
   expect(await waitForHazards(dispatcher, 1)).toMatchObject([
     { km: 18.06, source: 'radio', callerName: 'Driver of 57001' },
   ]);
+});
+
+test('a radio report entered offline is listed as queued', async () => {
+  const app = await openHazardList();
+  app.goOffline();
+  await pressButton('Enter a radio report');
+  await fillReport({ chainage: 'K18+060', risk: 'Low' });
+  await pressButton('Send report');
+  expect(
+    await screen.findByRole('button', { name: /K18\+060/ })
+  ).toHaveTextContent(/Queued/);
 });
 
 test('Confirm zone clears the new-zone alert', async () => {
@@ -154,4 +173,43 @@ test('the terminals are not shown as warned while that cannot be checked', async
   expect(
     screen.queryByText(/Every terminal has received/)
   ).not.toBeOnTheScreen();
+});
+
+test('Write order links the zone and selects only the affected trains', async () => {
+  const approaching = await connectTestTerminal(server, line, '57001');
+  const departing = await connectTestTerminal(server, line, '57002');
+  await approaching.sendFix(5, -10);
+  await approaching.sendFix(5.1);
+  await departing.sendFix(12, -10);
+  await departing.sendFix(12.1);
+  const { hazard } = await openHazard();
+
+  await pressButton('Write order');
+  await enterText('Order text', 'Stop before the zone.');
+  await pressButton('Send');
+
+  await waitFor(async () =>
+    expect((await dispatcher.getJson('/orders')).items).toMatchObject([
+      { zoneId: hazard.zone.id, receipts: [{ trainId: approaching.train.id }] },
+    ])
+  );
+});
+
+test('the viewer steps through photos that arrived after the report', async () => {
+  const { hazard } = await openHazard();
+  const photo = createTestFile(
+    'photo.jpg',
+    await createPhotoImage().toBuffer()
+  );
+  for (const photoId of [randomUUID(), randomUUID()]) {
+    await inspector.http.put(
+      `/hazards/${hazard.id}/photos/${photoId}`,
+      await nodeUploadEncoder.createFormData(photo)
+    );
+  }
+
+  await pressButton('Photo 2');
+  await pressButton('Previous photo');
+
+  expect(screen.getByText('Photo 1 of 2')).toBeOnTheScreen();
 });

@@ -10,9 +10,11 @@ import { startTestServer } from '../../support/test-server.ts';
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-let dispatcher, inspector;
+let line, dispatcher, inspector;
 beforeEach(async () => {
-  ({ dispatcher, inspector } = await createInspectedLine(server));
+  ({ line, dispatcher, inspector } = await createInspectedLine(server, {
+    endKm: 40,
+  }));
 });
 
 function postAction(hazard, action, body) {
@@ -75,6 +77,12 @@ describe('raising the risk', () => {
       status: 'zoned',
       zone: { fromKm: 9.8, toKm: 10.2, active: true },
     });
+  });
+
+  test('is refused once the line no longer includes the hazard', async () => {
+    const hazard = await reportTestHazard(inspector, { km: 35, risk: 'low' });
+    await server.admin.patchJson(`/lines/${line.id}`, { endKm: 30 });
+    expect((await postAction(hazard, 'raise-risk')).status).toBe(409);
   });
 
   test('twice at once creates one zone', async () => {

@@ -2,8 +2,10 @@ import { Injectable } from '@nestjs/common';
 import type { ConfirmZone, Hazard } from '@railhead/contracts';
 import {
   computeZoneBounds,
+  containsChainage,
   createRange,
   findZoneBoundsError,
+  getLineRange,
 } from '@railhead/domain';
 
 import {
@@ -29,6 +31,12 @@ export class HazardZonesService {
   ): Promise<void> {
     const { manager, lineId } = transaction;
     const line = await this.lineReader.getLine(manager, lineId);
+    if (!containsChainage(getLineRange(line), hazard.km)) {
+      throw new InvalidStateError(
+        'hazard_off_line',
+        'The line was shortened and no longer includes this hazard.'
+      );
+    }
     await createZone(transaction, hazard.id, {
       ...computeZoneBounds(hazard.km, line),
       track: hazard.track,

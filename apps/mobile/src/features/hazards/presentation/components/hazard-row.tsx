@@ -1,7 +1,9 @@
 import type { CreateHazard, Hazard, HazardRisk } from '@railhead/contracts';
 import { formatChainage } from '@railhead/domain';
+import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
+import { Divider } from 'react-native-paper';
 
 import { AppText, ListRow, StatusPill } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
@@ -100,17 +102,23 @@ export function HazardRow({
   );
 }
 
-export function QueuedHazardRow({
-  item,
-  onPress,
-}: RowActionProps & { readonly item: OutboxItem }): ReactNode {
-  const report = readQueuedHazard(item);
-  return (
-    <ReportRow
-      report={report}
-      tone={RISK_TONES[report.risk]}
-      status={<OutboxStatusPill status={item.status} />}
-      onPress={onPress}
-    />
-  );
+export function QueuedHazardRows({
+  items,
+}: {
+  readonly items: readonly OutboxItem[];
+}): ReactNode {
+  return items.map((item) => {
+    const report = readQueuedHazard(item);
+    return (
+      <Fragment key={item.id}>
+        <ReportRow
+          report={report}
+          tone={RISK_TONES[report.risk]}
+          status={<OutboxStatusPill status={item.status} />}
+          onPress={() => router.push('/unsent')}
+        />
+        <Divider />
+      </Fragment>
+    );
+  });
 }

@@ -18,8 +18,9 @@ import {
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLine } from '@/core/live-line/use-live-line';
 
-import { HazardRow } from '../components/hazard-row';
+import { HazardRow, QueuedHazardRows } from '../components/hazard-row';
 import { useHazardList } from '../stores/use-hazard-list';
+import { useQueuedReports } from '../stores/use-queued-reports';
 import { HazardDetailScreen } from './hazard-detail-screen';
 
 const STATUS_FILTERS = ['unresolved', 'closed'] as const;
@@ -29,6 +30,8 @@ function HazardList({ selectedId, openItem }: ListSelection): ReactNode {
   const [status, setStatus] =
     useState<(typeof STATUS_FILTERS)[number]>('unresolved');
   const query = useHazardList({ status });
+  const queuedItems = useQueuedReports(query.data);
+  const showsQueuedItems = status === 'unresolved' && queuedItems.length > 0;
   const options = STATUS_FILTERS.map((value) => ({
     value,
     label: formatMessage(`hazard.list.${value}`),
@@ -57,12 +60,15 @@ function HazardList({ selectedId, openItem }: ListSelection): ReactNode {
       <PagedList
         query={query}
         header={
-          <SegmentedControl
-            label={formatMessage('hazard.list.filter')}
-            options={options}
-            value={status}
-            onChange={setStatus}
-          />
+          <>
+            <SegmentedControl
+              label={formatMessage('hazard.list.filter')}
+              options={options}
+              value={status}
+              onChange={setStatus}
+            />
+            {showsQueuedItems && <QueuedHazardRows items={queuedItems} />}
+          </>
         }
         renderItem={(hazard) => (
           <HazardRow
@@ -72,11 +78,13 @@ function HazardList({ selectedId, openItem }: ListSelection): ReactNode {
           />
         )}
         emptyState={
-          <EmptyState
-            icon={ShieldCheck}
-            title={formatMessage('hazard.list.empty')}
-            message={formatMessage(`hazard.list.empty.${status}`)}
-          />
+          !showsQueuedItems && (
+            <EmptyState
+              icon={ShieldCheck}
+              title={formatMessage('hazard.list.empty')}
+              message={formatMessage(`hazard.list.empty.${status}`)}
+            />
+          )
         }
       />
     </Screen>

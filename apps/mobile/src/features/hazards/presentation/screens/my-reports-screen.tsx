@@ -1,4 +1,5 @@
 import type { Hazard } from '@railhead/contracts';
+import { differenceBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -8,13 +9,12 @@ import { Divider } from 'react-native-paper';
 import { AppButton, EmptyState, PagedList, Screen } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLine } from '@/core/live-line/use-live-line';
-import { useOutboxItems } from '@/core/outbox/use-outbox';
 import { useUser } from '@/core/session/use-user';
 
-import { REPORT_ITEM_KIND } from '../../domain/report-hazard';
-import { HazardRow, QueuedHazardRow } from '../components/hazard-row';
+import { HazardRow, QueuedHazardRows } from '../components/hazard-row';
 import { useSentReports } from '../stores/sent-reports';
 import { useHazardList } from '../stores/use-hazard-list';
+import { useQueuedReports } from '../stores/use-queued-reports';
 
 function NoReports(): ReactNode {
   return (
@@ -44,22 +44,17 @@ function renderHazard(hazard: Hazard): ReactElement {
 export function MyReportsScreen(): ReactNode {
   const line = useLine();
   const query = useHazardList({ reporterId: useUser().id });
-  const listedIds = new Set(query.data?.map(({ id }) => id));
-  const sentReports = useSentReports().filter(({ id }) => !listedIds.has(id));
-  // A report whose response was lost is both on the server and in the outbox.
-  const knownIds = new Set([...listedIds, ...sentReports.map(({ id }) => id)]);
-  const queuedItems = useOutboxItems(REPORT_ITEM_KIND)
-    .filter(({ recordId }) => !knownIds.has(recordId))
-    .reverse();
+  const listedReports = query.data ?? [];
+  const sentReports = differenceBy(
+    useSentReports(),
+    listedReports,
+    ({ id }) => id
+  );
+  const queuedItems = useQueuedReports([...sentReports, ...listedReports]);
 
   const unlistedRows = (
     <>
-      {queuedItems.map((item) => (
-        <Fragment key={item.id}>
-          <QueuedHazardRow item={item} onPress={() => router.push('/unsent')} />
-          <Divider />
-        </Fragment>
-      ))}
+      <QueuedHazardRows items={queuedItems} />
       {sentReports.map((hazard) => (
         <Fragment key={hazard.id}>
           {renderHazard(hazard)}
