@@ -10,7 +10,7 @@ import {
   trackSchema,
 } from '../common/index.ts';
 
-const MIN_STOP_COUNT = 2;
+export const MIN_STOP_COUNT = 2;
 export const MAX_STOP_COUNT = 300;
 
 const STOP_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d(:[0-5]\d)?$/;

@@ -10,7 +10,6 @@ import type { TrajectoryPoint } from '../running-plans/index.ts';
 export const MAX_TRAJECTORY_POINT_COUNT = 1000;
 /** Above the noise of an accepted fix, so a parked train draws one line. */
 export const TRAJECTORY_TOLERANCE_M = 20;
-/** Consecutive fixes further apart than this leave the movement unknown. */
 const MAX_FIX_INTERVAL_MS = 60 * MS_PER_SECOND;
 const MAX_FIX_INTERVAL_AT_TUNNEL_MS = 5 * MS_PER_SECOND;
 
@@ -23,12 +22,12 @@ export interface ActualPoint extends TrajectoryPoint {
   readonly estimated: boolean;
 }
 
+/** Whether the time between two consecutive fixes leaves the movement unknown. */
 export function isEstimatedMovement(
-  previous: RecordedFix,
-  fix: RecordedFix,
+  previous: TrajectoryPoint,
+  fix: TrajectoryPoint,
   tunnels: readonly ChainageRange[]
 ): boolean {
-  if (previous.inTunnel || fix.inTunnel) return true;
   const intervalMs = fix.timeMs - previous.timeMs;
   if (intervalMs <= MAX_FIX_INTERVAL_AT_TUNNEL_MS) return false;
   if (intervalMs > MAX_FIX_INTERVAL_MS) return true;
@@ -88,11 +87,14 @@ export function simplifyTrajectory(
   fixes: readonly RecordedFix[],
   tunnels: readonly ChainageRange[]
 ): ActualPoint[] {
-  const points = fixes.map((fix, index) => ({
-    timeMs: fix.timeMs,
-    km: fix.km,
-    estimated: isEstimatedMovement(fixes[index - 1] ?? fix, fix, tunnels),
-  }));
+  const points = fixes.map((fix, index) => {
+    const previous = fixes[index - 1] ?? fix;
+    const estimated =
+      previous.inTunnel ||
+      fix.inTunnel ||
+      isEstimatedMovement(previous, fix, tunnels);
+    return { timeMs: fix.timeMs, km: fix.km, estimated };
+  });
   for (let scale = 1; ; scale *= 2) {
     const vertices = compressPoints(points, scale);
     if (vertices.length <= MAX_TRAJECTORY_POINT_COUNT) return vertices;

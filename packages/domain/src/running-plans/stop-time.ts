@@ -97,7 +97,8 @@ export function getLastDayOffset(stops: readonly StopTimes[]): number {
 
 /** Formats as `08:14`, or as `00:20 +1` after midnight. */
 export function formatClockTime({ time, dayOffset }: ClockTime): string {
-  return dayOffset === 0 ? time : `${time} +${dayOffset}`;
+  if (dayOffset === 0) return time;
+  return `${time} ${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
 }
 
 export function formatStopTime(

@@ -1,10 +1,14 @@
-import { getLocalDayRange } from '../common/index.ts';
+import { getLocalDayRange, type TimeRange } from '../common/index.ts';
 import type { Trip } from './trip.ts';
 
 /** A half-open interval of epoch milliseconds: `endMs` is excluded. */
 export interface TimeWindow {
   readonly startMs: number;
   readonly endMs: number;
+}
+
+export function toTimeWindow({ startAt, endAt }: TimeRange): TimeWindow {
+  return { startMs: Date.parse(startAt), endMs: Date.parse(endAt) };
 }
 
 /** The smallest window that contains each of `windows`. */
@@ -25,10 +29,7 @@ export function getDayWindow(
   timeZone: string,
   trips: readonly Trip[] = []
 ): TimeWindow {
-  const { startAt, endAt } = getLocalDayRange(date, timeZone);
+  const { startMs, endMs } = toTimeWindow(getLocalDayRange(date, timeZone));
   const tripEndsMs = trips.map((trip) => trip.destination.depMs);
-  return {
-    startMs: Date.parse(startAt),
-    endMs: Math.max(Date.parse(endAt), ...tripEndsMs),
-  };
+  return { startMs, endMs: Math.max(endMs, ...tripEndsMs) };
 }

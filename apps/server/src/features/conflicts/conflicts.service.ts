@@ -7,7 +7,7 @@ import {
   getDayWindow,
   getPlannedWindow,
   listConflictPlans,
-  type TimeWindow,
+  toTimeWindow,
   toWorkSiteOccupancy,
   toZoneOccupancies,
   type Trip,
@@ -72,10 +72,7 @@ export class ConflictsService {
     line: Line,
     plan: ConstructionPlan
   ): Promise<ConflictReport> {
-    const window: TimeWindow = {
-      startMs: Date.parse(plan.startAt),
-      endMs: Date.parse(plan.endAt),
-    };
+    const window = toTimeWindow(plan);
     const trips =
       plan.type === 'daily'
         ? await listTripsInWindow(this.manager, line, window)

@@ -11,7 +11,7 @@ import { type ApiQuery, useApiQuery } from '@/core/queries/use-api-query';
 import type { ComplianceRepository } from '../domain/compliance-repository';
 
 /** Fixes publish no change event, so their results are polled. */
-export const COMPLIANCE_REFRESH_INTERVAL_MS = MS_PER_MINUTE / 2;
+const COMPLIANCE_REFRESH_INTERVAL_MS = MS_PER_MINUTE / 2;
 /** Live positions extend a trajectory; a reload only adds late uploads. */
 const TRAJECTORY_REFRESH_INTERVAL_MS = 5 * MS_PER_MINUTE;
 

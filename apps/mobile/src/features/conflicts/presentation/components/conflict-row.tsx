@@ -27,7 +27,7 @@ interface RecordLink {
 }
 
 function createTripLink(id: string, train: string): RecordLink {
-  const label = formatMessage('conflict.openTrip', { train });
+  const label = formatMessage('trip.ofTrain', { train });
   return { id, label, href: `/trip/${id}` };
 }
 

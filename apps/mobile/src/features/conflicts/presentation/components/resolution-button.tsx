@@ -11,7 +11,7 @@ import { useTimeFormatter } from '@/core/time/use-line-time';
 import type { TripDelay } from '../../domain/conflict-repository';
 import { CONFLICT_EVENTS, useConflictRepository } from '../conflict-queries';
 
-interface ResolutionButtonProps {
+export interface TripReference {
   readonly runningPlanId: string;
   readonly trainCode: string;
 }
@@ -20,7 +20,7 @@ interface ResolutionButtonProps {
 export function ResolutionButton({
   runningPlanId,
   trainCode,
-}: ResolutionButtonProps): ReactNode {
+}: TripReference): ReactNode {
   const repository = useConflictRepository();
   const formatLineTime = useTimeFormatter();
   const showMessage = useSnackbar();

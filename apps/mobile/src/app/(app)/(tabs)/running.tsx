@@ -1,0 +1,4 @@
+import { restrictToRoles } from '@/core/navigation/role-guard';
+import { RunningScreen } from '@/features/running-plans/presentation/screens/running-screen';
+
+export default restrictToRoles(RunningScreen, ['dispatcher']);

@@ -1,0 +1,124 @@
+import { getPlannedTrajectory } from '@railhead/domain';
+
+import type { Size } from '@/core/chart/use-layout-size';
+
+import {
+  interpolatePixel,
+  listMovements,
+  measureLengthPx,
+  type PixelSegment,
+  toPixelSegments,
+} from '../chart-geometry';
+import type { PixelPoint } from '../chart-scales';
+import {
+  CHART_FONT_SIZE,
+  type LayerInput,
+  type TextShape,
+} from './chart-layer';
+import { MARKER_RADIUS_PX } from './marker-layer';
+
+const CHARACTER_WIDTH_PX = 0.65 * CHART_FONT_SIZE;
+const LINE_CLEARANCE_PX = 5;
+const LABEL_HEIGHT_PX = CHART_FONT_SIZE + LINE_CLEARANCE_PX;
+
+/** Centred on its point. */
+type PixelBox = PixelPoint & Size;
+
+/** The part of `segment` inside the plot, by Liang-Barsky clipping; empty if there is none. */
+function clipSegment(
+  segment: PixelSegment,
+  { width, height }: Size
+): PixelSegment[] {
+  const [start, end] = segment;
+  const xFractions = [0, width].map((x) => (x - start.x) / (end.x - start.x));
+  const yFractions = [0, height].map((y) => (y - start.y) / (end.y - start.y));
+  const from = Math.max(0, Math.min(...xFractions), Math.min(...yFractions));
+  const to = Math.min(1, Math.max(...xFractions), Math.max(...yFractions));
+  return from < to
+    ? [[interpolatePixel(segment, from), interpolatePixel(segment, to)]]
+    : [];
+}
+
+/** The bounding box and angle of `text` along the middle of `segment`. */
+function measureLabel(
+  segment: PixelSegment,
+  text: string
+): PixelBox & { readonly angleDegrees: number } {
+  const [start, end] = segment;
+  const angle = Math.atan2(end.y - start.y, end.x - start.x);
+  const cosine = Math.cos(angle);
+  const sine = Math.abs(Math.sin(angle));
+  const textWidth = text.length * CHARACTER_WIDTH_PX;
+  return {
+    ...interpolatePixel(segment, 0.5),
+    width: textWidth * cosine + LABEL_HEIGHT_PX * sine,
+    height: textWidth * sine + LABEL_HEIGHT_PX * cosine,
+    angleDegrees: (angle * 180) / Math.PI,
+  };
+}
+
+function intersectsBox(a: PixelBox, b: PixelBox): boolean {
+  return (
+    Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
+    Math.abs(a.y - b.y) < (a.height + b.height) / 2
+  );
+}
+
+function isInsidePlot(box: PixelBox, { width, height }: Size): boolean {
+  return (
+    Math.abs(box.x - width / 2) <= (width - box.width - LABEL_HEIGHT_PX) / 2 &&
+    Math.abs(box.y - height / 2) <= (height - box.height) / 2
+  );
+}
+
+/**
+ * Writes the train code along the longest visible segment of each line that
+ * has room for it. An actual trajectory is labelled only if its train has no trip.
+ */
+export function drawTrainLabels({
+  content,
+  scales,
+  theme,
+}: LayerInput): TextShape[] {
+  const plannedTrainIds = new Set(
+    content.trips.map(({ plan }) => plan.trainId)
+  );
+  const lines = [
+    ...content.trips.map((trip) => ({
+      text: trip.plan.trainCode,
+      points: getPlannedTrajectory(trip),
+      fill: theme.colors.text,
+    })),
+    ...content.trajectories
+      .filter(({ trainId }) => !plannedTrainIds.has(trainId))
+      .map(({ trainCode, trajectory }) => ({
+        text: trainCode,
+        points: trajectory,
+        fill: theme.tones.live.text,
+      })),
+  ];
+  const occupiedBoxes: PixelBox[] = content.markers
+    .map((marker) => ({
+      ...scales.toPixelPoint(marker),
+      width: MARKER_RADIUS_PX,
+      height: MARKER_RADIUS_PX,
+    }))
+    .filter((box) => isInsidePlot(box, scales));
+
+  const labels: TextShape[] = [];
+  for (const { text, points, fill } of lines) {
+    const box = toPixelSegments(listMovements(points), scales)
+      .flatMap((segment) => clipSegment(segment, scales))
+      .sort((a, b) => measureLengthPx(b) - measureLengthPx(a))
+      .map((segment) => measureLabel(segment, text))
+      .find(
+        (candidate) =>
+          isInsidePlot(candidate, scales) &&
+          !occupiedBoxes.some((other) => intersectsBox(candidate, other))
+      );
+    if (!box) continue;
+    occupiedBoxes.push(box);
+    labels.push({ ...box, text, fill, offsetY: -LINE_CLEARANCE_PX });
+  }
+  return labels;
+}

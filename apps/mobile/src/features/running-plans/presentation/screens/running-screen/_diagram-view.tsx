@@ -1,0 +1,142 @@
+import type { Conflict } from '@railhead/contracts';
+import { MS_PER_MINUTE } from '@railhead/domain';
+import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppButton, Column, Notice } from '@/core/components';
+import { formatMessage } from '@/core/i18n/format-message';
+import { useLine } from '@/core/live-line/use-live-line';
+import { PrintButton } from '@/core/printing/print-button';
+import { spacing } from '@/core/theme/theme';
+import { useNowMs } from '@/core/time/use-now-ms';
+import { useDayTrajectories } from '@/features/compliance/presentation/compliance-queries';
+import { useLiveTrajectories } from '@/features/compliance/presentation/use-live-trajectories';
+import {
+  useDayConflicts,
+  usePlanOccupancies,
+  useTripConflicts,
+} from '@/features/conflicts/presentation/conflict-queries';
+import { describeConflict } from '@/features/conflicts/presentation/describe-conflict';
+
+import type { ChartContent, ChartMarker } from '../../chart/chart-content';
+import { getDayViewport } from '../../chart/chart-viewport';
+import { SpaceTimeChart } from '../../chart/space-time-chart';
+import { createDiagramDocument } from '../../printing/diagram-document';
+import {
+  type PlannedTrip,
+  useZoneOccupancies,
+} from '../../running-plan-queries';
+import { ViewFrame } from './_view-frame';
+
+function toConflictMarker(conflict: Conflict, timeZone: string): ChartMarker {
+  return {
+    timeMs: Date.parse(conflict.time),
+    km: conflict.km,
+    tone: conflict.kind === 'train_zone' ? 'danger' : 'warning',
+    description: describeConflict(conflict, timeZone),
+    href: `/trip/${conflict.runningPlanId}`,
+  };
+}
+
+/** Tells the dispatcher at once when the trip that was just generated has conflicts. */
+function TripConflictsButton({
+  trip: { plan },
+}: {
+  readonly trip: PlannedTrip;
+}): ReactNode {
+  const { data: conflicts = [] } = useTripConflicts(plan.id);
+  if (conflicts.length === 0) return null;
+  return (
+    <AppButton
+      variant="dangerTint"
+      icon={TriangleAlert}
+      label={formatMessage('conflict.ofTrip', {
+        train: plan.trainCode,
+        count: conflicts.length,
+      })}
+      onPress={() => router.push(`/trip/${plan.id}`)}
+    />
+  );
+}
+
+interface DiagramViewProps {
+  readonly date: string;
+  readonly trips: readonly PlannedTrip[];
+  readonly focusedTrip: PlannedTrip | undefined;
+}
+
+export function DiagramView({
+  date,
+  trips,
+  focusedTrip,
+}: DiagramViewProps): ReactNode {
+  const line = useLine();
+  const { width } = useWindowDimensions();
+  const nowMs = useNowMs(MS_PER_MINUTE / 4);
+  const zones = useZoneOccupancies();
+  const conflicts = useDayConflicts(date);
+  const occupancies = usePlanOccupancies(date);
+  const recorded = useDayTrajectories(date);
+  const trajectories = useLiveTrajectories(date, recorded.data);
+  const content: ChartContent = useMemo(
+    () => ({
+      line,
+      date,
+      nowMs,
+      trips,
+      zones,
+      trajectories,
+      planOccupancies: occupancies.data ?? [],
+      markers: (conflicts.data ?? []).map((conflict) =>
+        toConflictMarker(conflict, line.timeZone)
+      ),
+    }),
+    [
+      line,
+      date,
+      nowMs,
+      trips,
+      zones,
+      trajectories,
+      occupancies.data,
+      conflicts.data,
+    ]
+  );
+  const isIncomplete =
+    conflicts.hasNextPage ||
+    [conflicts, occupancies, recorded].some(({ isError }) => isError);
+
+  return (
+    <ViewFrame
+      actions={
+        <PrintButton createDocument={() => createDiagramDocument(content)} />
+      }
+    >
+      <Column fill gap="sm" style={styles.content}>
+        {isIncomplete && (
+          <Notice
+            tone="warning"
+            message={formatMessage('workingDiagram.incomplete')}
+          />
+        )}
+        {focusedTrip && <TripConflictsButton trip={focusedTrip} />}
+        <SpaceTimeChart
+          key={focusedTrip?.origin.depMs}
+          layout="fill"
+          label={formatMessage('workingDiagram.label', { count: trips.length })}
+          content={content}
+          initialViewport={getDayViewport(content, {
+            focusedTrip,
+            widthPx: width,
+          })}
+        />
+      </Column>
+    </ViewFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,86 @@
+import type { Direction } from '@railhead/domain';
+import Download from 'lucide-react-native/icons/download';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppButton, Column, FilterChips } from '@/core/components';
+import { formatMessage } from '@/core/i18n/format-message';
+import { joinDetails } from '@/core/i18n/format-quantity';
+import { useLine } from '@/core/live-line/use-live-line';
+import { PrintButton } from '@/core/printing/print-button';
+import { useCsvExport } from '@/core/printing/use-csv-export';
+import { spacing } from '@/core/theme/theme';
+
+import { createTimetables } from '../../../domain/timetable';
+import { createTimetableDocument } from '../../printing/timetable-document';
+import {
+  type PlannedTrip,
+  useRunningPlanRepository,
+  useZoneOccupancies,
+} from '../../running-plan-queries';
+import { TimetableTable } from './_timetable-table';
+import { ViewFrame } from './_view-frame';
+
+interface TimetableViewProps {
+  readonly date: string;
+  readonly trips: readonly PlannedTrip[];
+}
+
+export function TimetableView({ date, trips }: TimetableViewProps): ReactNode {
+  const line = useLine();
+  const zones = useZoneOccupancies();
+  const repository = useRunningPlanRepository();
+  const [direction, setDirection] = useState<Direction>('up');
+  const { exportCsv, isExporting } = useCsvExport(`timetable-${date}.csv`, () =>
+    repository.exportTimetable(date)
+  );
+  const timetables = createTimetables({ date, trips, zones });
+  const timetable =
+    timetables.find((candidate) => candidate.direction === direction) ??
+    timetables[0];
+
+  return (
+    <ViewFrame
+      actions={
+        <>
+          <AppButton
+            variant="secondary"
+            icon={Download}
+            label={formatMessage('running.exportCsv')}
+            isLoading={isExporting}
+            onPress={exportCsv}
+          />
+          <PrintButton
+            createDocument={(nowMs) =>
+              createTimetableDocument({ line, date, nowMs }, timetables)
+            }
+          />
+        </>
+      }
+    >
+      <Column fill gap="sm" style={styles.content}>
+        {timetables.length > 1 && (
+          <FilterChips
+            label={formatMessage('timetable.direction')}
+            options={timetables.map((option) => ({
+              value: option.direction,
+              label: joinDetails(
+                formatMessage(`direction.${option.direction}`),
+                formatMessage('trip.count', { count: option.trips.length })
+              ),
+            }))}
+            value={direction}
+            onChange={setDirection}
+          />
+        )}
+        {timetable && (
+          <TimetableTable key={timetable.direction} timetable={timetable} />
+        )}
+      </Column>
+    </ViewFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+});
