@@ -15,7 +15,7 @@ const OUTWARD_ROWS = [
 ];
 
 /** A test line with its dispatcher, and train 57001 with its driver. */
-export async function createTestLineWithTrain(server, lineFields) {
+export async function createTestLineWithTrain(server, lineFields = {}) {
   const { line, dispatcher } = await createTestLine(server, lineFields);
   return { line, dispatcher, ...(await createTestTrain(server, line)) };
 }

@@ -7,8 +7,8 @@ import {
   kmSchema,
   localDateSchema,
   pageQuerySchema,
-  trackSchema,
 } from '../common/index.ts';
+import { trainSchema } from '../trains/index.ts';
 
 export const MIN_STOP_COUNT = 2;
 export const MAX_STOP_COUNT = 300;
@@ -77,8 +77,8 @@ export const runningPlanSchema = z.object({
   lineId: idSchema,
   trainId: idSchema,
   trainCode: z.string(),
-  /** The track that the train is set to now. */
-  track: trackSchema,
+  /** The present settings of the train. */
+  ...trainSchema.pick({ track: true, lengthM: true, wagonSide: true }).shape,
   date: localDateSchema,
   stops: z.array(locatedStopSchema),
   /** Starts at 1 and increases with each edit. */

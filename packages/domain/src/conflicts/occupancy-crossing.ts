@@ -1,6 +1,11 @@
 import { clamp } from 'es-toolkit';
 
-import { createRange, intersectsOccupancy } from '../common/index.ts';
+import { extendByWagons } from '../alarms/index.ts';
+import {
+  createRange,
+  intersectsRange,
+  intersectsTrack,
+} from '../common/index.ts';
 import {
   getPlannedKm,
   interpolateTimeMs,
@@ -28,16 +33,20 @@ export function findOccupancyCrossing(
   trip: Trip,
   occupancy: TimedOccupancy
 ): ConflictPoint | null {
-  const { origin, destination } = trip;
+  const { plan, origin, destination } = trip;
   const { startMs, endMs } = occupancy;
   if (endMs <= origin.arrMs || destination.depMs < startMs) return null;
-  const route = createRange(origin.km, destination.km);
-  if (!intersectsOccupancy({ ...route, track: trip.plan.track }, occupancy)) {
+  if (!intersectsTrack(plan.track, occupancy.track)) return null;
+  // The chainages of the locomotive at which any part of the train is inside.
+  const range = extendByWagons(occupancy, {
+    lengthM: plan.lengthM,
+    wagonSide: plan.wagonSide === 'up' ? 'down' : 'up',
+  });
+  if (!intersectsRange(range, createRange(origin.km, destination.km)))
     return null;
-  }
 
-  const entryKm = clamp(origin.km, occupancy.fromKm, occupancy.toKm);
-  const exitKm = clamp(destination.km, occupancy.fromKm, occupancy.toKm);
+  const entryKm = clamp(origin.km, range.fromKm, range.toKm);
+  const exitKm = clamp(destination.km, range.fromKm, range.toKm);
   const entryMs = getPassingTimeMs(trip, entryKm, 'arrMs');
   const clearingDelayMs = endMs - entryMs;
   if (entryMs >= endMs) return null;

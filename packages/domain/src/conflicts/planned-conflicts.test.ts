@@ -21,7 +21,7 @@ function findTrainConflicts(rows, options) {
   return findPlannedConflicts({ trips, workSites: [], zones: [] });
 }
 
-function findSiteConflicts(start, end, fields) {
+function findSiteConflicts(start, end, { trip = UP_TRIP, ...fields } = {}) {
   const site = {
     id: 'site',
     fromKm: 4,
@@ -32,7 +32,7 @@ function findSiteConflicts(start, end, fields) {
     ...fields,
   };
   return findPlannedConflicts({
-    trips: [UP_TRIP],
+    trips: [trip],
     workSites: [site],
     zones: [],
   });
@@ -132,6 +132,19 @@ describe('train and work site', () => {
   test('the conflict is where the trip enters the site', () => {
     expect(findSiteConflicts('07:00', '09:00')).toMatchObject([
       { kind: 'train_work_site', km: 4, timeMs: parseTimeMs('08:08') },
+    ]);
+  });
+
+  test('propelled wagons reach a site that the locomotive stops short of', () => {
+    const trip = createTrip(
+      [
+        [0, null, '08:00'],
+        [3.8, '08:10'],
+      ],
+      { lengthM: 300, wagonSide: 'up' }
+    );
+    expect(findSiteConflicts('07:00', '09:00', { trip })).toMatchObject([
+      { km: 3.7 },
     ]);
   });
 

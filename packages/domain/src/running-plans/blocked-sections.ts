@@ -1,3 +1,4 @@
+import { extendByWagons } from '../alarms/index.ts';
 import {
   createRange,
   getLocalDate,
@@ -45,7 +46,7 @@ export function findBlockedSectionIndexes(
       zone.startMs <= trip.destination.arrMs
   );
   return trip.sections.flatMap(({ start, end }, index) => {
-    const range = createRange(start.km, end.km);
+    const range = extendByWagons(createRange(start.km, end.km), trip.plan);
     return applicableZones.some((zone) => intersectsRange(zone, range))
       ? [index]
       : [];

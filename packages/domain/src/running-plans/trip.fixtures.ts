@@ -1,16 +1,10 @@
-import type { Track } from '../common/index.ts';
 import { createStopTimes, toClockMs } from './stop-time.ts';
-import { createTripResolver, type Trip } from './trip.ts';
+import { createTripResolver, type Trip, type TripPlan } from './trip.ts';
 
 export const FIXTURE_DATE = '2027-01-08';
 
 /** A time may run past `24:00` into the next day. */
-export type StopRow = readonly [km: number, arr: string | null, dep?: string];
-
-interface TripOptions {
-  readonly trainId?: string;
-  readonly track?: Track;
-}
+type StopRow = readonly [km: number, arr: string | null, dep?: string];
 
 const resolveTrip = createTripResolver('UTC');
 
@@ -25,12 +19,15 @@ export function parseTimeMs(time: string): number {
 
 export function createTrip(
   rows: readonly StopRow[],
-  { trainId = '57001', track = 'both' }: TripOptions = {}
+  { trainId = '57001', ...train }: Partial<TripPlan> = {}
 ): Trip {
   return resolveTrip({
     id: `${trainId} ${rows.join()}`,
     trainId,
-    track,
+    track: 'both',
+    lengthM: 0,
+    wagonSide: 'down',
+    ...train,
     date: FIXTURE_DATE,
     stops: rows.map(([km, arr, dep]) => ({
       stationId: `station-${km}`,

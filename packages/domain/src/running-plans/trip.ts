@@ -1,5 +1,6 @@
 import { memoize, sortBy } from 'es-toolkit';
 
+import type { TrainFormation } from '../alarms/index.ts';
 import {
   addLocalDays,
   type Direction,
@@ -21,7 +22,7 @@ export interface TrajectoryPoint {
   readonly km: number;
 }
 
-export interface TripPlan {
+export interface TripPlan extends TrainFormation {
   readonly id: string;
   readonly trainId: string;
   /** The track of the train. */

@@ -1,22 +1,34 @@
 import type { RunningPlan, RunningPlanVersion } from '@railhead/contracts';
-import type { LocatedStop, Track } from '@railhead/domain';
-import { Column, Entity, PrimaryColumn, VirtualColumn } from 'typeorm';
+import type { Direction, LocatedStop, Track } from '@railhead/domain';
+import {
+  Column,
+  type ColumnType,
+  Entity,
+  PrimaryColumn,
+  VirtualColumn,
+} from 'typeorm';
 
 import { InstantColumn } from '../../core/database/columns.ts';
+
+/** A read-only property with the value of the train's column `name`. */
+function TrainColumn(
+  name: string,
+  type: ColumnType = 'text'
+): PropertyDecorator {
+  return VirtualColumn(type, {
+    query: (alias) => `SELECT ${name} FROM train WHERE id = ${alias}.train_id`,
+  });
+}
 
 @Entity('running_plan')
 export class RunningPlanEntity implements RunningPlan {
   @PrimaryColumn('uuid') id: string;
   @Column('uuid') lineId: string;
   @Column('uuid') trainId: string;
-  @VirtualColumn('text', {
-    query: (alias) => `SELECT code FROM train WHERE id = ${alias}.train_id`,
-  })
-  trainCode: string;
-  @VirtualColumn('text', {
-    query: (alias) => `SELECT track FROM train WHERE id = ${alias}.train_id`,
-  })
-  track: Track;
+  @TrainColumn('code') trainCode: string;
+  @TrainColumn('track') track: Track;
+  @TrainColumn('length_m', 'double precision') lengthM: number;
+  @TrainColumn('wagon_side') wagonSide: Direction;
   @Column('date') date: string;
   /** The local date of the last stop. */
   @Column('date', { select: false }) endDate: string;

@@ -49,6 +49,8 @@ export const runningMessages = {
   'trip.prefill.apply': 'Fill in stops',
   'trip.prefill.reopen': 'Fill in again',
   'trip.prefill.stationMissing': 'Choose a station.',
+  'trip.prefill.tooFewStations':
+    'A trip needs two stations. Ask an administrator to add them to the line.',
   'trip.prefill.sameStation': 'Choose a different station.',
   'trip.prefill.speedInvalid': 'Enter {min} to {max} km/h.',
 
@@ -123,6 +125,8 @@ export const runningMessages = {
   'conflict.count':
     '{count, plural, =0 {No conflicts} one {# conflict} other {# conflicts}}',
   'conflict.countAbove': 'More than {count} conflicts',
+  'conflict.ofTrip':
+    '{train} has {count, plural, one {# conflict} other {# conflicts}}',
   'conflict.checking': 'Checking for conflicts',
   'conflict.unknown': 'Conflicts could not be checked',
   'conflict.hint': 'With trains, work sites and zones',

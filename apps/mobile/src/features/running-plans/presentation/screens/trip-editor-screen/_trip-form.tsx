@@ -26,8 +26,11 @@ import { FieldPair } from './_field-pair';
 import { PrefillFields } from './_prefill-fields';
 import { StopRow } from './_stop-row';
 
-/** The form holds every field that a request may omit. */
-const formSchema = z.custom<CreateRunningPlan>().pipe(createRunningPlanSchema);
+/** Narrows the input type: the form holds every field that a request may omit. */
+const formSchema = z.preprocess(
+  (values: CreateRunningPlan) => values,
+  createRunningPlanSchema
+);
 
 interface TripFormProps {
   readonly title: string;
