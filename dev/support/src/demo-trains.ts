@@ -61,7 +61,7 @@ function getLegIndex(train: DemoTrain, timeMs: number): number {
   return Math.floor((timeMs - train.offsetMs) / LEG_DURATION_MS);
 }
 
-export interface ScheduledStop {
+interface ScheduledStop {
   readonly station: DemoStation;
   readonly arrivalMs: number;
   readonly departureMs: number;

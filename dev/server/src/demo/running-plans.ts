@@ -5,7 +5,6 @@ import {
 } from '@railhead/dev-support/demo-line';
 import {
   listTripStops,
-  type ScheduledStop,
   TEST_DRIVER_TRAIN,
 } from '@railhead/dev-support/demo-trains';
 import {
@@ -35,6 +34,8 @@ const FIX_INTERVAL_MS = 10 * MS_PER_SECOND;
 const FIX_BATCH_SIZE = 1000;
 
 const { eastYard, millbrook, summit } = DEMO_STATIONS;
+
+type ScheduledStop = ReturnType<typeof listTripStops>[number];
 
 function createTrip(
   { line, dispatcher }: DemoContext,

@@ -1,6 +1,5 @@
 import { memoize, sortBy } from 'es-toolkit';
 
-import type { TrainFormation } from '../alarms/index.ts';
 import {
   addLocalDays,
   type Direction,
@@ -22,11 +21,12 @@ export interface TrajectoryPoint {
   readonly km: number;
 }
 
-export interface TripPlan extends TrainFormation {
+export interface TripPlan {
   readonly id: string;
   readonly trainId: string;
-  /** The track of the train. */
   readonly track: Track;
+  readonly lengthM: number;
+  readonly wagonSide: Direction;
   readonly date: string;
   readonly stops: readonly LocatedStop[];
 }

@@ -92,6 +92,7 @@ export const runningMessages = {
   'workingDiagram.estimated': 'No signal',
   'workingDiagram.plan.daily': 'Work site',
   'workingDiagram.plan.weekly': 'Weekly plan',
+  'workingDiagram.zone': 'Zone',
   'workingDiagram.tunnel': 'Tunnel',
   'workingDiagram.incomplete':
     'Not everything is drawn. Check the list of conflicts.',

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     left: spacing.xs,
     top: PLOT_INSETS.top - STATION_LABEL_HEIGHT_PX / 2,
-    width: PLOT_INSETS.left - 2 * spacing.xs,
+    width: PLOT_INSETS.left - spacing.xs - spacing.sm,
   },
   text: { fontSize: CHART_FONT_SIZE, lineHeight: STATION_LABEL_HEIGHT_PX },
 });

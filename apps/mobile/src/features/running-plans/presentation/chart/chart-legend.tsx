@@ -1,3 +1,4 @@
+import { findBlockedSectionIndexes, getDayWindow } from '@railhead/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Line, type LineProps } from 'react-native-svg';
@@ -50,7 +51,10 @@ export function ChartLegend({
   const hasEstimates = content.trajectories.some(({ trajectory }) =>
     trajectory.some((point) => point.estimated)
   );
-  const planTypes = content.planOccupancies.map(({ type }) => type);
+  const { endMs } = getDayWindow(content.date, content.line.timeZone, content.trips);
+  const hasZone = content.zones.some(({ startMs }) => startMs < endMs);
+  const hasBlockedSection = content.trips.some((trip) => findBlockedSectionIndexes(trip, content.zones).length > 0);
+  const planTypes = content.planOccupancies.filter(({ startAt }) => Date.parse(startAt) < endMs).map(({ type }) => type);
   return (
     <Row fill wrap style={styles.legend}>
       <LegendEntry
@@ -84,7 +88,8 @@ export function ChartLegend({
           {...AREA_SWATCH}
         />
       )}
-      {content.zones.length > 0 && (
+      {hasZone && <LegendEntry label="workingDiagram.zone" stroke={tones.danger.solid} {...AREA_SWATCH} />}
+      {hasBlockedSection && (
         <LegendEntry
           label="trip.blocked"
           stroke={tones.danger.text}

@@ -47,7 +47,6 @@ function ShapeElement({ shape }: { readonly shape: ChartShape }): ReactNode {
   return (
     <Text
       transform={formatTextTransform(shape)}
-      y={shape.offsetY}
       fill={shape.fill}
       textAnchor="middle"
       fontFamily={fontFamilies.semibold}

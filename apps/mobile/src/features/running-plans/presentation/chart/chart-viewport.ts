@@ -30,6 +30,8 @@ const MIN_DAY_SPAN_MS = 1.5 * MS_PER_HOUR;
 const MAX_DAY_SPAN_MS = 6 * MS_PER_HOUR;
 const TIME_PADDING = 0.12;
 const CHAINAGE_PADDING = 0.05;
+/** Shows the whole line unless the trips use only a small part of it. */
+const DAY_CHAINAGE_PADDING = 0.5;
 
 function listTripEnds({ origin, destination }: Trip): TrajectoryPoint[] {
   return [origin, destination].map(({ km, depMs }) => ({ km, timeMs: depMs }));
@@ -94,7 +96,7 @@ export function getDayViewport(
   const centerMs = trip
     ? (trip.origin.depMs + trip.destination.arrMs) / 2
     : nowMs;
-  return { time: centerWindow(centerMs, spanMs), chainage };
+  return { time: centerWindow(centerMs, spanMs), chainage: padWindow(chainage, DAY_CHAINAGE_PADDING) };
 }
 
 /** The day, extended to the end of its last trip and to `initialWindow`. */

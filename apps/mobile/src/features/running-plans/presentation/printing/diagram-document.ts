@@ -29,7 +29,6 @@ function renderShape(shape: ChartShape): HtmlFragment {
   if ('text' in shape) {
     return html`<text
       transform="${formatTextTransform(shape)}"
-      y="${shape.offsetY}"
       fill="${shape.fill}"
       >${shape.text}</text
     >`;

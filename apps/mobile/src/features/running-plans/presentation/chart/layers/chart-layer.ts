@@ -4,6 +4,8 @@ import type { ChartContent } from '../chart-content';
 import type { ChartScales, PixelPoint } from '../chart-scales';
 
 export const CHART_FONT_SIZE = 11;
+/** From the centre of a line of text to its baseline. */
+const BASELINE_OFFSET_PX = 4;
 
 interface PathShape {
   readonly d: string;
@@ -14,12 +16,11 @@ interface PathShape {
   readonly strokeDasharray?: string;
 }
 
-/** Centred on its point, with the baseline `offsetY` below it before rotation. */
+/** Centred on its point. */
 export interface TextShape extends PixelPoint {
   readonly text: string;
   readonly fill: string;
-  readonly angleDegrees: number;
-  readonly offsetY: number;
+  readonly angleDegrees?: number;
 }
 
 export type ChartShape = PathShape | TextShape;
@@ -32,6 +33,6 @@ export interface LayerInput {
   readonly hatchFill: string;
 }
 
-export function formatTextTransform({ x, y, angleDegrees }: TextShape): string {
-  return `translate(${x.toFixed(1)} ${y.toFixed(1)}) rotate(${angleDegrees.toFixed(1)})`;
+export function formatTextTransform({ x, y, angleDegrees = 0 }: TextShape): string {
+  return `translate(${x.toFixed(1)} ${y.toFixed(1)}) rotate(${angleDegrees.toFixed(1)}) translate(0 ${BASELINE_OFFSET_PX})`;
 }

@@ -70,9 +70,7 @@ export function drawNowLine({
     {
       text: formatMessage('workingDiagram.now'),
       x: scales.toX(nowMs) + NOW_LABEL_OFFSET_PX,
-      y: 0,
-      offsetY: CHART_FONT_SIZE,
-      angleDegrees: 0,
+      y: CHART_FONT_SIZE / 2,
       fill: color,
     },
   ];

@@ -11,8 +11,8 @@ const LAYERS = [
   drawGrid,
   drawZones,
   drawNowLine,
-  drawActualTrajectories,
   drawPlannedTrips,
+  drawActualTrajectories,
   drawTrainLabels,
   drawMarkers,
 ];

@@ -37,7 +37,7 @@ export function drawMarkers({
 
   const labels: TextShape[] = [];
   for (const { label, tone, x, y } of markers) {
-    const point = { x: x + LABEL_OFFSET_PX, y };
+    const point = { x: x + LABEL_OFFSET_PX, y: y + 2 * MARKER_RADIUS_PX };
     const isCrowded = labels.some(
       (other) => measureLengthPx([point, other]) < MIN_LABEL_DISTANCE_PX
     );
@@ -46,8 +46,6 @@ export function drawMarkers({
       ...point,
       text: label,
       fill: theme.tones[tone].text,
-      angleDegrees: 0,
-      offsetY: LABEL_OFFSET_PX,
     });
   }
   return [...symbols, ...labels];

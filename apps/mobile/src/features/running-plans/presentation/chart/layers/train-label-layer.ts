@@ -1,5 +1,3 @@
-import { getPlannedTrajectory } from '@railhead/domain';
-
 import type { Size } from '@/core/chart/use-layout-size';
 
 import {
@@ -18,8 +16,8 @@ import {
 import { MARKER_RADIUS_PX } from './marker-layer';
 
 const CHARACTER_WIDTH_PX = 0.65 * CHART_FONT_SIZE;
-const LINE_CLEARANCE_PX = 5;
-const LABEL_HEIGHT_PX = CHART_FONT_SIZE + LINE_CLEARANCE_PX;
+const LINE_DISTANCE_PX = 9;
+const LABEL_FRACTIONS = [0.5, 0.25, 0.75];
 
 /** Centred on its point. */
 type PixelBox = PixelPoint & Size;
@@ -39,22 +37,23 @@ function clipSegment(
     : [];
 }
 
-/** The bounding box and angle of `text` along the middle of `segment`. */
-function measureLabel(
-  segment: PixelSegment,
-  text: string
-): PixelBox & { readonly angleDegrees: number } {
+/** The bounding boxes of `text` at each possible position above `segment`. */
+function listLabelBoxes(segment: PixelSegment, text: string): (PixelBox & { readonly angleDegrees: number })[] {
   const [start, end] = segment;
   const angle = Math.atan2(end.y - start.y, end.x - start.x);
   const cosine = Math.cos(angle);
-  const sine = Math.abs(Math.sin(angle));
+  const sine = Math.sin(angle);
   const textWidth = text.length * CHARACTER_WIDTH_PX;
-  return {
-    ...interpolatePixel(segment, 0.5),
-    width: textWidth * cosine + LABEL_HEIGHT_PX * sine,
-    height: textWidth * sine + LABEL_HEIGHT_PX * cosine,
-    angleDegrees: (angle * 180) / Math.PI,
-  };
+  return LABEL_FRACTIONS.map((fraction) => {
+    const { x, y } = interpolatePixel(segment, fraction);
+    return {
+      x: x + LINE_DISTANCE_PX * sine,
+      y: y - LINE_DISTANCE_PX * cosine,
+      width: textWidth * cosine + CHART_FONT_SIZE * Math.abs(sine),
+      height: textWidth * Math.abs(sine) + CHART_FONT_SIZE * cosine,
+      angleDegrees: (angle * 180) / Math.PI,
+    };
+  });
 }
 
 function intersectsBox(a: PixelBox, b: PixelBox): boolean {
@@ -66,7 +65,7 @@ function intersectsBox(a: PixelBox, b: PixelBox): boolean {
 
 function isInsidePlot(box: PixelBox, { width, height }: Size): boolean {
   return (
-    Math.abs(box.x - width / 2) <= (width - box.width - LABEL_HEIGHT_PX) / 2 &&
+    Math.abs(box.x - width / 2) <= (width - box.width) / 2 &&
     Math.abs(box.y - height / 2) <= (height - box.height) / 2
   );
 }
@@ -86,31 +85,31 @@ export function drawTrainLabels({
   const lines = [
     ...content.trips.map((trip) => ({
       text: trip.plan.trainCode,
-      points: getPlannedTrajectory(trip),
+      movements: trip.sections,
       fill: theme.colors.text,
     })),
     ...content.trajectories
       .filter(({ trainId }) => !plannedTrainIds.has(trainId))
       .map(({ trainCode, trajectory }) => ({
         text: trainCode,
-        points: trajectory,
+        movements: listMovements(trajectory),
         fill: theme.tones.live.text,
       })),
   ];
   const occupiedBoxes: PixelBox[] = content.markers
     .map((marker) => ({
       ...scales.toPixelPoint(marker),
-      width: MARKER_RADIUS_PX,
-      height: MARKER_RADIUS_PX,
+      width: 2 * MARKER_RADIUS_PX,
+      height: 2 * MARKER_RADIUS_PX,
     }))
     .filter((box) => isInsidePlot(box, scales));
 
   const labels: TextShape[] = [];
-  for (const { text, points, fill } of lines) {
-    const box = toPixelSegments(listMovements(points), scales)
+  for (const { text, movements, fill } of lines) {
+    const box = toPixelSegments(movements, scales)
       .flatMap((segment) => clipSegment(segment, scales))
       .sort((a, b) => measureLengthPx(b) - measureLengthPx(a))
-      .map((segment) => measureLabel(segment, text))
+      .flatMap((segment) => listLabelBoxes(segment, text))
       .find(
         (candidate) =>
           isInsidePlot(candidate, scales) &&
@@ -118,7 +117,7 @@ export function drawTrainLabels({
       );
     if (!box) continue;
     occupiedBoxes.push(box);
-    labels.push({ ...box, text, fill, offsetY: -LINE_CLEARANCE_PX });
+    labels.push({ ...box, text, fill });
   }
   return labels;
 }
