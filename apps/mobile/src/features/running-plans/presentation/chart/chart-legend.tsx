@@ -51,10 +51,18 @@ export function ChartLegend({
   const hasEstimates = content.trajectories.some(({ trajectory }) =>
     trajectory.some((point) => point.estimated)
   );
-  const { endMs } = getDayWindow(content.date, content.line.timeZone, content.trips);
+  const { endMs } = getDayWindow(
+    content.date,
+    content.line.timeZone,
+    content.trips
+  );
   const hasZone = content.zones.some(({ startMs }) => startMs < endMs);
-  const hasBlockedSection = content.trips.some((trip) => findBlockedSectionIndexes(trip, content.zones).length > 0);
-  const planTypes = content.planOccupancies.filter(({ startAt }) => Date.parse(startAt) < endMs).map(({ type }) => type);
+  const hasBlockedSection = content.trips.some(
+    (trip) => findBlockedSectionIndexes(trip, content.zones).length > 0
+  );
+  const planTypes = content.planOccupancies
+    .filter(({ startAt }) => Date.parse(startAt) < endMs)
+    .map(({ type }) => type);
   return (
     <Row fill wrap style={styles.legend}>
       <LegendEntry
@@ -88,7 +96,13 @@ export function ChartLegend({
           {...AREA_SWATCH}
         />
       )}
-      {hasZone && <LegendEntry label="workingDiagram.zone" stroke={tones.danger.solid} {...AREA_SWATCH} />}
+      {hasZone && (
+        <LegendEntry
+          label="workingDiagram.zone"
+          stroke={tones.danger.solid}
+          {...AREA_SWATCH}
+        />
+      )}
       {hasBlockedSection && (
         <LegendEntry
           label="trip.blocked"

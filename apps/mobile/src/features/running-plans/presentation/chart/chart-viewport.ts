@@ -96,7 +96,10 @@ export function getDayViewport(
   const centerMs = trip
     ? (trip.origin.depMs + trip.destination.arrMs) / 2
     : nowMs;
-  return { time: centerWindow(centerMs, spanMs), chainage: padWindow(chainage, DAY_CHAINAGE_PADDING) };
+  return {
+    time: centerWindow(centerMs, spanMs),
+    chainage: padWindow(chainage, DAY_CHAINAGE_PADDING),
+  };
 }
 
 /** The day, extended to the end of its last trip and to `initialWindow`. */

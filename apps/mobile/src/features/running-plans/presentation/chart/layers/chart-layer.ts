@@ -33,6 +33,10 @@ export interface LayerInput {
   readonly hatchFill: string;
 }
 
-export function formatTextTransform({ x, y, angleDegrees = 0 }: TextShape): string {
+export function formatTextTransform({
+  x,
+  y,
+  angleDegrees = 0,
+}: TextShape): string {
   return `translate(${x.toFixed(1)} ${y.toFixed(1)}) rotate(${angleDegrees.toFixed(1)}) translate(0 ${BASELINE_OFFSET_PX})`;
 }

@@ -38,7 +38,10 @@ function clipSegment(
 }
 
 /** The bounding boxes of `text` at each possible position above `segment`. */
-function listLabelBoxes(segment: PixelSegment, text: string): (PixelBox & { readonly angleDegrees: number })[] {
+function listLabelBoxes(
+  segment: PixelSegment,
+  text: string
+): (PixelBox & { readonly angleDegrees: number })[] {
   const [start, end] = segment;
   const angle = Math.atan2(end.y - start.y, end.x - start.x);
   const cosine = Math.cos(angle);
