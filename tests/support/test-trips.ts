@@ -1,3 +1,5 @@
+import type { RunningPlan } from '@railhead/contracts';
+
 import {
   createFixReading,
   createTestLine,
@@ -7,26 +9,36 @@ import {
 /** The date of the test clock. */
 export const TRIP_DATE = '2027-01-08';
 
-/** Rows of `[stationName, arr, dep, otherFields]`: 28 km up the test line. */
-const OUTWARD_ROWS = [
+export type StopRow = readonly [
+  stationName: string,
+  arr: string | null,
+  dep?: string | null,
+  otherFields?: object,
+];
+type TripContext = Awaited<ReturnType<typeof createTestLineWithTrain>>;
+
+const OUTWARD_ROWS: readonly StopRow[] = [
   ['West Depot', null, '08:00'],
   ['Millbrook', '08:20', '08:25'],
   ['Summit', '08:50'],
 ];
 
 /** A test line with its dispatcher, and train 57001 with its driver. */
-export async function createTestLineWithTrain(server, lineFields = {}) {
+export async function createTestLineWithTrain(
+  server: Parameters<typeof createTestLine>[0],
+  lineFields = {}
+) {
   const { line, dispatcher } = await createTestLine(server, lineFields);
   return { line, dispatcher, ...(await createTestTrain(server, line)) };
 }
 
 export function createTripInput(
-  { line, train },
+  { line, train }: TripContext,
   rows = OUTWARD_ROWS,
   date = TRIP_DATE
 ) {
   const stops = rows.map(([stationName, arr, dep, otherFields]) => ({
-    stationId: line.stations.find(({ name }) => name === stationName).id,
+    stationId: line.stations.find(({ name }) => name === stationName)?.id,
     arr,
     dep,
     ...otherFields,
@@ -34,8 +46,12 @@ export function createTripInput(
   return { trainId: train.id, date, stops };
 }
 
-export function createTestTrip(context, rows, date) {
-  return context.dispatcher.postJson(
+export function createTestTrip(
+  context: TripContext,
+  rows?: readonly StopRow[],
+  date?: string
+) {
+  return context.dispatcher.postJson<RunningPlan>(
     '/running-plans',
     createTripInput(context, rows, date)
   );
@@ -43,8 +59,8 @@ export function createTestTrip(context, rows, date) {
 
 /** Uploads one fix for each entry of `chainagesByTime`, whose keys are line times on `date`. */
 export function uploadTestFixes(
-  { line, train, driver },
-  chainagesByTime,
+  { line, train, driver }: TripContext,
+  chainagesByTime: Record<string, number>,
   date = TRIP_DATE
 ) {
   const fixes = Object.entries(chainagesByTime).map(([time, km]) =>

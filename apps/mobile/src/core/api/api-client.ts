@@ -7,7 +7,7 @@ import {
   HttpStatusCode,
 } from 'axios';
 import { err, ok, type Result, ResultAsync } from 'neverthrow';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import {
   ApiError,
@@ -64,6 +64,17 @@ export class ApiClient {
     params?: object
   ): AppResult<Body> {
     return this.sendRequest({ method: 'GET', path, responseSchema, params });
+  }
+
+  /** For a CSV export. A refusal is still JSON, so `responseType` stays at its default. */
+  getText(path: string, params?: object): AppResult<string> {
+    return this.sendRequest({
+      method: 'GET',
+      path,
+      params,
+      responseSchema: z.string(),
+      timeout: TRANSFER_TIMEOUT_MS,
+    });
   }
 
   sendRequest<Body>({

@@ -9,7 +9,6 @@ import {
   type TrainTrajectory,
   trainTrajectorySchema,
 } from '@railhead/contracts';
-import { z } from 'zod';
 
 import type { ApiClient } from '@/core/api/api-client';
 import type { AppResult } from '@/core/errors/app-error';
@@ -37,12 +36,6 @@ export class HttpComplianceRepository implements ComplianceRepository {
   }
 
   exportDeviations(date: string): AppResult<string> {
-    return this.api.sendRequest({
-      method: 'GET',
-      path: '/compliance/deviations.csv',
-      params: { date },
-      responseType: 'text',
-      responseSchema: z.string(),
-    });
+    return this.api.getText('/compliance/deviations.csv', { date });
   }
 }

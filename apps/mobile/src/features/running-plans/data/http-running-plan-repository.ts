@@ -6,7 +6,6 @@ import {
   type RunningPlanVersion,
   runningPlanVersionSchema,
 } from '@railhead/contracts';
-import { z } from 'zod';
 
 import type { ApiClient } from '@/core/api/api-client';
 import { loadAllPages } from '@/core/api/load-all-pages';
@@ -43,13 +42,7 @@ export class HttpRunningPlanRepository implements RunningPlanRepository {
   }
 
   exportTimetable(date: string): AppResult<string> {
-    return this.api.sendRequest({
-      method: 'GET',
-      path: '/running-plans/timetable.csv',
-      params: { date },
-      responseType: 'text',
-      responseSchema: z.string(),
-    });
+    return this.api.getText('/running-plans/timetable.csv', { date });
   }
 
   createPlan(

@@ -6,7 +6,6 @@ import {
   type TrajectoryPoint,
   type Trip,
 } from '@railhead/domain';
-
 import { clamp } from 'es-toolkit/math';
 
 import {
