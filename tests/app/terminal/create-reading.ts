@@ -1,0 +1,7 @@
+import { TEST_START_MS } from '../../support/fake-clock.ts';
+
+/** A reading that differs from others only in its time. */
+export function createReading(seconds) {
+  const time = new Date(TEST_START_MS + seconds * 1000).toISOString();
+  return { time, lat: 30, lon: 104, accuracyM: 2 };
+}
