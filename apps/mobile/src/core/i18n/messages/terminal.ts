@@ -25,6 +25,7 @@ export const terminalMessages = {
 
   'terminal.gps.accuracy': 'GPS {accuracyM} m',
   'terminal.gps.none': 'No GPS',
+  'terminal.gps.tunnel': 'In a tunnel',
   'terminal.openSettings': 'Open Settings',
 
   'terminal.gps.searching.title': 'Searching for GPS',
@@ -42,8 +43,6 @@ export const terminalMessages = {
   'terminal.gps.unsurveyed.title': 'This line is not surveyed yet',
   'terminal.gps.unsurveyed.remedy':
     'There are no positions or warnings until an administrator imports the alignment. Work by radio.',
-  'terminal.gps.tunnel.title': 'In a tunnel',
-  'terminal.gps.tunnel.remedy': 'Live values return after the portal.',
   'terminal.gps.denied.title': 'Position sharing is required',
   'terminal.gps.denied.remedy':
     'Nobody can see this train, and you get no warnings. Allow Railhead to use your location.',

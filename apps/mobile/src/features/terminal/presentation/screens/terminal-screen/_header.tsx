@@ -37,16 +37,18 @@ function GpsPill(): ReactNode {
   const accuracyM = useTerminal(
     ({ newestReading }) => newestReading?.accuracyM ?? null
   );
+  if (status === 'tunnel') {
+    return (
+      <StatusPill tone="neutral" label={formatMessage('terminal.gps.tunnel')} />
+    );
+  }
   if (
     !RECEIVING_STATUSES.includes(status) ||
     accuracyM === null ||
     accuracyM < 0
   ) {
     return (
-      <StatusPill
-        tone={status === 'tunnel' ? 'neutral' : 'warning'}
-        label={formatMessage('terminal.gps.none')}
-      />
+      <StatusPill tone="warning" label={formatMessage('terminal.gps.none')} />
     );
   }
   return (

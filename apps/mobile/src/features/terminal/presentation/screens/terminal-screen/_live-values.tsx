@@ -24,11 +24,16 @@ import { type TileContent, ValueTile } from './_value-tile';
 
 /** The advance of a bold tabular digit of Inter, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.68;
+/** Leaves room for the longest direction on a short line. */
+const MIN_CHARACTER_COUNT = 7;
 
 /** The largest size at which the longest chainage of `line` fits a tile. */
 function fitFontSize(line: Line, tileWidthPx: number): number {
   const textWidthPx = tileWidthPx - 2 * spacing.lg;
-  const characterCount = formatChainage(line.endKm).length;
+  const characterCount = Math.max(
+    MIN_CHARACTER_COUNT,
+    formatChainage(line.endKm).length
+  );
   return Math.max(
     typography.body.fontSize,
     Math.floor(textWidthPx / (characterCount * CHARACTER_WIDTH_RATIO))

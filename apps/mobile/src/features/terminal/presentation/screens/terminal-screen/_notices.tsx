@@ -19,7 +19,7 @@ import { useTerminal } from '../../use-terminal';
 import { useGpsStatus } from './_use-gps-state';
 
 /** `danger` marks the causes that stop position sharing until the driver acts. */
-const GPS_TONES: Record<Exclude<GpsStatus, 'good'>, Tone> = {
+const GPS_TONES: Record<Exclude<GpsStatus, 'good' | 'tunnel'>, Tone> = {
   denied: 'danger',
   approximate: 'danger',
   services_off: 'danger',
@@ -29,7 +29,6 @@ const GPS_TONES: Record<Exclude<GpsStatus, 'good'>, Tone> = {
   poor_accuracy: 'warning',
   off_alignment: 'warning',
   unsurveyed: 'warning',
-  tunnel: 'neutral',
 };
 
 function LocationActions(): ReactNode {
@@ -54,7 +53,7 @@ function LocationActions(): ReactNode {
 
 function GpsNotice(): ReactNode {
   const status = useGpsStatus();
-  if (status === 'good') return null;
+  if (status === 'good' || status === 'tunnel') return null;
 
   const tone = GPS_TONES[status];
   return (

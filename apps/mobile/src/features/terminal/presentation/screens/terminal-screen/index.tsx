@@ -8,6 +8,7 @@ import { Card, EmptyState, Screen } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { spacing } from '@/core/theme/theme';
 import { createThemedStyles } from '@/core/theme/use-app-theme';
+import { LastOrderRow } from '@/features/orders/presentation/components/last-order-row';
 import { TripProgress } from '@/features/running-plans/presentation/components/trip-progress';
 
 import { useOwnTrain } from '../../use-terminal';
@@ -18,9 +19,10 @@ import { TerminalNotices } from './_notices';
 import { useOwnPosition } from './_use-gps-state';
 
 function CurrentTrip({ trainId }: { readonly trainId: string }): ReactNode {
+  const styles = useStyles();
   const { position, isCurrent } = useOwnPosition();
   return (
-    <Card>
+    <Card style={styles.trip}>
       <TripProgress trainId={trainId} position={isCurrent ? position : null} />
     </Card>
   );
@@ -43,6 +45,7 @@ function TrainTerminal({ train }: { readonly train: Train }): ReactNode {
         <TerminalNotices />
         <LiveValues />
         <LineAhead train={train} />
+        <LastOrderRow />
         <CurrentTrip trainId={train.id} />
       </ScrollView>
     </View>
@@ -66,6 +69,7 @@ export function TerminalScreen(): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  trip: { paddingVertical: 0, paddingHorizontal: spacing.md },
   content: {
     flexGrow: 1,
     gap: spacing.md,
