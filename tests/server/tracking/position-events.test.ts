@@ -2,8 +2,8 @@ import { afterAll, expect, test } from 'vitest';
 
 import { recordEvents } from '../../support/record-events.ts';
 import { createTestCrew, createTestUser } from '../../support/test-line.ts';
-import { approveTestPlan } from '../../support/test-plans.ts';
 import { uploadTestSeal } from '../../support/test-orders.ts';
+import { approveTestPlan } from '../../support/test-plans.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createTrackedLine } from './tracked-line.ts';
 

@@ -7,7 +7,7 @@ import type { LineContext } from './line-context.ts';
 import { PositionThrottle, type ThrottleLimits } from './position-throttle.ts';
 
 const DISPATCHER_LIMITS: ThrottleLimits = {
-  intervalMs: 20,
+  intervalMs: 10,
   maxPositionCount: Infinity,
 };
 

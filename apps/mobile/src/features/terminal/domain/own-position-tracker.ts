@@ -2,9 +2,9 @@ import type { Line } from '@railhead/contracts';
 import {
   applyFix,
   type FixReading,
-  type LocationRejectionReason,
   getAlignmentIndex,
   locateReading,
+  type LocationRejectionReason,
   MAX_CLOCK_SKEW_MS,
   restoreTrackingState,
   toIsoInstant,
