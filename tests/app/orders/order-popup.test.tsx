@@ -14,6 +14,8 @@ import {
   createOrderScenario,
   issueTestOrder,
 } from '../../support/test-orders.ts';
+import { reportTestHazard } from '../../support/test-hazard.ts';
+import { createFixReading } from '../../support/test-line.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const TWO_MINUTES_MS = 120_000;
@@ -37,6 +39,11 @@ async function launchWithOrder() {
     order,
     spokenTexts: app.adapters.speech.spokenTexts,
   };
+}
+
+async function positionTrain({ adapters: { locationSource } }, line, km) {
+  await waitFor(() => expect(locationSource.watchers.size).toBe(1));
+  await act(() => locationSource.emitReading(createFixReading(line, km, server.getNowMs())));
 }
 
 async function restartOffline(app) {
@@ -204,4 +211,32 @@ test('a past order is readable after an offline restart', async () => {
   expect(
     await screen.findByText('Issued by Test dispatcher')
   ).toBeOnTheScreen();
+});
+
+test('a zone alarm interrupts the speech of an order', async () => {
+  const { app, dispatcher, line } = await launchWithOrder();
+  const { speech } = app.adapters;
+  await positionTrain(app, line, 10);
+  speech.speakText = jest.fn(() => new Promise(() => {}));
+  await pressButton('Read again');
+
+  await reportTestHazard(dispatcher, { km: 10 });
+
+  await waitFor(() => expect(speech.speakText).toHaveBeenLastCalledWith(expect.stringMatching(/protection zone/i)));
+});
+
+test('a zone alarm is exposed to screen readers above an order', async () => {
+  const { app, dispatcher, line } = await launchWithOrder();
+  await positionTrain(app, line, 10);
+  await reportTestHazard(dispatcher, { km: 10 });
+  expect(await screen.findByText(/protection zone/i)).toBeVisible();
+});
+
+test('the terminal reads its last order aloud on request', async () => {
+  const scenario = await createOrderScenario(server);
+  await confirmTestOrder(scenario, await issueTestOrder(scenario));
+  await confirmTestOrder(scenario, await issueTestOrder(scenario, { text: 'Proceed.' }));
+  const { adapters } = await launchApp(server, scenario.driver);
+  await pressButton('Read aloud');
+  await waitFor(() => expect(adapters.speech.spokenTexts).toContain('Dispatch order 2. Proceed.'));
 });

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 
 import { afterAll, describe, expect, test } from 'vitest';
 
-import { createTestCrew, createTestTrain } from '../../support/test-line.ts';
+import { createFixReading, createTestCrew, createTestTrain } from '../../support/test-line.ts';
 import {
   confirmTestOrder,
   createOrderScenario,
@@ -155,6 +155,19 @@ describe('an entry authorisation', () => {
     await confirmTestOrder(scenario, scenario.order);
     await correctOrder(scenario, scenario.order.id);
     expect(await readAuthorisedTrainIds(scenario)).toEqual([]);
+  });
+
+  test('raises an alarm when it ends while the train is inside', async () => {
+    const scenario = await createAuthorisationScenario();
+    const { crew, dispatcher, driver, line, plan, train } = scenario;
+    await crew.postJson(`/work-sites/${plan.id}/check-in`, { headcount: 9 });
+    await confirmTestOrder(scenario, scenario.order);
+    await driver.postJson('/fixes', { trainId: train.id, fixes: [createFixReading(line, 12.5, server.getNowMs())] });
+    expect((await dispatcher.getJson('/alarms')).items).toEqual([]);
+
+    await correctOrder(scenario, scenario.order.id);
+
+    expect((await dispatcher.getJson('/alarms')).items).toMatchObject([{ kind: 'work_site_entry' }]);
   });
 
   test.each([

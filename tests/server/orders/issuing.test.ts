@@ -141,6 +141,17 @@ describe('order numbers', () => {
     expect((await issueTestOrder(scenario)).number).toBe('20270108-001');
   });
 
+  test('continue past 999', async () => {
+    const scenario = await createOrderScenario(server);
+    await server.runQuery(
+      `INSERT INTO dispatch_order (id, line_id, local_date, daily_index, number, kind, text,
+         issued_by, issuer_name, issued_at, verification_token, search_text)
+       VALUES (gen_random_uuid(), $1, '2027-01-08', 999, '20270108-999', 'running', '', $2, '', now(), '', '')`,
+      [scenario.line.id, scenario.dispatcher.user.id]
+    );
+    expect((await issueTestOrder(scenario)).number).toBe('20270108-1000');
+  });
+
   test('carry the date of the line', async () => {
     const scenario = await createOrderScenario(server, {
       timeZone: 'America/New_York',

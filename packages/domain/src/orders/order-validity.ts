@@ -23,3 +23,8 @@ export function getOrderValidity(
   if (order.period && Date.parse(order.period.endAt) <= nowMs) return 'expired';
   return 'valid';
 }
+
+/** Replaced or voided; neither can be reversed. */
+export function isOrderWithdrawn(order: OrderLifecycle): boolean {
+  return order.voidedAt !== null || order.replacedBy !== null;
+}

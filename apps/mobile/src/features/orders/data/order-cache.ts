@@ -7,6 +7,7 @@ import {
   orderDocumentSchema,
   type Page,
 } from '@railhead/contracts';
+import { isOrderWithdrawn } from '@railhead/domain';
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/core/adapters/storage';
@@ -61,7 +62,7 @@ export class OrderCache {
   async readOrder(orderId: string): Promise<DispatchOrder | null> {
     const documentOrder = (await this.readEntry(orderId, cachedDocumentSchema))
       ?.order;
-    if (documentOrder?.voidedAt || documentOrder?.replacedBy)
+    if (documentOrder && isOrderWithdrawn(documentOrder))
       return documentOrder;
     const register = await this.readRegister();
     return (

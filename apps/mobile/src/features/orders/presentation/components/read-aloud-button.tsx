@@ -1,4 +1,5 @@
 import type { DispatchOrder } from '@railhead/contracts';
+import { isOrderWithdrawn } from '@railhead/domain';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 
@@ -15,7 +16,7 @@ export function ReadAloudButton({
   readonly order: DispatchOrder;
 }): ReactNode {
   const { announcer } = useUserDependencies();
-  if (order.replacedBy || order.voidedAt) return null;
+  if (isOrderWithdrawn(order)) return null;
   return (
     <RoundButton
       icon={Volume2}

@@ -21,18 +21,20 @@ interface RecordAppearance {
   readonly icon: LucideIcon;
   readonly tone?: Tone;
   /** The detail screen of the record, if it has one. */
-  readonly route?: '/order' | '/plan' | '/hazard' | '/work-site';
+  readonly route?: '/order' | '/plan' | '/hazard';
 }
 
-/** By the part of `action` before the dot. */
+/** By `action`, or else by its record name. A dispatcher cannot open a draft plan. */
 const APPEARANCES: Readonly<Record<string, RecordAppearance>> = {
   alarm: { icon: Siren, tone: 'danger' },
   hazard: { icon: TriangleAlert, tone: 'warning', route: '/hazard' },
   order: { icon: FileText, route: '/order' },
   plan: { icon: ClipboardList, route: '/plan' },
+  'plan.drafted': { icon: ClipboardList },
+  'plan.edited': { icon: ClipboardList },
   'running-plan': { icon: ChartLine },
   train: { icon: TrainFront, tone: 'live' },
-  'work-site': { icon: HardHat, tone: 'warning', route: '/work-site' },
+  work_site: { icon: HardHat, tone: 'warning', route: '/plan' },
   zone: { icon: ShieldAlert, tone: 'danger' },
 };
 
@@ -43,7 +45,7 @@ export function EventRow({
 }): ReactNode {
   const formatLineTime = useTimeFormatter();
   const [recordName = ''] = entry.action.split('.');
-  const { icon, tone, route } = APPEARANCES[recordName] ?? { icon: Settings };
+  const { icon, tone, route } = APPEARANCES[entry.action] ?? APPEARANCES[recordName] ?? { icon: Settings };
   return (
     <ListRow
       icon={icon}

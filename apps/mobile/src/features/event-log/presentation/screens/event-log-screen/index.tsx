@@ -57,15 +57,15 @@ export function EventLogScreen(): ReactNode {
       <PagedList
         query={query}
         header={
-          <Column gap="xs">
-            <DateStepper date={date} onChange={setDate} />
+          <Column gap="sm">
+            
             <SelectInput
               label={formatMessage('eventLog.train')}
               options={trainOptions}
               value={trainId}
               onChange={setTrainId}
             />
-          </Column>
+          <DateStepper date={date} onChange={setDate} /></Column>
         }
         renderItem={(entry) => <EventRow entry={entry} />}
         emptyState={

@@ -5,16 +5,25 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { AppText, Column, Row } from '@/core/components';
+import { AppText, Row } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
-import { iconSizes, spacing } from '@/core/theme/theme';
+import { iconSizes, spacing, type TextVariant } from '@/core/theme/theme';
 import { useAppTheme } from '@/core/theme/use-app-theme';
 import { useBreakpoint } from '@/core/theme/use-breakpoint';
 
 import { useOrderInbox } from '../../orders-context';
 import { useIssueTimeFormatter } from '../../use-issue-time';
-import { OrderLinks } from '../order-links';
+import { listOrderLinks } from '../../order-links';
+import { joinDetails } from '@/core/i18n/format-quantity';
 import { PopupActions } from './_popup-actions';
+
+/** A longer text is set one size smaller, so that it needs less scrolling. */
+const MAX_LARGE_TEXT_LENGTH = 120;
+
+function getTextVariant(text: string, isWide: boolean): TextVariant {
+  if (text.length > MAX_LARGE_TEXT_LENGTH) return isWide ? 'headline' : 'title';
+  return isWide ? 'display' : 'headline';
+}
 
 interface OrderDialogProps {
   readonly order: DispatchOrder;
@@ -44,13 +53,10 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
     >
       <Row gap="md">
         <Volume2 size={iconSizes.lg} color={tones.primary.text} />
-        <Column fill>
-          <AppText tone="neutral" role="heading">
-            {formatMessage('orderPopup.heading')}{' '}
-            <AppText variant="strong">{order.number}</AppText> ·{' '}
-            {formatIssueTime(order.issuedAt)}
-          </AppText>
-        </Column>
+<Row fill wrap style={styles.heading}>
+<AppText tone="neutral">{formatMessage('orderPopup.heading')}</AppText>
+<AppText variant="strong" role="heading">{joinDetails(order.number, formatIssueTime(order.issuedAt))}</AppText>
+</Row>
         {orderCount > 1 && (
           <AppText tone="neutral">
             {formatMessage('orderPopup.position', { count: orderCount })}
@@ -62,9 +68,9 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
         tabIndex={0}
         contentContainerStyle={styles.content}
       >
-        <OrderLinks order={order} />
+        {listOrderLinks(order).map(({ label, tone }) => (<AppText key={label} variant={isWide ? 'title' : 'strong'} tone={tone}>{label}</AppText>))}
         <AppText
-          variant={isWide ? 'display' : 'headline'}
+          variant={getTextVariant(order.text, isWide)}
           maxFontSizeMultiplier={1.4}
         >
           {order.text}
@@ -88,5 +94,6 @@ export function OrderPopup(): ReactNode {
 
 const styles = StyleSheet.create({
   dialog: { gap: spacing.lg, padding: spacing.lg },
-  content: { gap: spacing.md },
+  heading: { rowGap: 0 },
+  content: { gap: spacing.sm },
 });

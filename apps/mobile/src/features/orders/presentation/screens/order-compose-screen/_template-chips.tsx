@@ -1,7 +1,6 @@
 import { type ChainageRange, formatChainage } from '@railhead/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ScrollView } from 'react-native';
 
 import { Chip, Row } from '@/core/components';
 import { FieldFrame } from '@/core/forms';
@@ -67,12 +66,7 @@ export function TemplateChips({ form }: OrderFieldProps): ReactNode {
 
   return (
     <FieldFrame label={formatMessage('orderCompose.templates')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        <Row>
+      <Row wrap>
           {ORDER_TEMPLATES.map((template) => (
             <Chip
               key={template}
@@ -81,7 +75,7 @@ export function TemplateChips({ form }: OrderFieldProps): ReactNode {
             />
           ))}
         </Row>
-      </ScrollView>
+      
     </FieldFrame>
   );
 }

@@ -1,4 +1,5 @@
 import type { DispatchOrder } from '@railhead/contracts';
+import { isOrderWithdrawn } from '@railhead/domain';
 import { router } from 'expo-router';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import { type ReactNode, useEffect } from 'react';
@@ -9,13 +10,13 @@ import {
   Card,
   ListRow,
   QueryView,
-  Screen,
+  Row, Screen, StatusPill,
 } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
 import { useUser } from '@/core/session/use-user';
 
-import { OrderLinks } from '../../components/order-links';
+import { listOrderLinks } from '../../order-links';
 import { ReadAloudButton } from '../../components/read-aloud-button';
 import { ValidityNotice } from '../../components/validity-notice';
 import { useOrderRepository } from '../../orders-context';
@@ -25,7 +26,7 @@ import { ReceiptList } from './_receipt-list';
 
 function OrderActions({ order }: { readonly order: DispatchOrder }): ReactNode {
   const isCorrectable =
-    useUser().role === 'dispatcher' && !order.replacedBy && !order.voidedAt;
+    useUser().role === 'dispatcher' && !isOrderWithdrawn(order);
   return (
     <>
       {isCorrectable && (
@@ -51,7 +52,7 @@ function OrderContent({ order }: { readonly order: DispatchOrder }): ReactNode {
       <ValidityNotice order={order} />
       <Card>
         <AppText selectable>{order.text}</AppText>
-        <OrderLinks order={order} />
+        {listOrderLinks(order).map((link) => (<Row key={link.label}><StatusPill {...link} /></Row>))}
         <AppText variant="detail" tone="neutral">
           {formatMessage('orders.issuedBy', { name: order.issuerName })}
         </AppText>
@@ -80,9 +81,10 @@ export function OrderStatusView({
   const formatIssueTime = useIssueTimeFormatter();
   const query = useOrder(orderId);
   const order = query.data;
+  const isWithdrawn = order !== undefined && isOrderWithdrawn(order);
 
-  // Stores the document, so that an order that was opened once prints offline.
-  useEffect(() => void repository.getDocument(orderId), [repository, orderId]);
+  // Stores the document for offline printing, and again when its validity changes.
+  useEffect(() => void repository.getDocument(orderId), [repository, orderId, isWithdrawn]);
 
   return (
     <Screen
