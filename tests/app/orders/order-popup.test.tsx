@@ -9,13 +9,13 @@ import {
   waitForReceipt,
 } from '../../support/app/order-actions.ts';
 import { pressButton } from '../../support/app/user-actions.ts';
+import { reportTestHazard } from '../../support/test-hazard.ts';
+import { createFixReading } from '../../support/test-line.ts';
 import {
   confirmTestOrder,
   createOrderScenario,
   issueTestOrder,
 } from '../../support/test-orders.ts';
-import { reportTestHazard } from '../../support/test-hazard.ts';
-import { createFixReading } from '../../support/test-line.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const TWO_MINUTES_MS = 120_000;
@@ -43,7 +43,9 @@ async function launchWithOrder() {
 
 async function positionTrain({ adapters: { locationSource } }, line, km) {
   await waitFor(() => expect(locationSource.watchers.size).toBe(1));
-  await act(() => locationSource.emitReading(createFixReading(line, km, server.getNowMs())));
+  await act(() =>
+    locationSource.emitReading(createFixReading(line, km, server.getNowMs()))
+  );
 }
 
 async function restartOffline(app) {
@@ -222,7 +224,11 @@ test('a zone alarm interrupts the speech of an order', async () => {
 
   await reportTestHazard(dispatcher, { km: 10 });
 
-  await waitFor(() => expect(speech.speakText).toHaveBeenLastCalledWith(expect.stringMatching(/protection zone/i)));
+  await waitFor(() =>
+    expect(speech.speakText).toHaveBeenLastCalledWith(
+      expect.stringMatching(/protection zone/i)
+    )
+  );
 });
 
 test('a zone alarm is exposed to screen readers above an order', async () => {
@@ -235,8 +241,13 @@ test('a zone alarm is exposed to screen readers above an order', async () => {
 test('the terminal reads its last order aloud on request', async () => {
   const scenario = await createOrderScenario(server);
   await confirmTestOrder(scenario, await issueTestOrder(scenario));
-  await confirmTestOrder(scenario, await issueTestOrder(scenario, { text: 'Proceed.' }));
+  await confirmTestOrder(
+    scenario,
+    await issueTestOrder(scenario, { text: 'Proceed.' })
+  );
   const { adapters } = await launchApp(server, scenario.driver);
   await pressButton('Read aloud');
-  await waitFor(() => expect(adapters.speech.spokenTexts).toContain('Dispatch order 2. Proceed.'));
+  await waitFor(() =>
+    expect(adapters.speech.spokenTexts).toContain('Dispatch order 2. Proceed.')
+  );
 });

@@ -2,7 +2,11 @@ import { once } from 'node:events';
 
 import { afterAll, describe, expect, test } from 'vitest';
 
-import { createFixReading, createTestCrew, createTestTrain } from '../../support/test-line.ts';
+import {
+  createFixReading,
+  createTestCrew,
+  createTestTrain,
+} from '../../support/test-line.ts';
 import {
   confirmTestOrder,
   createOrderScenario,
@@ -162,12 +166,17 @@ describe('an entry authorisation', () => {
     const { crew, dispatcher, driver, line, plan, train } = scenario;
     await crew.postJson(`/work-sites/${plan.id}/check-in`, { headcount: 9 });
     await confirmTestOrder(scenario, scenario.order);
-    await driver.postJson('/fixes', { trainId: train.id, fixes: [createFixReading(line, 12.5, server.getNowMs())] });
+    await driver.postJson('/fixes', {
+      trainId: train.id,
+      fixes: [createFixReading(line, 12.5, server.getNowMs())],
+    });
     expect((await dispatcher.getJson('/alarms')).items).toEqual([]);
 
     await correctOrder(scenario, scenario.order.id);
 
-    expect((await dispatcher.getJson('/alarms')).items).toMatchObject([{ kind: 'work_site_entry' }]);
+    expect((await dispatcher.getJson('/alarms')).items).toMatchObject([
+      { kind: 'work_site_entry' },
+    ]);
   });
 
   test.each([

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useState } from 'react';
@@ -7,7 +8,6 @@ import { AppButton, AppDialog } from '@/core/components';
 import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { useSnackbar } from '@/core/feedback/use-feedback';
 import { formatMessage } from '@/core/i18n/format-message';
-import { useMutation } from '@tanstack/react-query';
 
 interface PrintButtonProps {
   /** Called with the server's time at the moment of printing. */

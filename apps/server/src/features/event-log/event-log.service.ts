@@ -1,9 +1,9 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import {
   type EventLogEntry,
-  instantSchema,
   type EventLogFilter,
   type EventLogQuery,
+  instantSchema,
   type Line,
   type Page,
 } from '@railhead/contracts';

@@ -62,8 +62,7 @@ export class OrderCache {
   async readOrder(orderId: string): Promise<DispatchOrder | null> {
     const documentOrder = (await this.readEntry(orderId, cachedDocumentSchema))
       ?.order;
-    if (documentOrder && isOrderWithdrawn(documentOrder))
-      return documentOrder;
+    if (documentOrder && isOrderWithdrawn(documentOrder)) return documentOrder;
     const register = await this.readRegister();
     return (
       register?.items.find(({ id }) => id === orderId) ?? documentOrder ?? null

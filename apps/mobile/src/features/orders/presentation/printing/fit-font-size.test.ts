@@ -5,7 +5,9 @@ test('a short text has the largest size', () => {
 });
 
 test('Chinese text is smaller than Latin text of the same length', () => {
-  expect(fitFontSizePt('限'.repeat(2000))).toBeLessThan(fitFontSizePt('a'.repeat(2000)));
+  expect(fitFontSizePt('限'.repeat(2000))).toBeLessThan(
+    fitFontSizePt('a'.repeat(2000))
+  );
 });
 
 test('line breaks count towards the height', () => {

@@ -1,4 +1,5 @@
 import type { DispatchOrder } from '@railhead/contracts';
+import { noop } from 'es-toolkit/function';
 import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
@@ -9,7 +10,6 @@ import type { LineSynchronizer } from '@/core/live-line/line-synchronizer';
 import type { Outbox } from '@/core/outbox/outbox';
 import type { OutboxItem } from '@/core/outbox/outbox-item';
 import { readCachedJson } from '@/core/storage/read-cached-json';
-import { noop } from 'es-toolkit/function';
 
 import {
   CONFIRMATION_ITEM_KIND,

@@ -45,7 +45,8 @@ export function EventRow({
 }): ReactNode {
   const formatLineTime = useTimeFormatter();
   const [recordName = ''] = entry.action.split('.');
-  const { icon, tone, route } = APPEARANCES[entry.action] ?? APPEARANCES[recordName] ?? { icon: Settings };
+  const { icon, tone, route } = APPEARANCES[entry.action] ??
+    APPEARANCES[recordName] ?? { icon: Settings };
   return (
     <ListRow
       icon={icon}

@@ -58,14 +58,14 @@ export function EventLogScreen(): ReactNode {
         query={query}
         header={
           <Column gap="sm">
-            
             <SelectInput
               label={formatMessage('eventLog.train')}
               options={trainOptions}
               value={trainId}
               onChange={setTrainId}
             />
-          <DateStepper date={date} onChange={setDate} /></Column>
+            <DateStepper date={date} onChange={setDate} />
+          </Column>
         }
         renderItem={(entry) => <EventRow entry={entry} />}
         emptyState={

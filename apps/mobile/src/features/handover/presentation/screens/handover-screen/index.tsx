@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
+import { loadAllPages } from '@/core/api/load-all-pages';
 import { Screen } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
 import { formatTime } from '@/core/i18n/format-time';
 import { useLineSync, useLiveLine } from '@/core/live-line/use-live-line';
 import { PrintButton } from '@/core/printing/print-button';
+import { useApiQuery } from '@/core/queries/use-api-query';
 import { useUser } from '@/core/session/use-user';
 import { useNowMs } from '@/core/time/use-now-ms';
 import { usePlanRepository } from '@/features/construction-plans/presentation/use-plans';
-import { loadAllPages } from '@/core/api/load-all-pages';
-import { useApiQuery } from '@/core/queries/use-api-query';
 
 import { createHandoverPrintout } from '../../handover-printout';
 import { listHandoverSections } from '../../handover-sections';

@@ -7,14 +7,14 @@ import { useStore } from 'zustand';
 
 import { AppText, Row } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
+import { joinDetails } from '@/core/i18n/format-quantity';
 import { iconSizes, spacing, type TextVariant } from '@/core/theme/theme';
 import { useAppTheme } from '@/core/theme/use-app-theme';
 import { useBreakpoint } from '@/core/theme/use-breakpoint';
 
+import { listOrderLinks } from '../../order-links';
 import { useOrderInbox } from '../../orders-context';
 import { useIssueTimeFormatter } from '../../use-issue-time';
-import { listOrderLinks } from '../../order-links';
-import { joinDetails } from '@/core/i18n/format-quantity';
 import { PopupActions } from './_popup-actions';
 
 /** A longer text is set one size smaller, so that it needs less scrolling. */
@@ -53,10 +53,14 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
     >
       <Row gap="md">
         <Volume2 size={iconSizes.lg} color={tones.primary.text} />
-<Row fill wrap style={styles.heading}>
-<AppText tone="neutral">{formatMessage('orderPopup.heading')}</AppText>
-<AppText variant="strong" role="heading">{joinDetails(order.number, formatIssueTime(order.issuedAt))}</AppText>
-</Row>
+        <Row fill wrap style={styles.heading}>
+          <AppText tone="neutral">
+            {formatMessage('orderPopup.heading')}
+          </AppText>
+          <AppText variant="strong" role="heading">
+            {joinDetails(order.number, formatIssueTime(order.issuedAt))}
+          </AppText>
+        </Row>
         {orderCount > 1 && (
           <AppText tone="neutral">
             {formatMessage('orderPopup.position', { count: orderCount })}
@@ -68,7 +72,15 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
         tabIndex={0}
         contentContainerStyle={styles.content}
       >
-        {listOrderLinks(order).map(({ label, tone }) => (<AppText key={label} variant={isWide ? 'title' : 'strong'} tone={tone}>{label}</AppText>))}
+        {listOrderLinks(order).map(({ label, tone }) => (
+          <AppText
+            key={label}
+            variant={isWide ? 'title' : 'strong'}
+            tone={tone}
+          >
+            {label}
+          </AppText>
+        ))}
         <AppText
           variant={getTextVariant(order.text, isWide)}
           maxFontSizeMultiplier={1.4}

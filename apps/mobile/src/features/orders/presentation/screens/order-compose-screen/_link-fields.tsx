@@ -1,8 +1,5 @@
 import type { ConstructionPlan } from '@railhead/contracts';
 import { formatChainageRange, getLocalDayRange } from '@railhead/domain';
-import { useApiQuery } from '@/core/queries/use-api-query';
-import { formatPeriod } from '@/features/construction-plans/presentation/format-period';
-import { usePlanRepository } from '@/features/construction-plans/presentation/use-plans';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
@@ -11,7 +8,10 @@ import { CheckboxField, SelectField, SelectInput } from '@/core/forms';
 import { formatMessage, type MessageId } from '@/core/i18n/format-message';
 import { formatOccupancy, joinDetails } from '@/core/i18n/format-quantity';
 import { useLine, useLiveLine } from '@/core/live-line/use-live-line';
+import { useApiQuery } from '@/core/queries/use-api-query';
 import { useLineDate } from '@/core/time/use-line-time';
+import { formatPeriod } from '@/features/construction-plans/presentation/format-period';
+import { usePlanRepository } from '@/features/construction-plans/presentation/use-plans';
 
 import type { OrderFieldProps } from './_order-form-schema';
 

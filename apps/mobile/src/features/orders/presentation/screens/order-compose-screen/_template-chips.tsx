@@ -67,15 +67,14 @@ export function TemplateChips({ form }: OrderFieldProps): ReactNode {
   return (
     <FieldFrame label={formatMessage('orderCompose.templates')}>
       <Row wrap>
-          {ORDER_TEMPLATES.map((template) => (
-            <Chip
-              key={template}
-              label={formatMessage(`orderTemplate.${template}`)}
-              onPress={() => insertTemplate(template)}
-            />
-          ))}
-        </Row>
-      
+        {ORDER_TEMPLATES.map((template) => (
+          <Chip
+            key={template}
+            label={formatMessage(`orderTemplate.${template}`)}
+            onPress={() => insertTemplate(template)}
+          />
+        ))}
+      </Row>
     </FieldFrame>
   );
 }

@@ -10,15 +10,17 @@ import {
   Card,
   ListRow,
   QueryView,
-  Row, Screen, StatusPill,
+  Row,
+  Screen,
+  StatusPill,
 } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
 import { useUser } from '@/core/session/use-user';
 
-import { listOrderLinks } from '../../order-links';
 import { ReadAloudButton } from '../../components/read-aloud-button';
 import { ValidityNotice } from '../../components/validity-notice';
+import { listOrderLinks } from '../../order-links';
 import { useOrderRepository } from '../../orders-context';
 import { useIssueTimeFormatter } from '../../use-issue-time';
 import { useOrder } from '../../use-order-queries';
@@ -52,7 +54,11 @@ function OrderContent({ order }: { readonly order: DispatchOrder }): ReactNode {
       <ValidityNotice order={order} />
       <Card>
         <AppText selectable>{order.text}</AppText>
-        {listOrderLinks(order).map((link) => (<Row key={link.label}><StatusPill {...link} /></Row>))}
+        {listOrderLinks(order).map((link) => (
+          <Row key={link.label}>
+            <StatusPill {...link} />
+          </Row>
+        ))}
         <AppText variant="detail" tone="neutral">
           {formatMessage('orders.issuedBy', { name: order.issuerName })}
         </AppText>
@@ -84,7 +90,10 @@ export function OrderStatusView({
   const isWithdrawn = order !== undefined && isOrderWithdrawn(order);
 
   // Stores the document for offline printing, and again when its validity changes.
-  useEffect(() => void repository.getDocument(orderId), [repository, orderId, isWithdrawn]);
+  useEffect(
+    () => void repository.getDocument(orderId),
+    [repository, orderId, isWithdrawn]
+  );
 
   return (
     <Screen
