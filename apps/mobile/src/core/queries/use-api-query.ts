@@ -1,5 +1,6 @@
 import type { LineChanges } from '@railhead/contracts';
 import {
+  keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -33,6 +34,8 @@ interface ApiQueryOptions<Data>
 
 interface PagedQueryOptions<Item> extends SharedOptions {
   readonly loadPage: PageLoader<Item>;
+  /** Shows the items of the previous `queryKey` while the next loads, as a search does. */
+  readonly keepsPreviousItems?: boolean;
 }
 
 export type ApiQuery<Data> = UseQueryResult<Data, AppError>;
@@ -69,6 +72,7 @@ export function useApiQuery<Data>({
 /** `data` holds the items of every loaded page. */
 export function usePagedQuery<Item>({
   loadPage,
+  keepsPreviousItems,
   refreshOn,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
@@ -76,6 +80,7 @@ export function usePagedQuery<Item>({
   return useInfiniteQuery({
     ...options,
     initialPageParam: '',
+    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
     queryFn: ({ pageParam }) => unwrapResult(loadPage(pageParam || undefined)),
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),

@@ -27,6 +27,7 @@ export function useOrders(
   return usePagedQuery({
     queryKey: ['orders', 'register', filter],
     loadPage: (cursor) => repository.listOrders({ ...filter, cursor }),
+    keepsPreviousItems: filter.search !== undefined,
     refreshOn: ORDER_EVENTS,
   });
 }
