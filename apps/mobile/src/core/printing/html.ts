@@ -1,6 +1,6 @@
 import { escape } from 'es-toolkit/string';
 
-/** Markup that {@link html} inserts unescaped. Never construct it from user text. */
+/** Markup that {@link renderHtml} inserts unescaped. Never construct it from user text. */
 export class HtmlFragment {
   constructor(readonly markup: string) {}
 }
@@ -22,7 +22,7 @@ function renderValue(value: HtmlValue): string {
 }
 
 /** A template tag that escapes each value, joins arrays, and omits `false` and nullish values. */
-export function html(
+export function renderHtml(
   literals: TemplateStringsArray,
   ...values: readonly HtmlValue[]
 ): HtmlFragment {

@@ -1,6 +1,6 @@
 import type { PrintableDocument } from '@/core/adapters/files';
 
-import { html, HtmlFragment } from './html';
+import { HtmlFragment, renderHtml } from './html';
 
 /** Paper is always black on white, so these styles do not use the theme. */
 const PAGE_STYLES = `
@@ -38,7 +38,7 @@ export function createPrintableDocument({
   const styleElement = new HtmlFragment(
     `<style>@page { size: A4 ${orientation}; margin: 14mm; }${PAGE_STYLES}${styles}</style>`
   );
-  const page = html`<!doctype html>
+  const page = renderHtml`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
@@ -62,14 +62,16 @@ export function renderTable(
   headings: readonly string[],
   rows: readonly (readonly string[])[]
 ): HtmlFragment {
-  const headingCells = headings.map((heading) => html`<th>${heading}</th>`);
+  const headingCells = headings.map(
+    (heading) => renderHtml`<th>${heading}</th>`
+  );
   const bodyRows = rows.map(
     (cells) =>
-      html`<tr>
-        ${cells.map((cell) => html`<td>${cell}</td>`)}
+      renderHtml`<tr>
+        ${cells.map((cell) => renderHtml`<td>${cell}</td>`)}
       </tr>`
   );
-  return html`<table>
+  return renderHtml`<table>
     <thead>
       <tr>
         ${headingCells}

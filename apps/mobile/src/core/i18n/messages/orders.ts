@@ -160,7 +160,6 @@ export const ordersMessages = {
   'handover.train.tunnel': 'In a tunnel',
   'handover.offline':
     'Printed without a connection. The data is from {time} and may be out of date.',
-  'handover.signatures': 'Signatures',
   'handover.outgoing': 'Handed over by {name}',
   'handover.incoming': 'Taken over by',
 

@@ -4,7 +4,7 @@ import type { PrintableDocument } from '@/core/adapters/files';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
 import { formatTime } from '@/core/i18n/format-time';
-import { html, type HtmlFragment } from '@/core/printing/html';
+import { type HtmlFragment, renderHtml } from '@/core/printing/html';
 import { createPrintableDocument } from '@/core/printing/printable-document';
 
 import { formatItemCount, type HandoverSection } from './handover-sections';
@@ -31,12 +31,12 @@ function renderSection(section: HandoverSection): HtmlFragment {
   });
   const rows = section.items?.map(
     ({ title, statusLabel, detail }) =>
-      html`<tr>
+      renderHtml`<tr>
         <th>${title}</th>
         <td>${joinDetails(statusLabel, detail)}</td>
       </tr>`
   );
-  return html`<h2>${heading}</h2>
+  return renderHtml`<h2>${heading}</h2>
     <table>
       ${rows}
     </table>`;
@@ -60,7 +60,7 @@ export function createHandoverPrintout({
     title: formatMessage('handover.title'),
     subtitle: joinDetails(line.name, time),
     styles: STYLES,
-    body: html`${warning && html`<p class="warning">${warning}</p>`}
+    body: renderHtml`${warning && renderHtml`<p class="warning">${warning}</p>`}
       ${sections.map(renderSection)}
       <div class="signatures">
         <div>

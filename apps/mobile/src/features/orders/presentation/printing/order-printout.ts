@@ -6,7 +6,7 @@ import type { PrintableDocument } from '@/core/adapters/files';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
 import { formatTime } from '@/core/i18n/format-time';
-import { html, HtmlFragment } from '@/core/printing/html';
+import { HtmlFragment, renderHtml } from '@/core/printing/html';
 import { createPrintableDocument } from '@/core/printing/printable-document';
 
 import type { LoadedOrderDocument } from '../../domain/order-repository';
@@ -37,15 +37,15 @@ function renderFields(
       const columnSpan = fields.length < FIELDS_PER_ROW ? 3 : 1;
       const cells = fields.map(
         ({ label, value }) =>
-          html`<th>${label}</th>
+          renderHtml`<th>${label}</th>
             <td colspan="${columnSpan}">${value}</td>`
       );
-      return html`<tr>
+      return renderHtml`<tr>
         ${cells}
       </tr>`;
     }
   );
-  return html`<table class="fields">
+  return renderHtml`<table class="fields">
     ${rows}
   </table>`;
 }
@@ -57,12 +57,12 @@ function renderClosing({
   verificationUrl,
 }: LoadedOrderDocument): HtmlFragment {
   const seal = sealImageUri
-    ? html`<img
+    ? renderHtml`<img
         src="${sealImageUri}"
         alt="${formatMessage('orderDocument.seal')}"
       />`
-    : html`<div>${formatMessage('orderDocument.noSeal')}</div>`;
-  return html`<div class="closing">
+    : renderHtml`<div>${formatMessage('orderDocument.noSeal')}</div>`;
+  return renderHtml`<div class="closing">
     ${new HtmlFragment(renderSVG(verificationUrl, { ecc: 'M' }))}
     <small>${formatMessage('orderDocument.scanHint')}</small>
     <div class="issuer">
@@ -84,13 +84,13 @@ export function createOrderPrintout(
   ).toUpperCase();
   const watermark =
     validity !== 'valid' &&
-    html`<div class="watermark ${validity}">${watermarkText}</div>`;
+    renderHtml`<div class="watermark ${validity}">${watermarkText}</div>`;
 
   return createPrintableDocument({
     title: formatMessage('orderDocument.printTitle', { number: order.number }),
     subtitle: joinDetails(lineName, formatMessage(`orders.kind.${order.kind}`)),
     styles: `${STYLES} .text { font-size: ${fitFontSizePt(order.text)}pt; }`,
-    body: html`${renderFields(document, nowMs)}
+    body: renderHtml`${renderFields(document, nowMs)}
       <pre class="text">${order.text}</pre>
       ${renderClosing(document)} ${watermark}`,
     footer: joinDetails(

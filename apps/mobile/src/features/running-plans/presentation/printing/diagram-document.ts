@@ -4,7 +4,7 @@ import { range } from 'es-toolkit/math';
 import type { PrintableDocument } from '@/core/adapters/files';
 import type { AxisWindow } from '@/core/chart/axis-window';
 import { formatMessage } from '@/core/i18n/format-message';
-import { html, type HtmlFragment } from '@/core/printing/html';
+import { type HtmlFragment, renderHtml } from '@/core/printing/html';
 import { lightTheme } from '@/core/theme/theme';
 
 import { listStationLabels, listTimeLabels } from '../chart/axis-labels';
@@ -27,13 +27,13 @@ const STYLES = `svg { display: block; width: 100%; break-inside: avoid; font-siz
 
 function renderShape(shape: ChartShape): HtmlFragment {
   if ('text' in shape) {
-    return html`<text
+    return renderHtml`<text
       transform="${formatTextTransform(shape)}"
       fill="${shape.fill}"
       >${shape.text}</text
     >`;
   }
-  return html`<path
+  return renderHtml`<path
     d="${shape.d}"
     fill="${shape.fill ?? 'none'}"
     fill-opacity="${shape.fillOpacity ?? 1}"
@@ -56,17 +56,17 @@ function renderPage(content: ChartContent, time: AxisWindow): HtmlFragment {
   });
   const stationLabels = listStationLabels(content, scales).map(
     ({ value, text }) =>
-      html`<text x="-6" y="${scales.toY(value)}" dy="0.35em">${text}</text>`
+      renderHtml`<text x="-6" y="${scales.toY(value)}" dy="0.35em">${text}</text>`
   );
   const timeLabels = listTimeLabels(content, scales)
     .filter(({ value }) => time.start <= value && value <= time.end)
     .map(
       ({ value, text }) =>
-        html`<text x="${scales.toX(value)}" y="${scales.height}" dy="1.5em"
+        renderHtml`<text x="${scales.toX(value)}" y="${scales.height}" dy="1.5em"
           >${text}</text
         >`
     );
-  return html`<svg viewBox="${VIEW_BOX}" text-anchor="middle">
+  return renderHtml`<svg viewBox="${VIEW_BOX}" text-anchor="middle">
     <pattern
       id="hatch"
       width="6"
@@ -105,7 +105,7 @@ export function createDiagramDocument(
   return createDayDocument(content, {
     title: formatMessage('workingDiagram.title'),
     legend: formatMessage('workingDiagram.printLegend'),
-    body: html`${pages}`,
+    body: renderHtml`${pages}`,
     styles: STYLES,
     orientation: 'landscape',
   });

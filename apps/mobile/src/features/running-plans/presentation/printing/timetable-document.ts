@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit/array';
 import type { PrintableDocument } from '@/core/adapters/files';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
-import { html, type HtmlFragment } from '@/core/printing/html';
+import { type HtmlFragment, renderHtml } from '@/core/printing/html';
 import { renderTable } from '@/core/printing/printable-document';
 
 import { listTimetableCells, type Timetable } from '../../domain/timetable';
@@ -41,7 +41,7 @@ function renderTimetable(timetable: Timetable): HtmlFragment[] {
         ...columns.map((cells) => cells[rowIndex] ?? ''),
       ])
     );
-    return html`<section>
+    return renderHtml`<section>
       <h2>${formatMessage(`direction.${timetable.direction}`)}</h2>
       ${table}
     </section>`;
@@ -55,7 +55,7 @@ export function createTimetableDocument(
   return createDayDocument(day, {
     title: formatMessage('timetable.title'),
     legend: formatMessage('timetable.legend'),
-    body: html`${timetables.map((timetable) => renderTimetable(timetable))}`,
+    body: renderHtml`${timetables.map((timetable) => renderTimetable(timetable))}`,
     styles: STYLES,
     orientation: 'portrait',
   });
