@@ -58,10 +58,16 @@ test('a photo is rotated to its EXIF orientation', async () => {
 test('a photo has a thumbnail', async () => {
   const path = createPhotoPath();
   await uploadPhoto(path);
-  expect(await readMetadata(`${path}/thumbnail`)).toMatchObject({
+  expect(await readMetadata(`${path}?rendition=thumbnail`)).toMatchObject({
     width: 360,
     height: 270,
   });
+});
+
+test.each(['png', 'webp'])('a %s photo is stored as JPEG', async (format) => {
+  const path = createPhotoPath();
+  await uploadPhoto(path, await createPhotoImage().toFormat(format).toBuffer());
+  expect((await readMetadata(path)).format).toBe('jpeg');
 });
 
 test('a repeated upload stores one photo', async () => {

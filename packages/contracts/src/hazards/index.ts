@@ -68,6 +68,11 @@ export const hazardQuerySchema = pageQuerySchema.extend({
 });
 export type HazardQuery = z.infer<typeof hazardQuerySchema>;
 
+export const photoQuerySchema = z.object({
+  rendition: z.enum(['image', 'thumbnail']).default('image'),
+});
+export type PhotoQuery = z.infer<typeof photoQuerySchema>;
+
 /** An omitted bound keeps its value. */
 export const confirmZoneSchema = z
   .object({ fromKm: kmSchema.optional(), toKm: kmSchema.optional() })

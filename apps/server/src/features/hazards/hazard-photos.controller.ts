@@ -1,9 +1,18 @@
-import { Controller, Get, Header, Put, StreamableFile } from '@nestjs/common';
+import {
+  Controller,
+  Get,
+  Header,
+  Put,
+  Query,
+  StreamableFile,
+} from '@nestjs/common';
 import { ApiProduces } from '@nestjs/swagger';
 import {
   type Hazard,
   hazardSchema,
   MAX_HAZARD_PHOTO_SIZE_BYTES,
+  type PhotoQuery,
+  photoQuerySchema,
 } from '@railhead/contracts';
 
 import { AllowRoles } from '../../core/access/access-rule.ts';
@@ -43,33 +52,14 @@ export class HazardPhotosController {
   @AllowRoles('inspector', 'dispatcher')
   @Header('Cache-Control', 'private')
   @ApiProduces(PHOTO_MIME_TYPE)
-  async getImage(
+  async getPhoto(
     @CurrentActor() actor: LineActor,
     @IdParam() hazardId: string,
-    @IdParam('photoId') id: string
+    @IdParam('photoId') id: string,
+    @Query({ schema: photoQuerySchema }) { rendition }: PhotoQuery
   ): Promise<StreamableFile> {
-    const content = await this.photos.readPhoto(
-      actor,
-      { hazardId, id },
-      'image'
-    );
-    return new StreamableFile(content, { type: PHOTO_MIME_TYPE });
-  }
-
-  @Get('thumbnail')
-  @AllowRoles('inspector', 'dispatcher')
-  @Header('Cache-Control', 'private')
-  @ApiProduces(PHOTO_MIME_TYPE)
-  async getThumbnail(
-    @CurrentActor() actor: LineActor,
-    @IdParam() hazardId: string,
-    @IdParam('photoId') id: string
-  ): Promise<StreamableFile> {
-    const content = await this.photos.readPhoto(
-      actor,
-      { hazardId, id },
-      'thumbnail'
-    );
+    const key = { hazardId, id };
+    const content = await this.photos.readPhoto(actor, key, rendition);
     return new StreamableFile(content, { type: PHOTO_MIME_TYPE });
   }
 }

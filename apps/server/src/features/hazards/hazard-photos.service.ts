@@ -1,5 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { type Hazard, MAX_HAZARD_PHOTO_COUNT } from '@railhead/contracts';
+import {
+  type Hazard,
+  MAX_HAZARD_PHOTO_COUNT,
+  type PhotoQuery,
+} from '@railhead/contracts';
 import { formatChainage } from '@railhead/domain';
 import { EntityManager } from 'typeorm';
 
@@ -78,7 +82,7 @@ export class HazardPhotosService {
   async readPhoto(
     { lineId }: LineActor,
     key: PhotoKey,
-    rendition: 'image' | 'thumbnail'
+    rendition: PhotoQuery['rendition']
   ): Promise<Buffer> {
     const photo = await this.manager
       .createQueryBuilder(HazardPhotoEntity, 'photo')

@@ -28,7 +28,7 @@ export function HazardPhoto({
     'loading'
   );
   const photoUrl = `${serverUrl}/api/hazards/${hazardId}/photos/${photoId}`;
-  const uri = isThumbnail ? `${photoUrl}/thumbnail` : photoUrl;
+  const uri = isThumbnail ? `${photoUrl}?rendition=thumbnail` : photoUrl;
   const source = useMemo(
     () => ({ uri, headers: { Authorization: `Bearer ${token}` } }),
     [uri, token]
