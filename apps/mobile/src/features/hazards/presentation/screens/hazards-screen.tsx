@@ -4,9 +4,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   AppButton,
+  Column,
   EmptyState,
   type ListSelection,
   PagedList,
@@ -17,6 +19,7 @@ import {
 } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLine } from '@/core/live-line/use-live-line';
+import { spacing } from '@/core/theme/theme';
 
 import { HazardRow, QueuedHazardRows } from '../components/hazard-row';
 import { useHazardList } from '../stores/use-hazard-list';
@@ -60,7 +63,7 @@ function HazardList({ selectedId, openItem }: ListSelection): ReactNode {
       <PagedList
         query={query}
         header={
-          <>
+          <Column style={styles.header}>
             <SegmentedControl
               label={formatMessage('hazard.list.filter')}
               options={options}
@@ -68,7 +71,7 @@ function HazardList({ selectedId, openItem }: ListSelection): ReactNode {
               onChange={setStatus}
             />
             {showsQueuedItems && <QueuedHazardRows items={queuedItems} />}
-          </>
+          </Column>
         }
         renderItem={(hazard) => (
           <HazardRow
@@ -106,3 +109,5 @@ export function HazardsScreen(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

@@ -15,6 +15,7 @@ import { joinDetails } from '@/core/i18n/format-quantity';
 import { useApiQuery } from '@/core/queries/use-api-query';
 import { useUser } from '@/core/session/use-user';
 
+import { getHazardState } from '../../../domain/hazard-state';
 import { HazardStatePill } from '../../components/hazard-row';
 import { useHazardRepository } from '../../hazard-repository-context';
 import { HazardActions } from './_hazard-actions';
@@ -29,7 +30,9 @@ function HazardSummary({ hazard }: { readonly hazard: Hazard }): ReactNode {
     <Card>
       <AppText selectable>{hazard.description}</AppText>
       <Row wrap>
-        <HazardStatePill hazard={hazard} />
+        {getHazardState(hazard) !== 'zoned' && (
+          <HazardStatePill hazard={hazard} />
+        )}
         {zone && (
           <StatusPill
             label={formatZoneLabel(zone)}

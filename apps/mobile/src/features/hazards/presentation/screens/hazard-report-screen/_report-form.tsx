@@ -2,7 +2,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import type { DefaultValues } from 'react-hook-form';
 
-import { AppButton, Screen } from '@/core/components';
+import { AppButton, Notice, Screen } from '@/core/components';
 import {
   ChainageField,
   showFormError,
@@ -90,6 +90,9 @@ export function ReportForm({
         />
       }
     >
+      {rejectedItem?.errorMessage ? (
+        <Notice tone="danger" message={rejectedItem.errorMessage} />
+      ) : null}
       {isRadioReport ? (
         <ChainageField
           control={control}
