@@ -11,6 +11,9 @@ import { startTcpProxy } from '../tcp-proxy.ts';
 import { createTestAdapters } from './test-adapters.tsx';
 
 const routes = getMockContext('apps/mobile/src/app');
+// A first load blocks for long enough to time out open sockets, so it precedes every test.
+routes.keys().forEach((key) => routes(key));
+
 const openProxies = [];
 
 afterEach(() => openProxies.splice(0).forEach((proxy) => proxy.close()));

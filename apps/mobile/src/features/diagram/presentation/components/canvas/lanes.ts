@@ -58,11 +58,16 @@ export function createVerticalLanes(widthPx: number): LiveDiagramLanes {
 
 export function createHorizontalLanes(heightPx: number): LiveDiagramLanes {
   const centerPx = Math.round(Math.min(heightPx * 0.62, heightPx - 120));
+  const nearestCalloutPx = centerPx - 90;
   return {
     isVertical: false,
     centerPx,
     grid: createLane(0, heightPx - 54),
-    callouts: range(centerPx - 90, 0, -54).map((offsetPx) => ({
+    callouts: range(
+      nearestCalloutPx,
+      Math.min(nearestCalloutPx - 1, 56),
+      -54
+    ).map((offsetPx) => ({
       offsetPx,
       sizePx: 48,
     })),

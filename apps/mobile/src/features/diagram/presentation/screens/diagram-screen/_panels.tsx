@@ -126,7 +126,7 @@ export function SidePanel({
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', flexDirection: 'row', gap: spacing.sm },
-  aboveSheet: { top: -sizes.touchTarget - spacing.sm, left: spacing.sm },
+  aboveSheet: { top: -sizes.touchTarget - spacing.sm, right: spacing.md },
   floatingSearch: { position: 'absolute', left: spacing.md, right: spacing.md },
   sheetBackground: { bottom: -radii.xl },
   handle: {
