@@ -7,7 +7,7 @@ import { PendingPlansBadge } from '@/features/construction-plans/presentation/co
 import { PlanRepositoryContext } from '@/features/construction-plans/presentation/use-plans';
 import { useSentPlanFeedback } from '@/features/construction-plans/presentation/use-sent-plan-feedback';
 import { HttpWorkSiteRepository } from '@/features/work-sites/data/http-work-site-repository';
-import { WorkSiteRepositoryContext } from '@/features/work-sites/presentation/use-work-sites';
+import { WorkSiteRepositoryContext } from '@/features/work-sites/presentation/work-site-repository-context';
 
 import type { FeatureWiring } from '../feature-wiring';
 

@@ -15,6 +15,8 @@ interface AppDialogProps extends PropsWithChildren {
   readonly action?: ReactNode;
   /** Replaces "Cancel" where that word would be ambiguous. */
   readonly dismissLabel?: string;
+  /** Ignores a tap outside the dialog, which is often meant to close the keyboard. */
+  readonly hasUnsavedInput?: boolean;
   readonly onDismiss: () => void;
 }
 
@@ -23,6 +25,7 @@ export function AppDialog({
   title,
   action,
   dismissLabel = formatMessage('common.cancel'),
+  hasUnsavedInput = false,
   onDismiss,
   children,
 }: AppDialogProps): ReactNode {
@@ -31,6 +34,8 @@ export function AppDialog({
     <Portal>
       <Modal
         visible
+        dismissable={!hasUnsavedInput}
+        dismissableBackButton
         onDismiss={onDismiss}
         overlayAccessibilityLabel={formatMessage('common.close')}
         contentContainerStyle={styles.card}

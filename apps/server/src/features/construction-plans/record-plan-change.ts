@@ -49,7 +49,7 @@ export async function recordPlanChange(
     occurredAt: transaction.now,
     actorName: transaction.actor?.name,
   });
-  const recordName = change.headcount === undefined ? 'plan' : 'work_site';
+  const recordName = change.headcount === undefined ? 'plan' : 'work-site';
   await transaction.recordAudit({
     action: `${recordName}.${change.action}`,
     subjectId: plan.id,

@@ -1,8 +1,6 @@
 import type { WorkSite } from '@railhead/contracts';
-import type { TimeRange } from '@railhead/domain';
 import { pick } from 'es-toolkit';
 import {
-  Any,
   type EntityManager,
   type FindOptionsWhere,
   IsNull,
@@ -10,7 +8,6 @@ import {
 } from 'typeorm';
 
 import type { LineActor } from '../../core/access/actor.ts';
-import { selectLinePlans } from '../construction-plans/plan-queries.ts';
 import { getAuthorisedTrainIdsByPlan } from '../orders/entry-authorisations.ts';
 import { WorkSiteEntity } from './work-site.entity.ts';
 
@@ -61,18 +58,6 @@ export function listWorkSitesEndedAfter(
   instant: string
 ): Promise<WorkSite[]> {
   return findWorkSites(manager, { lineId, endedAt: MoreThan(instant) });
-}
-
-/** Work sites whose planned time intersects `range`, including ended ones. */
-export async function listWorkSitesInRange(
-  manager: EntityManager,
-  lineId: string,
-  range: TimeRange
-): Promise<WorkSite[]> {
-  const plans = await selectLinePlans(manager, lineId, range)
-    .select('plan.id')
-    .getMany();
-  return findWorkSites(manager, { id: Any(plans.map((plan) => plan.id)) });
 }
 
 /** Null for a plan without a work site, and for a site of another line or unit. */

@@ -126,7 +126,6 @@ export const plansMessages = {
   'workSite.cancelled.scheduled':
     'The plan is cancelled. The crew must not enter the line.',
   'workSite.authorised': 'Authorised to enter: {trains}',
-  'workSite.open': 'Open work site',
   'workSite.viewPlan': 'View plan',
   'workSite.radioReason': 'Who reported this, and how.',
   'workSite.offline':
@@ -150,14 +149,6 @@ export const plansMessages = {
     'Nobody checked in. Enter 0 if nobody is on the line.',
   'workSite.lineClear.confirm': 'Report line clear',
   'workSite.lineClear.done': 'Line reported clear',
-
-  'workSites.title': 'People on the line',
-  'workSites.people':
-    '{count, plural, =0 {Nobody checked in} one {# person on the line} other {# people on the line}}',
-  'workSites.active':
-    '{count, plural, one {# active work site} other {# active work sites}}',
-  'workSites.unknown': '{count} without a check-in',
-  'workSites.empty': 'No active work sites',
 
   'today.empty': 'No work today',
   'today.emptyMessage':

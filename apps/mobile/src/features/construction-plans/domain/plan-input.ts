@@ -90,16 +90,20 @@ export function copyPlanToDate(
   };
 }
 
-/** Fills the empty fields of `input` from `weeklyPlan`, and moves a period outside it to its first day. */
+/** Fills the empty fields of `input` from `weeklyPlan`, and moves a period outside it to its nearest day. */
 export function linkWeeklyPlan(
   input: PlanInput,
   weeklyPlan: ConstructionPlan,
   timeZone: string
 ): PlanInput {
   const hasLocation = !Number.isNaN(input.fromKm) || !Number.isNaN(input.toKm);
+  const nearestInstant =
+    input.startAt < weeklyPlan.startAt
+      ? weeklyPlan.startAt
+      : Date.parse(weeklyPlan.endAt) - 1;
   const period = intersectsTimeRange(input, weeklyPlan)
     ? input
-    : movePeriod(input, getLocalDate(weeklyPlan.startAt, timeZone), timeZone);
+    : movePeriod(input, getLocalDate(nearestInstant, timeZone), timeZone);
   return {
     ...input,
     ...pick(period, ['startAt', 'endAt']),

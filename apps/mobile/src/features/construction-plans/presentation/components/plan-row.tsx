@@ -8,14 +8,15 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { AppText, ListRow, Row, StatusPill } from '@/core/components';
+import { AppText, Column, ListRow, Row, StatusPill } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { formatOccupancy, joinDetails } from '@/core/i18n/format-quantity';
 import { useLine } from '@/core/live-line/use-live-line';
 import { OutboxStatusPill } from '@/core/outbox/outbox-status-pill';
 import { useUser } from '@/core/session/use-user';
-import type { Tone } from '@/core/theme/theme';
+import { spacing, type Tone } from '@/core/theme/theme';
 
 import type { PlanInput } from '../../domain/plan-input';
 import type { UnsentPlan } from '../../domain/unsent-plans';
@@ -72,11 +73,13 @@ export function PlanRow({
       isSelected={isSelected}
       onPress={onPress}
     >
-      <Row wrap>
-        <PlanStatusPill status={plan.status} />
-        <AppText variant="detail" tone="neutral">
+      <Row style={styles.statusRow}>
+        <Column>
+          <PlanStatusPill status={plan.status} />
+        </Column>
+        <AppText variant="detail" tone="neutral" numberOfLines={2}>
           {joinDetails(
-            formatMessage(`plan.type.${plan.type}`),
+            plan.type === 'weekly' && formatMessage('plan.type.weekly'),
             role === 'dispatcher' && plan.unitName
           )}
         </AppText>
@@ -110,7 +113,7 @@ export function UnsentPlanRow({
       subtitle={formatLimits(input, timeZone)}
       onPress={() => router.push(`/plan/edit?outboxItemId=${firstItem.id}`)}
     >
-      <Row>
+      <Row style={styles.statusRow}>
         <OutboxStatusPill status={firstItem.status} />
       </Row>
       <AppText variant="detail" tone={tone}>
@@ -119,3 +122,7 @@ export function UnsentPlanRow({
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  statusRow: { marginVertical: spacing.xxs },
+});

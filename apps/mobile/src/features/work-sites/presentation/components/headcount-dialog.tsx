@@ -19,7 +19,7 @@ import {
 import { formatMessage } from '@/core/i18n/format-message';
 import { useApiMutation } from '@/core/queries/use-api-mutation';
 
-import { useWorkSiteRepository } from '../use-work-sites';
+import { useWorkSiteRepository } from '../work-site-repository-context';
 
 export type ReportKind = 'checkIn' | 'recount' | 'lineClear';
 
@@ -74,6 +74,7 @@ export function HeadcountDialog({
   return (
     <AppDialog
       title={formatMessage(`workSite.${kind}`)}
+      hasUnsavedInput={form.formState.isDirty}
       onDismiss={onClose}
       action={
         <AppButton

@@ -15,7 +15,7 @@ import { formatMessage } from '@/core/i18n/format-message';
 import { formatOccupancy, joinDetails } from '@/core/i18n/format-quantity';
 import { formatTime } from '@/core/i18n/format-time';
 import { useLine, useLiveLine } from '@/core/live-line/use-live-line';
-import type { Tone } from '@/core/theme/theme';
+import { spacing, type Tone } from '@/core/theme/theme';
 import { useTimedValue } from '@/core/time/use-now-ms';
 import { formatPeriod } from '@/features/construction-plans/presentation/format-period';
 
@@ -53,7 +53,7 @@ export function WorkSiteCard({
   const isOpen = phase !== 'ended';
 
   return (
-    <Card>
+    <Card style={{ gap: spacing.md }}>
       <Row wrap>
         <StatusPill
           hasDot

@@ -13,7 +13,7 @@ import { usePlanDetail } from '@/features/construction-plans/presentation/use-pl
 
 import { ReportButtons } from '../components/report-buttons';
 import { WorkSiteCard } from '../components/work-site-card';
-import { useWorkSiteRepository } from '../use-work-sites';
+import { useWorkSiteRepository } from '../work-site-repository-context';
 
 /** The dispatcher's view of a work site, with the entries for radio calls. */
 export function WorkSiteScreen(): ReactNode {

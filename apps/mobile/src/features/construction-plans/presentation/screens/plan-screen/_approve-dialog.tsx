@@ -40,6 +40,7 @@ export function ApproveDialog({
   return (
     <AppDialog
       title={formatMessage('plan.approve.title')}
+      hasUnsavedInput={form.formState.isDirty}
       onDismiss={onClose}
       action={
         <AppButton

@@ -44,6 +44,7 @@ export function ReasonDialog({
       dismissLabel={
         action === 'cancel' ? formatMessage('plan.cancel.dismiss') : undefined
       }
+      hasUnsavedInput={form.formState.isDirty}
       onDismiss={onClose}
       action={
         <AppButton

@@ -111,6 +111,11 @@ function CancelAction({ plan }: ActionsProps): ReactNode {
 
 export function SecondaryActions({ plan }: ActionsProps): ReactNode {
   const { role } = useUser();
+  // A dispatcher refuses a plan that is not yet approved with "Reject".
+  const hasCancelAction =
+    role === 'unit'
+      ? canCancelPlan(plan.status, role)
+      : plan.status === 'approved';
   return (
     <ButtonRow>
       {role === 'unit' ? (
@@ -118,9 +123,7 @@ export function SecondaryActions({ plan }: ActionsProps): ReactNode {
       ) : (
         <DispatcherActions plan={plan} />
       )}
-      {role !== null && canCancelPlan(plan.status, role) && (
-        <CancelAction plan={plan} />
-      )}
+      {hasCancelAction && <CancelAction plan={plan} />}
     </ButtonRow>
   );
 }

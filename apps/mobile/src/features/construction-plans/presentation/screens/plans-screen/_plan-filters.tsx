@@ -1,4 +1,4 @@
-import { PLAN_STATUSES } from '@railhead/domain';
+import type { PlanStatus } from '@railhead/domain';
 import type { ReactNode } from 'react';
 
 import { DateStepper, FilterChips, SegmentedControl } from '@/core/components';
@@ -8,6 +8,15 @@ import { useUser } from '@/core/session/use-user';
 
 import { FILTER_PERIODS, type PlanFilter } from '../../../domain/plan-filter';
 import { DAYS_PER_WEEK, getWeekDates } from '../../../domain/plan-periods';
+
+/** The most used first, since the row of chips scrolls. */
+const STATUS_OPTIONS: readonly PlanStatus[] = [
+  'submitted',
+  'approved',
+  'rejected',
+  'draft',
+  'cancelled',
+];
 
 interface PlanFiltersProps {
   readonly filter: PlanFilter;
@@ -21,7 +30,7 @@ function formatWeek(date: string): string {
 
 export function PlanFilters({ filter, onChange }: PlanFiltersProps): ReactNode {
   const { role } = useUser();
-  const statuses = PLAN_STATUSES.filter(
+  const statuses = STATUS_OPTIONS.filter(
     (status) => role === 'unit' || status !== 'draft'
   );
   const isWeek = filter.period === 'week';

@@ -16,7 +16,6 @@ import { useLine } from '@/core/live-line/use-live-line';
 import { usePagedQuery } from '@/core/queries/use-api-query';
 import { useUser } from '@/core/session/use-user';
 import { useLineDate } from '@/core/time/use-line-time';
-import { HeadcountSummary } from '@/features/work-sites/presentation/components/headcount-summary';
 
 import { type PlanFilter, toPlanQuery } from '../../../domain/plan-filter';
 import { PlanRow, UnsentPlanRow } from '../../components/plan-row';
@@ -64,7 +63,6 @@ export function PlanList({ selectedId, openItem }: ListSelection): ReactNode {
         query={query}
         header={
           <Column gap="sm">
-            {!isUnit && <HeadcountSummary />}
             <PlanFilters filter={filter} onChange={setSelectedFilter} />
             {unsentPlans.map((unsentPlan) => (
               <UnsentPlanRow key={unsentPlan.planId} unsentPlan={unsentPlan} />
