@@ -7,8 +7,8 @@ import {
 } from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
-import * as Passkeys from 'react-native-passkeys';
 import { PaperProvider } from 'react-native-paper';
+import * as Passkeys from 'react-native-passkeys';
 
 import { lightTheme } from '@/core/theme/theme';
 import { ThemeScope } from '@/core/theme/theme-scope';

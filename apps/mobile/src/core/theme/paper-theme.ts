@@ -1,7 +1,6 @@
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   type MD3Theme,
 } from 'react-native-paper';
 
@@ -13,14 +12,15 @@ export function createPaperTheme({
   colors,
   tones,
 }: AppTheme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    // Paper's Babel plugin cannot map `MD3DarkTheme`, which would bundle every component.
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.regular, fontWeight: 'normal' },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: tones.primary.text,
       onPrimary: colors.background,
       primaryContainer: tones.primary.tint,
@@ -36,6 +36,8 @@ export function createPaperTheme({
       onSurface: colors.text,
       surfaceVariant: colors.surface,
       onSurfaceVariant: tones.neutral.text,
+      surfaceDisabled: colors.surface,
+      onSurfaceDisabled: tones.neutral.text,
       inverseSurface: colors.text,
       inverseOnSurface: colors.background,
       inversePrimary: tones.primary.tint,
