@@ -30,8 +30,11 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 beforeEach(async () => {
-  await launchApp(server, dispatcher);
+  await launchApp(server, dispatcher, { location: '/diagram' });
   await screen.findByText('Live');
+  // Lets the navigator finish its first renders.
+  await terminals[49].sendFix(25.51);
+  await screen.findAllByText('57049 · K25+510');
   AppText.mockClear();
 });
 
