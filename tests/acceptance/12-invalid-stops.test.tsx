@@ -20,7 +20,7 @@ test('check 12: generating stops that are out of order names the row', async () 
   await chooseStation('Row 3', 'West Depot');
   await pressButton('Generate');
 
-  const [rowError] = await screen.findAllByText(
+  const rowError = await screen.findByText(
     /^Row 3: West Depot is out of order/
   );
   expect(rowError).toBeOnTheScreen();

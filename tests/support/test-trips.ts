@@ -4,6 +4,7 @@ import {
   createFixReading,
   createTestLine,
   createTestTrain,
+  type RunningServer,
 } from './test-line.ts';
 
 /** The date of the test clock. */
@@ -25,7 +26,7 @@ const OUTWARD_ROWS: readonly StopRow[] = [
 
 /** A test line with its dispatcher, and train 57001 with its driver. */
 export async function createTestLineWithTrain(
-  server: Parameters<typeof createTestLine>[0],
+  server: RunningServer,
   lineFields = {}
 ) {
   const { line, dispatcher } = await createTestLine(server, lineFields);

@@ -20,7 +20,6 @@ export class CreateRunningPlans1799000009000 implements MigrationInterface {
       CREATE TABLE running_plan_version (
         running_plan_id uuid NOT NULL,
         version integer NOT NULL,
-        line_id uuid NOT NULL REFERENCES line,
         train_id uuid NOT NULL REFERENCES train,
         date date NOT NULL,
         stops json NOT NULL,

@@ -8,6 +8,8 @@ import {
 /** A trip ends at most this many days after the date of its plan. */
 export const MAX_DAY_OFFSET = 3;
 
+const ZERO_SECONDS = /^(\d\d:\d\d):00$/;
+
 export const STOP_TIME_FIELDS = ['arr', 'dep'] as const;
 export type StopTimeField = (typeof STOP_TIME_FIELDS)[number];
 
@@ -95,10 +97,11 @@ export function getLastDayOffset(stops: readonly StopTimes[]): number {
   return toClockTime(Math.max(...listStopClockMs(stops))).dayOffset;
 }
 
-/** Formats as `08:14`, or as `00:20 +1` after midnight. */
+/** Formats as `08:14` or `08:14:30`, and as `00:20 +1` after midnight. */
 export function formatClockTime({ time, dayOffset }: ClockTime): string {
-  if (dayOffset === 0) return time;
-  return `${time} ${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
+  const text = time.replace(ZERO_SECONDS, '$1');
+  if (dayOffset === 0) return text;
+  return `${text} ${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
 }
 
 export function formatStopTime(

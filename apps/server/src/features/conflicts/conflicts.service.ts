@@ -12,6 +12,7 @@ import {
   toZoneOccupancies,
   type Trip,
 } from '@railhead/domain';
+import { unionBy } from 'es-toolkit';
 import { EntityManager } from 'typeorm';
 
 import { Clock } from '../../core/clock/clock.ts';
@@ -37,11 +38,12 @@ export class ConflictsService {
     const dates = { fromDate: date, toDate: date };
     const dayTrips = await listTrips(this.manager, line, { dates });
     const day = getDayWindow(date, line.timeZone);
-    const window = getDayWindow(date, line.timeZone, dayTrips);
-    const trips =
-      window.endMs > day.endMs
-        ? await listTripsInWindow(this.manager, line, window)
-        : dayTrips;
+    const { endMs } = getDayWindow(date, line.timeZone, dayTrips);
+    const nightTrips = await listTripsInWindow(this.manager, line, {
+      startMs: day.endMs,
+      endMs,
+    });
+    const trips = unionBy(dayTrips, nightTrips, (trip) => trip.plan.id);
 
     const report = await this.checkTrips(line, trips);
     const conflicts = report.conflicts.filter(

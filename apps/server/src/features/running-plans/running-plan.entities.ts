@@ -42,7 +42,6 @@ export class RunningPlanEntity implements RunningPlan {
 export class RunningPlanVersionEntity implements RunningPlanVersion {
   @PrimaryColumn('uuid') runningPlanId: string;
   @PrimaryColumn('integer') version: number;
-  @Column('uuid', { select: false }) lineId: string;
   @Column('uuid') trainId: string;
   @Column('date') date: string;
   @Column('json') stops: LocatedStop[];

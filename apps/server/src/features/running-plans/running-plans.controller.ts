@@ -101,12 +101,14 @@ export class RunningPlansController {
   @Get(':id/versions')
   @AllowRoles('dispatcher')
   @ResponseSchema(createPageSchema(runningPlanVersionSchema))
-  listVersions(
+  async listVersions(
     @CurrentActor() { lineId }: LineActor,
-    @IdParam() runningPlanId: string,
+    @IdParam() id: string,
     @Query({ schema: pageQuerySchema }) query: PageQuery
   ): Promise<Page<RunningPlanVersion>> {
-    return listPlanVersions(this.manager, { lineId, runningPlanId }, query);
+    const line = await this.lineReader.getLine(this.manager, lineId);
+    const plan = await getRunningPlan(this.manager, line, id);
+    return listPlanVersions(this.manager, plan.id, query);
   }
 
   @Post()

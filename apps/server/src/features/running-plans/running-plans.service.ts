@@ -86,11 +86,10 @@ async function archivePlan(
   plan: RunningPlan
 ): Promise<void> {
   const { origin } = createTripResolver(line.timeZone)(plan);
-  const { id, lineId, trainId, date, stops, version } = plan;
+  const { id, trainId, date, stops, version } = plan;
   await manager.insert(RunningPlanVersionEntity, {
     runningPlanId: id,
     version,
-    lineId,
     trainId,
     date,
     stops,

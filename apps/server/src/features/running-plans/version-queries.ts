@@ -20,12 +20,12 @@ const VERSION_ORDER: PageOrder = {
 /** The earlier versions of one plan, newest first. */
 export function listPlanVersions(
   manager: EntityManager,
-  where: { readonly lineId: string; readonly runningPlanId: string },
+  runningPlanId: string,
   query: PageQuery
 ): Promise<Page<RunningPlanVersion>> {
   const builder = manager
     .createQueryBuilder(RunningPlanVersionEntity, 'plan_version')
-    .where(where);
+    .where({ runningPlanId });
   return readPage(builder, query, VERSION_ORDER);
 }
 

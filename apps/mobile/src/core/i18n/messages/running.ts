@@ -21,6 +21,7 @@ export const runningMessages = {
   'trip.route': '{origin} → {destination}',
   'trip.stops': 'Stops',
   'trip.row': 'Row {number}',
+  'trip.checkRow': 'Correct row {number}, then generate again.',
   'trip.field.arr': 'Arrival',
   'trip.field.dep': 'Departure',
   'trip.time.arr': 'Arrival {time}',

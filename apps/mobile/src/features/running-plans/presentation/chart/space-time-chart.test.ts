@@ -86,7 +86,9 @@ test('the codes of two trains on the same line take different positions', () => 
   const [first, second] = drawShapes(drawTrainLabels, {
     trips: resolveTrips([PLAN, PLAN], 'UTC'),
   });
-  expect(Math.abs(first.x - second.x)).toBeGreaterThan(30);
+  expect(Math.hypot(first.x - second.x, first.y - second.y)).toBeGreaterThan(
+    30
+  );
 });
 
 test('of two crowded stations, the end of a trip keeps its name', () => {

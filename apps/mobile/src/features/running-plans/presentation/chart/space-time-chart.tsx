@@ -24,7 +24,7 @@ import { getChainageLimits, getTimeLimits } from './chart-viewport';
 import { findReadout } from './find-readout';
 import { ReadoutCard } from './readout-card';
 
-const MIN_CANVAS_HEIGHT_PX = 120;
+const MIN_CANVAS_HEIGHT_PX = 200;
 const INLINE_CANVAS_HEIGHT_PX = 340;
 
 interface SpaceTimeChartProps {
@@ -79,7 +79,7 @@ export function SpaceTimeChart({
   };
 
   return (
-    <Column gap="xs" fill={layout === 'fill'}>
+    <Column gap="xs" style={layout === 'fill' && styles.grow}>
       <View onLayout={handleLayout} style={[styles.canvas, styles[layout]]}>
         <AxisGutter
           orientation="vertical"
@@ -129,7 +129,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.canvas,
   },
-  fill: { flex: 1, minHeight: MIN_CANVAS_HEIGHT_PX },
+  grow: { flexGrow: 1 },
+  fill: { flexGrow: 1, minHeight: MIN_CANVAS_HEIGHT_PX },
   inline: { height: INLINE_CANVAS_HEIGHT_PX },
   plot: { ...PLOT_INSETS, position: 'absolute', overflow: 'hidden' },
 }));

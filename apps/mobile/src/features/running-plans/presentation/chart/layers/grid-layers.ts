@@ -15,7 +15,7 @@ import {
   type LayerInput,
 } from './chart-layer';
 
-const MIN_GRID_SPACING_PX = 6;
+const MIN_GRID_SPACING_PX = 8;
 const NOW_LABEL_OFFSET_PX = 16;
 
 /** Ten-minute lines, dashed half hours, bold hours, and a line for each station. */
@@ -50,7 +50,7 @@ export function drawGrid({
       stroke: colors.tunnel,
       strokeDasharray: '3 4',
     },
-    { d: formatTicks(hours, []), stroke: colors.tunnel, strokeWidth: 2 },
+    { d: formatTicks(hours, []), stroke: colors.tunnel, strokeWidth: 1.5 },
     {
       d: formatSegmentPath(toPixelSegments(stationLines, scales)),
       stroke: colors.tunnel,
@@ -63,7 +63,7 @@ export function drawNowLine({
   scales,
   theme,
 }: LayerInput): ChartShape[] {
-  if (nowMs < scales.drawnTime.start || nowMs > scales.drawnTime.end) return [];
+  if (nowMs < scales.time.start || nowMs > scales.time.end) return [];
   const color = theme.colors.text;
   return [
     { d: formatTimeLinePath([nowMs], scales), stroke: color },

@@ -1,3 +1,5 @@
+import { minBy } from 'es-toolkit/array';
+
 import type { Size } from '@/core/chart/use-layout-size';
 
 import {
@@ -13,14 +15,20 @@ import {
   type LayerInput,
   type TextShape,
 } from './chart-layer';
+import { createCrossingCounter } from './crossing-counter';
 import { MARKER_RADIUS_PX } from './marker-layer';
 
 const CHARACTER_WIDTH_PX = 0.65 * CHART_FONT_SIZE;
-const LINE_DISTANCE_PX = 9;
+const LINE_OFFSETS_PX = [9, -9];
 const LABEL_FRACTIONS = [0.5, 0.25, 0.75];
 
 /** Centred on its point. */
 type PixelBox = PixelPoint & Size;
+
+interface LabelBox extends PixelBox {
+  readonly angleDegrees: number;
+  readonly centerLine: PixelSegment;
+}
 
 /** The part of `segment` inside the plot, by Liang-Barsky clipping; empty if there is none. */
 function clipSegment(
@@ -37,26 +45,32 @@ function clipSegment(
     : [];
 }
 
-/** The bounding boxes of `text` at each possible position above `segment`. */
-function listLabelBoxes(
-  segment: PixelSegment,
-  text: string
-): (PixelBox & { readonly angleDegrees: number })[] {
+/** The boxes of `text` at each possible position on either side of `segment`. */
+function listLabelBoxes(segment: PixelSegment, text: string): LabelBox[] {
   const [start, end] = segment;
   const angle = Math.atan2(end.y - start.y, end.x - start.x);
   const cosine = Math.cos(angle);
   const sine = Math.sin(angle);
-  const textWidth = text.length * CHARACTER_WIDTH_PX;
-  return LABEL_FRACTIONS.map((fraction) => {
-    const { x, y } = interpolatePixel(segment, fraction);
-    return {
-      x: x + LINE_DISTANCE_PX * sine,
-      y: y - LINE_DISTANCE_PX * cosine,
-      width: textWidth * cosine + CHART_FONT_SIZE * Math.abs(sine),
-      height: textWidth * Math.abs(sine) + CHART_FONT_SIZE * cosine,
-      angleDegrees: (angle * 180) / Math.PI,
-    };
-  });
+  const extentX = text.length * CHARACTER_WIDTH_PX * cosine;
+  const extentY = text.length * CHARACTER_WIDTH_PX * sine;
+  return LINE_OFFSETS_PX.flatMap((offsetPx) =>
+    LABEL_FRACTIONS.map((fraction) => {
+      const linePoint = interpolatePixel(segment, fraction);
+      const x = linePoint.x + offsetPx * sine;
+      const y = linePoint.y - offsetPx * cosine;
+      return {
+        x,
+        y,
+        width: extentX + CHART_FONT_SIZE * Math.abs(sine),
+        height: Math.abs(extentY) + CHART_FONT_SIZE * cosine,
+        angleDegrees: (angle * 180) / Math.PI,
+        centerLine: [
+          { x: x - extentX / 2, y: y - extentY / 2 },
+          { x: x + extentX / 2, y: y + extentY / 2 },
+        ],
+      };
+    })
+  );
 }
 
 function intersectsBox(a: PixelBox, b: PixelBox): boolean {
@@ -74,8 +88,8 @@ function isInsidePlot(box: PixelBox, { width, height }: Size): boolean {
 }
 
 /**
- * Writes the train code along the longest visible segment of each line that
- * has room for it. An actual trajectory is labelled only if its train has no trip.
+ * Writes the train code beside each line, where it overlaps no other label and
+ * the fewest lines. An actual trajectory is labelled only if its train has no trip.
  */
 export function drawTrainLabels({
   content,
@@ -107,17 +121,28 @@ export function drawTrainLabels({
     }))
     .filter((box) => isInsidePlot(box, scales));
 
-  const labels: TextShape[] = [];
-  for (const { text, movements, fill } of lines) {
-    const box = toPixelSegments(movements, scales)
+  const visibleLines = lines.map(({ movements, ...line }) => ({
+    ...line,
+    segments: toPixelSegments(movements, scales)
       .flatMap((segment) => clipSegment(segment, scales))
-      .sort((a, b) => measureLengthPx(b) - measureLengthPx(a))
+      .sort((a, b) => measureLengthPx(b) - measureLengthPx(a)),
+  }));
+  const countCrossings = createCrossingCounter(
+    visibleLines.flatMap(({ segments }) => segments)
+  );
+
+  const labels: TextShape[] = [];
+  for (const { text, segments, fill } of visibleLines) {
+    const freeBoxes = segments
       .flatMap((segment) => listLabelBoxes(segment, text))
-      .find(
-        (candidate) =>
-          isInsidePlot(candidate, scales) &&
-          !occupiedBoxes.some((other) => intersectsBox(candidate, other))
+      .filter(
+        (box) =>
+          isInsidePlot(box, scales) &&
+          !occupiedBoxes.some((other) => intersectsBox(box, other))
       );
+    const box = minBy(freeBoxes, ({ centerLine }) =>
+      countCrossings(centerLine)
+    );
     if (!box) continue;
     occupiedBoxes.push(box);
     labels.push({ ...box, text, fill });

@@ -3,13 +3,13 @@ import { MS_PER_MINUTE } from '@railhead/domain';
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppButton, Column, Notice } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLine } from '@/core/live-line/use-live-line';
 import { PrintButton } from '@/core/printing/print-button';
-import { spacing } from '@/core/theme/theme';
+import { sizes, spacing } from '@/core/theme/theme';
 import { useNowMs } from '@/core/time/use-now-ms';
 import { useDayTrajectories } from '@/features/compliance/presentation/compliance-queries';
 import { useLiveTrajectories } from '@/features/compliance/presentation/use-live-trajectories';
@@ -28,7 +28,6 @@ import {
   type PlannedTrip,
   useZoneOccupancies,
 } from '../../running-plan-queries';
-import { ViewFrame } from './_view-frame';
 
 function toConflictMarker(conflict: Conflict, timeZone: string): ChartMarker {
   return {
@@ -109,34 +108,40 @@ export function DiagramView({
     [conflicts, occupancies, recorded].some(({ isError }) => isError);
 
   return (
-    <ViewFrame
-      actions={
-        <PrintButton createDocument={() => createDiagramDocument(content)} />
-      }
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
     >
-      <Column fill gap="sm" style={styles.content}>
-        {isIncomplete && (
-          <Notice
-            tone="warning"
-            message={formatMessage('workingDiagram.incomplete')}
-          />
-        )}
-        {focusedTrip && <TripConflictsButton trip={focusedTrip} />}
-        <SpaceTimeChart
-          key={focusedTrip?.origin.depMs}
-          layout="fill"
-          label={formatMessage('workingDiagram.label', { count: trips.length })}
-          content={content}
-          initialViewport={getDayViewport(content, {
-            focusedTrip,
-            widthPx: width,
-          })}
+      {isIncomplete && (
+        <Notice
+          tone="warning"
+          message={formatMessage('workingDiagram.incomplete')}
         />
+      )}
+      {focusedTrip && <TripConflictsButton trip={focusedTrip} />}
+      <SpaceTimeChart
+        key={focusedTrip?.origin.depMs}
+        layout="fill"
+        label={formatMessage('workingDiagram.label', { count: trips.length })}
+        content={content}
+        initialViewport={getDayViewport(content, {
+          focusedTrip,
+          widthPx: width,
+        })}
+      />
+      <Column style={styles.actions}>
+        <PrintButton createDocument={() => createDiagramDocument(content)} />
       </Column>
-    </ViewFrame>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg },
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  actions: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentWidth },
 });

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import {
@@ -14,14 +14,17 @@ import {
 } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useDateParam } from '@/core/navigation/use-date-param';
-import { sizes, spacing } from '@/core/theme/theme';
-import { useBreakpoint } from '@/core/theme/use-breakpoint';
+import { spacing } from '@/core/theme/theme';
 
 import { useTrips } from '../../running-plan-queries';
 import { DiagramView } from './_diagram-view';
 import { TimetableView } from './_timetable-view';
 import { NewTripButton, TripsView } from './_trips-view';
 import { ViewFrame } from './_view-frame';
+
+/** From this width the controls fit beside the title, which leaves the height to the view. */
+const MIN_WIDE_HEADER_WIDTH_PX = 780;
+const HEADER_CONTROLS_WIDTH_PX = 540;
 
 const viewSchema = z.enum(['trips', 'diagram', 'timetable']);
 
@@ -41,30 +44,38 @@ function NoTrips({ date }: { readonly date: string }): ReactNode {
 
 /** The route's parameters select the `date`, the `view`, and the `tripId` that the diagram opens on. */
 export function RunningScreen(): ReactNode {
-  const { isLandscape } = useBreakpoint();
+  const hasWideHeader = useWindowDimensions().width >= MIN_WIDE_HEADER_WIDTH_PX;
   const params = useLocalSearchParams<{ view?: string; tripId?: string }>();
   const view = viewSchema.catch('trips').parse(params.view);
   const [date, setDate] = useDateParam();
   const query = useTrips({ date });
 
-  return (
-    <Screen layout="full" title={formatMessage('running.title')}>
-      <Column style={[styles.controls, isLandscape && styles.controlRow]}>
-        <Column style={isLandscape && styles.rowControl}>
-          <DateStepper date={date} onChange={setDate} />
-        </Column>
-        <Column style={isLandscape && styles.rowControl}>
-          <SegmentedControl
-            label={formatMessage('running.view')}
-            options={viewSchema.options.map((value) => ({
-              value,
-              label: formatMessage(`running.view.${value}`),
-            }))}
-            value={view}
-            onChange={(newView) => router.setParams({ view: newView })}
-          />
-        </Column>
+  const controls = (
+    <Column style={hasWideHeader ? styles.headerControls : styles.controls}>
+      <Column fill={hasWideHeader}>
+        <DateStepper date={date} onChange={setDate} />
       </Column>
+      <Column fill={hasWideHeader}>
+        <SegmentedControl
+          label={formatMessage('running.view')}
+          options={viewSchema.options.map((value) => ({
+            value,
+            label: formatMessage(`running.view.${value}`),
+          }))}
+          value={view}
+          onChange={(newView) => router.setParams({ view: newView })}
+        />
+      </Column>
+    </Column>
+  );
+
+  return (
+    <Screen
+      layout="full"
+      title={formatMessage('running.title')}
+      headerActions={hasWideHeader && controls}
+    >
+      {!hasWideHeader && controls}
       <QueryView query={query}>
         {(trips) => {
           // The diagram also shows the trains that ran without a plan.
@@ -104,11 +115,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  controlRow: {
+  headerControls: {
     flexDirection: 'row',
-    justifyContent: 'center',
-    gap: spacing.xl,
+    gap: spacing.md,
+    width: HEADER_CONTROLS_WIDTH_PX,
+    marginRight: spacing.sm,
   },
-  rowControl: { flex: 1, maxWidth: sizes.sidePanelWidth },
   emptyContent: { flexGrow: 1 },
 });

@@ -92,7 +92,9 @@ export function TripForm({
     <Screen
       title={title}
       errorMessage={
-        stopError?.message ?? formState.errors.stops?.message ?? error?.message
+        stopError
+          ? formatMessage('trip.checkRow', { number: stopError.rowIndex + 1 })
+          : (formState.errors.stops?.message ?? error?.message)
       }
       footer={
         stops.length > 0 && (
