@@ -1,10 +1,9 @@
-import { Redirect, Tabs } from 'expo-router';
+import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ScreenKindContext } from '@/core/navigation/screen-kind';
 import { ROLE_TABS } from '@/core/navigation/tabs';
 import { useUser } from '@/core/session/use-user';
-import { AwaitingAssignmentScreen } from '@/features/sign-in/presentation/screens/awaiting-assignment-screen';
 
 import { TabBar } from './tab-bar';
 
@@ -26,20 +25,16 @@ export function TabsLayout(): ReactNode {
           )
         }
       >
-        {['index', ...TAB_NAMES].map((name) => (
+        <Tabs.Protected
+          guard={role === null}
+          redirectTo={role ? ROLE_TABS[role][0] : undefined}
+        >
+          <Tabs.Screen name="index" />
+        </Tabs.Protected>
+        {TAB_NAMES.map((name) => (
           <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>
     </ScreenKindContext>
-  );
-}
-
-/** Opens the first tab of the user's role. */
-export function HomeRoute(): ReactNode {
-  const { role } = useUser();
-  return role ? (
-    <Redirect href={`/${ROLE_TABS[role][0]}`} />
-  ) : (
-    <AwaitingAssignmentScreen />
   );
 }

@@ -1,1 +1,1 @@
-export { HomeRoute as default } from '@/composition/tabs-layout';
+export { AwaitingAssignmentScreen as default } from '@/features/sign-in/presentation/screens/awaiting-assignment-screen';
