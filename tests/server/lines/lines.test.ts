@@ -3,6 +3,10 @@ import { afterAll, expect, test } from 'vitest';
 import { recordEvents } from '../../support/record-events.ts';
 import { createTestLine } from '../../support/test-line.ts';
 import { startTestServer } from '../../support/test-server.ts';
+import {
+  createTestLineWithTrain,
+  createTestTrip,
+} from '../../support/test-trips.ts';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -14,6 +18,7 @@ test.each([
   ['timeZone', { timeZone: 'Mars/Olympus' }],
   ['timeZone', { timeZone: '+08:00' }],
   ['endKm', { endKm: 0 }],
+  ['alignment', { alignment: [{ lat: 30, lon: 104, km: 0 }] }],
   ['stations.0.km', { stations: [{ name: 'Far', km: 31 }] }],
 ])('an invalid %s of a new line is refused', async (path, fields) => {
   expect(
@@ -66,6 +71,26 @@ test('the start cannot move past the stored end', async () => {
   expect(response.status).toBe(422);
 });
 
+test('the time zone of a line with running plans cannot change', async () => {
+  const context = await createTestLineWithTrain(server);
+  await createTestTrip(context);
+  expect(
+    await admin.http.patch(`/lines/${context.line.id}`, { timeZone: 'UTC' })
+  ).toMatchObject({ status: 409, data: { code: 'time_zone_in_use' } });
+});
+
+test('deleting stations leaves a running plan unchanged', async () => {
+  const context = await createTestLineWithTrain(server);
+  const trip = await createTestTrip(context);
+  const { data } = await admin.http.delete(
+    `/lines/${context.line.id}/tables/stations`
+  );
+  expect(data.stations).toEqual([]);
+  expect(await context.dispatcher.getJson(`/running-plans/${trip.id}`)).toEqual(
+    trip
+  );
+});
+
 test('an edited station keeps its id', async () => {
   const { line } = await createTestLine(server);
   const { id } = line.stations[0];
@@ -99,6 +124,14 @@ test('an added alignment point is stored in chainage order', async () => {
   await admin.postJson(`/lines/${line.id}/tables/alignment`, point);
   const { alignment } = await admin.getJson(`/lines/${line.id}`);
   expect(alignment[1]).toEqual(point);
+});
+
+test('the first point of an alignment can be entered, and covers nothing', async () => {
+  const line = await admin.postJson('/lines', LINE_FIELDS);
+  const point = { lat: 30, lon: 104, km: 0 };
+  expect(
+    await admin.postJson(`/lines/${line.id}/tables/alignment`, point)
+  ).toMatchObject({ alignmentPointCount: 1, alignmentRange: null });
 });
 
 test('an alignment point is deleted by its chainage', async () => {

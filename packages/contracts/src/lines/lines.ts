@@ -1,4 +1,8 @@
-import { type LineExtent, MAX_TABLE_ROW_COUNT } from '@railhead/domain';
+import {
+  type LineExtent,
+  MAX_TABLE_ROW_COUNT,
+  MIN_ALIGNMENT_POINT_COUNT,
+} from '@railhead/domain';
 import { z } from 'zod';
 
 import {
@@ -60,7 +64,7 @@ export type Line = z.infer<typeof lineSchema>;
 /** A line without its alignment, which can be several megabytes. */
 export const lineSummarySchema = lineSchema.omit({ alignment: true }).extend({
   alignmentPointCount: z.number().int(),
-  /** Null while the alignment is empty. */
+  /** Null until the alignment has two points. */
   alignmentRange: chainageRangeSchema.nullable(),
 });
 export type LineSummary = z.infer<typeof lineSummarySchema>;
@@ -81,7 +85,10 @@ export type LineDetails = z.infer<typeof lineDetailsSchema>;
 export const createLineSchema = z
   .object({
     ...lineFields,
-    alignment: createTableSchema(alignmentPointSchema),
+    alignment: createTableSchema(alignmentPointSchema).refine(
+      ({ length }) => length === 0 || length >= MIN_ALIGNMENT_POINT_COUNT,
+      'An alignment needs at least two points.'
+    ),
     stations: createTableSchema(stationInputSchema),
     gradients: createTableSchema(gradientInputSchema),
     tunnels: createTableSchema(tunnelInputSchema),

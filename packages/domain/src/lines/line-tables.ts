@@ -9,6 +9,8 @@ export const LINE_TABLES = [
 export type LineTable = (typeof LINE_TABLES)[number];
 
 export const MAX_TABLE_ROW_COUNT = 200_000;
+/** Fewer points locate no train. They are stored only while they are entered singly. */
+export const MIN_ALIGNMENT_POINT_COUNT = 2;
 
 export interface StationRow {
   readonly name: string;

@@ -37,10 +37,6 @@ function findRowsOutsideLine(
 }
 
 function validateAlignment(points: readonly AlignmentPoint[]): RowViolation[] {
-  if (points.length === 1) {
-    const message = 'An alignment needs at least two points.';
-    return [{ rowIndex: 0, field: 'km', message }];
-  }
   return points.flatMap(({ km }, rowIndex) => {
     const previous = points[rowIndex - 1];
     if (!previous || measureOffsetM(previous.km, km) > 0) return [];

@@ -60,3 +60,19 @@ export async function assertNoActiveUsers(
     'This line still has active users. Move or deactivate them first.'
   );
 }
+
+/** Running plans hold local times, so another time zone would change past compliance. */
+export async function assertNoRunningPlans(
+  manager: EntityManager,
+  lineId: string
+): Promise<void> {
+  const plans = await manager.query<unknown[]>(
+    'SELECT FROM running_plan WHERE line_id = $1 LIMIT 1',
+    [lineId]
+  );
+  if (plans.length === 0) return;
+  throw new InvalidStateError(
+    'time_zone_in_use',
+    'The time zone cannot change, because this line has running plans whose times depend on it.'
+  );
+}

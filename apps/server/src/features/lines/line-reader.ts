@@ -34,10 +34,11 @@ async function loadLine(manager: EntityManager, lineId: string): Promise<Line> {
 
 export function summarizeLine({ alignment, ...line }: Line): LineSummary {
   const [first, last] = [alignment.at(0), alignment.at(-1)];
+  const hasLength = first && last && first !== last;
   return {
     ...line,
     alignmentPointCount: alignment.length,
-    alignmentRange: first && last ? { fromKm: first.km, toKm: last.km } : null,
+    alignmentRange: hasLength ? { fromKm: first.km, toKm: last.km } : null,
   };
 }
 

@@ -30,6 +30,7 @@ import { WriteRunner } from '../../core/writes/write-runner.ts';
 import { LineEntity } from './line.entities.ts';
 import {
   assertNoActiveUsers,
+  assertNoRunningPlans,
   assertTablesFitExtent,
   assertTablesValid,
   parseInput,
@@ -115,6 +116,8 @@ export class LinesService {
       const details = parseInput(lineDetailsSchema, line);
       assertTablesFitExtent(line);
       if (!line.active) await assertNoActiveUsers(manager, id);
+      if (line.timeZone !== previous.timeZone)
+        await assertNoRunningPlans(manager, id);
       await manager.update(
         LineEntity,
         { id },

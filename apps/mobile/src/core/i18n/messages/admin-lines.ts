@@ -47,7 +47,8 @@ export const adminLineMessages = {
     'Diagrams and driver terminals change at once. Stored records are kept.',
 
   'admin.alignment': 'Alignment',
-  'admin.alignment.count': '{count, plural, one {# point} other {# points}}',
+  'admin.alignment.count':
+    '{count, plural, =0 {No points} one {# point} other {# points}}',
   'admin.alignment.empty': 'No alignment',
   'admin.alignment.row': 'Alignment point',
   'admin.alignment.new': 'New alignment point',
@@ -66,7 +67,8 @@ export const adminLineMessages = {
   'admin.alignment.lonHint': 'WGS84 degrees. West is negative.',
 
   'admin.stations': 'Stations',
-  'admin.stations.count': '{count, plural, one {# station} other {# stations}}',
+  'admin.stations.count':
+    '{count, plural, =0 {No stations} one {# station} other {# stations}}',
   'admin.stations.empty': 'No stations',
   'admin.stations.row': 'Station',
   'admin.stations.new': 'New station',
@@ -77,7 +79,7 @@ export const adminLineMessages = {
 
   'admin.gradients': 'Gradient segments',
   'admin.gradients.count':
-    '{count, plural, one {# segment} other {# segments}}',
+    '{count, plural, =0 {No segments} one {# segment} other {# segments}}',
   'admin.gradients.empty': 'No gradient segments',
   'admin.gradients.row': 'Gradient segment',
   'admin.gradients.new': 'New gradient segment',
@@ -91,7 +93,8 @@ export const adminLineMessages = {
     'Positive rises in the up direction, as the chainage increases.',
 
   'admin.tunnels': 'Tunnels',
-  'admin.tunnels.count': '{count, plural, one {# tunnel} other {# tunnels}}',
+  'admin.tunnels.count':
+    '{count, plural, =0 {No tunnels} one {# tunnel} other {# tunnels}}',
   'admin.tunnels.empty': 'No tunnels',
   'admin.tunnels.row': 'Tunnel',
   'admin.tunnels.new': 'New tunnel',

@@ -15,13 +15,13 @@ export interface LineResources {
 
 /** What the line still lacks, in the order in which it is best set up. */
 export function listMissingSteps(
-  line: Pick<LineSummary, 'alignmentPointCount' | 'stations'>,
+  line: Pick<LineSummary, 'alignmentRange' | 'stations'>,
   { users, trains, hasSeal }: LineResources
 ): SetupStep[] {
   const hasRole = (role: Role): boolean =>
     users.some((user) => user.active && user.role === role);
   const steps: [SetupStep, boolean][] = [
-    ['alignment', line.alignmentPointCount > 0],
+    ['alignment', line.alignmentRange !== null],
     ['stations', line.stations.length >= MIN_STATION_COUNT],
     ['dispatcher', hasRole('dispatcher')],
     ['driver', hasRole('driver')],

@@ -9,6 +9,7 @@ import {
   type LineExtent,
   type LineTable,
   measurePolyline,
+  MIN_ALIGNMENT_POINT_COUNT,
   type TableRow,
   validateTable,
 } from '@railhead/domain';
@@ -72,19 +73,13 @@ function measureAlignment(
       )
     );
   }
-  if (errors.length === 0 && rows.length < 2)
-    errors.push(createFileError('An alignment needs two different points.'));
   return { rows, errors, isMeasured: true };
 }
 
-export function parseSheet(sheet: Sheet, options: ParseOptions): ParsedSheet {
-  const { table, line } = options;
-  const body = readBody(sheet, table);
-  const hasChainage = body.header.columns.some(
-    ({ definition }) => definition.type === 'chainage'
-  );
-  if (!hasChainage) return measureAlignment(body, options);
-
+function parseTable(
+  body: SheetBody,
+  { table, line }: ParseOptions
+): ParsedSheet {
   const { rows, rowNumbers, errors } = parseRows<TableRow>(
     body,
     TABLE_ROW_SCHEMAS[table],
@@ -98,4 +93,22 @@ export function parseSheet(sheet: Sheet, options: ParseOptions): ParsedSheet {
     errors: sortBy([...errors, ...ruleErrors], ['row']),
     isMeasured: false,
   };
+}
+
+export function parseSheet(sheet: Sheet, options: ParseOptions): ParsedSheet {
+  const body = readBody(sheet, options.table);
+  if (options.table !== 'alignment') return parseTable(body, options);
+
+  const hasChainage = body.header.columns.some(
+    ({ definition }) => definition.type === 'chainage'
+  );
+  const parsed = hasChainage
+    ? parseTable(body, options)
+    : measureAlignment(body, options);
+  if (
+    parsed.errors.length === 0 &&
+    parsed.rows.length < MIN_ALIGNMENT_POINT_COUNT
+  )
+    throw new UnreadableFileError('An alignment needs two different points.');
+  return parsed;
 }
