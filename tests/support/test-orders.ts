@@ -16,7 +16,7 @@ import {
 } from './test-line.ts';
 
 /** A red 2 x 2 PNG. */
-const TEST_SEAL_PNG = Buffer.from(
+export const TEST_SEAL_PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACCAYAAABytg0kAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAEUlEQVQImWO4oCjzH4QZYAwASLIIMdZT6awAAAAASUVORK5CYII=',
   'base64'
 );

@@ -36,7 +36,6 @@ export const ROUTE_ACCESS = [
   ['PATCH /me', SIGNED_IN],
   ['GET /me/contact', SIGNED_IN],
   ['PUT /me/contact', SIGNED_IN],
-  ['DELETE /me/session', SIGNED_IN],
   ['GET /me/passkeys', SIGNED_IN],
   ['POST /me/passkeys', SIGNED_IN],
   ['POST /me/passkeys/options', SIGNED_IN],
@@ -113,9 +112,9 @@ export const ROUTE_ACCESS = [
   ['PATCH /plans/{plan}', UNIT],
   ['GET /plans/{plan}/overlaps', DISPATCHER],
   ['GET /plans/{plan}/conflicts', DISPATCHER],
-  ['POST /plans/{plan}/approve', DISPATCHER],
   ['POST /plans/{plan}/reject', DISPATCHER, () => ({ reason: 'Too long' })],
   ['POST /plans/{plan}/cancel', PLAN_ROLES],
+  ['POST /plans/{plan}/approve', DISPATCHER],
   ['POST /plans/{workSite}/acknowledge-cancellation', UNIT],
   ['GET /plan-occupancies?date={date}', DIAGRAM_ROLES],
   ['GET /work-sites/{workSite}', PLAN_ROLES],
@@ -135,7 +134,7 @@ export const ROUTE_ACCESS = [
   ['POST /hazards/{hazard}/close', DISPATCHER],
   [
     'PUT /hazards/{hazard}/photos/{photo}',
-    HAZARD_ROLES,
+    ['inspector'], // Only the reporter of the hazard.
     () => createFileForm(TEST_IMAGE),
   ],
   ['GET /hazards/{hazard}/photos/{photo}', HAZARD_ROLES],
@@ -163,6 +162,9 @@ export const ROUTE_ACCESS = [
   ['GET /compliance/summary?date={date}', DISPATCHER],
   ['GET /compliance/deviations.csv?date={date}', DISPATCHER],
   ['GET /compliance/trajectories?date={date}', DISPATCHER],
+
+  // Last, because it signs the callers out.
+  ['DELETE /me/session', SIGNED_IN],
 ];
 
 /** Rows of `[event, admitted callers, createPayload]`. */
@@ -176,16 +178,16 @@ export const CLIENT_EVENT_ACCESS = [
 /** The roles of the line that receive each event, while no crew is checked in. */
 export const SERVER_EVENT_ACCESS = {
   'alarm:changed': ['dispatcher', 'driver'],
-  'fix:rejected': DIAGRAM_ROLES,
+  'fix:rejected': DISPATCHER,
   'hazard:changed': HAZARD_ROLES,
   'line:changed': LINE_ROLES,
   'order:changed': ['dispatcher', 'driver'],
   'order:new': ORDER_ROLES,
   'order:overdue': ['dispatcher', 'driver'],
-  'order:status': ['dispatcher', 'driver'],
+  'order:status': DISPATCHER,
   'plan:changed': PLAN_ROLES,
   position: DIAGRAM_ROLES,
-  'running-plan:changed': DIAGRAM_ROLES,
+  'running-plan:changed': LINE_ROLES,
   'train:changed': LINE_ROLES,
   'work-site:changed': LINE_ROLES,
   'zone:changed': LINE_ROLES,

@@ -60,6 +60,7 @@ function normalizeRoute(route) {
 }
 
 const readOnlyScenario = await createScenario();
+const writableScenario = await createScenario();
 
 test('the table lists exactly the routes of the OpenAPI document', async () => {
   const { paths } = (await server.http.get('/openapi.json')).data;
@@ -73,24 +74,23 @@ test('the table lists exactly the routes of the OpenAPI document', async () => {
 
 describe.each(ROUTE_ACCESS)('%s', (route, admittedCallers, createBody) => {
   const [method, pathTemplate] = route.split(' ');
-  let scenario;
-  let request;
-  beforeAll(async () => {
-    scenario = method === 'GET' ? readOnlyScenario : await createScenario();
-    const { records } = scenario;
+  const isRead = method === 'GET';
+
+  function createRequest(records) {
     const path = pathTemplate.replace(
       PLACEHOLDER,
       (_, name) => records.ids[name]
     );
-    request = {
+    return {
       method,
       url: path.startsWith('/.well-known') ? server.url + path : path,
-      data: method === 'GET' ? undefined : (createBody?.(records) ?? {}),
+      data: isRead ? undefined : (createBody?.(records) ?? {}),
     };
-  });
+  }
 
   test('neither reveals nor changes a record for a user of another line', async () => {
-    const { records, otherLineUsers } = scenario;
+    const { records, otherLineUsers } = readOnlyScenario;
+    const request = createRequest(records);
     // A filter in the query string may yield an empty list instead of a refusal.
     const target = [request.url.replace(/\?.*/, ''), request.data];
     const namesRecord = findLineRecordIds(records, target).length > 0;
@@ -103,11 +103,16 @@ describe.each(ROUTE_ACCESS)('%s', (route, admittedCallers, createBody) => {
   });
 
   test(`admits only ${admittedCallers.join(', ')}`, async () => {
+    const { records, callers } = isRead ? readOnlyScenario : writableScenario;
+    const readsRecord = isRead && pathTemplate.includes('{');
     for (const caller of ALL_CALLERS) {
-      const { status } = await scenario.callers[caller].http.request(request);
-      if (admittedCallers.includes(caller))
-        expect(status, caller).not.toBeOneOf([401, 403, 500]);
-      else expect(status, caller).toBe(caller === 'noToken' ? 401 : 403);
+      const { status } = await callers[caller].http.request(
+        createRequest(records)
+      );
+      if (!admittedCallers.includes(caller))
+        expect(status, caller).toBe(caller === 'noToken' ? 401 : 403);
+      else if (readsRecord) expect(status, caller).toBe(200);
+      else expect(status, caller).not.toBeOneOf([401, 403, 500]);
     }
   });
 });

@@ -1,0 +1,55 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { launchApp } from '../support/app/launch-app.tsx';
+import { enterText, pressButton } from '../support/app/user-actions.ts';
+import { startTestServer } from '../support/test-server.ts';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+async function signInAsAdmin() {
+  const { email } = server.admin.user;
+  await enterText('Email address', email);
+  await pressButton('Email me a code');
+  await screen.findByLabelText('6-digit code');
+  await enterText('6-digit code', await server.readSignInCode(email));
+  await pressButton('Sign in');
+}
+
+async function addStation(name, chainage) {
+  await pressButton('Add row');
+  await enterText('Name', name);
+  await enterText('Chainage', chainage);
+  await pressButton('Save');
+  await screen.findByText(name);
+}
+
+test('check 1: an administrator creates the first line and sees its diagram', async () => {
+  await launchApp(server, null);
+  await signInAsAdmin();
+  expect(
+    await screen.findByText('No lines yet — create one')
+  ).toBeOnTheScreen();
+
+  await pressButton('New line');
+  await enterText('Name', 'North Valley Line');
+  await enterText('Start chainage', '0');
+  await enterText('End chainage', '30');
+  await pressButton('Save');
+  await pressButton(/Add stations/);
+  await addStation('West Depot', 'K1+000');
+  await addStation('Summit', 'K29+000');
+  await pressButton('Back');
+
+  const diagram = await screen.findByRole('img', {
+    name: /K0\+000–K30\+000, with 2 stations/,
+  });
+  await fireEvent(diagram, 'layout', {
+    nativeEvent: { layout: { width: 358, height: 212 } },
+  });
+  expect(diagram).toContainElement(await screen.findByText('West Depot'));
+  expect(diagram).toContainElement(await screen.findByText('Summit'));
+});

@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestFile } from '../../support/app/fake-files.ts';
+import { launchApp } from '../../support/app/launch-app.tsx';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../support/app/user-actions.ts';
+import { createTestLine, createTestUser } from '../../support/test-line.ts';
+import { TEST_SEAL_PNG } from '../../support/test-orders.ts';
+import { startTestServer } from '../../support/test-server.ts';
+import { pressAndConfirm } from './press-and-confirm.ts';
+
+let server;
+let line;
+beforeAll(async () => {
+  server = await startTestServer();
+  ({ line } = await createTestLine(server));
+});
+afterAll(() => server.stop());
+
+function openTab(location) {
+  return launchApp(server, server.admin, { location });
+}
+
+test('a user awaiting assignment is given a role on the only line', async () => {
+  const newcomer = await server.signIn('newcomer@example.com');
+  await openTab('/users');
+  await pressButton(/newcomer/);
+  await pressButton('Role: Awaiting assignment');
+  await pressControl('radio', 'Inspector');
+  await pressButton('Save');
+  await screen.findByText(/Inspector · Valley Line/);
+  expect(await newcomer.getJson('/me')).toMatchObject({
+    role: 'inspector',
+    lineId: line.id,
+  });
+});
+
+test('deactivating the last administrator shows the refusal', async () => {
+  await openTab('/users');
+  await pressButton(/admin@example.com/);
+  await pressAndConfirm('Deactivate');
+  expect(await screen.findByText(/last administrator/)).toBeOnTheScreen();
+});
+
+test('a new unit appears in the list', async () => {
+  await openTab('/units');
+  await pressButton('New unit');
+  await enterText('Name', 'Bridge Unit');
+  await pressButton('Save');
+  expect(await screen.findByText('Bridge Unit')).toBeOnTheScreen();
+});
+
+test('a deactivated unit is marked in the list', async () => {
+  await server.admin.postJson('/units', { name: 'Drainage Unit' });
+  await openTab('/units');
+  await pressButton(/Drainage Unit/);
+  await pressAndConfirm('Deactivate');
+  expect(await screen.findByText('Deactivated')).toBeOnTheScreen();
+});
+
+test('leaving a changed form asks first', async () => {
+  await openTab('/units');
+  await pressButton('New unit');
+  await enterText('Name', 'Unsaved');
+  await pressButton('Back');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a new train is listed with its driver', async () => {
+  await createTestUser(server, {
+    role: 'driver',
+    lineId: line.id,
+    name: 'Ravi',
+  });
+  await openTab('/trains');
+  await pressButton('New train');
+  await enterText('Train number', '57009');
+  await pressButton('Driver: No driver');
+  await pressControl('radio', 'Ravi');
+  await pressButton('Save');
+  expect(await screen.findByText(`${line.name} · Ravi`)).toBeOnTheScreen();
+});
+
+test('a picked seal is stored once it is confirmed', async () => {
+  const { adapters } = await openTab('/seal');
+  adapters.imagePicker.graphic = createTestFile('seal.png', TEST_SEAL_PNG);
+  await pressButton('Upload seal');
+  await pressButton('Use this seal');
+  expect(await screen.findByText('In use since')).toBeOnTheScreen();
+});
+
+test("a link to another role's screen opens the first tab", async () => {
+  await openTab('/order/new');
+  expect(
+    await screen.findByRole('tab', { name: 'Lines', selected: true })
+  ).toBeOnTheScreen();
+});
