@@ -61,6 +61,8 @@ export const adminLineMessages = {
     'The alignment seen from above, with north at the top',
   'admin.alignment.partial':
     'The alignment covers only {range}. Trains cannot be located on the rest of the line.',
+  'admin.alignment.deletion':
+    'No train on this line can be located until another alignment is imported.',
   'admin.alignment.lat': 'Latitude',
   'admin.alignment.latHint': 'WGS84 degrees. South is negative.',
   'admin.alignment.lon': 'Longitude',

@@ -43,6 +43,7 @@ export function useUserPages(filter: RecordFilter): PagedQuery<User> {
   const { users } = useAdminRepositories();
   return usePagedQuery({
     queryKey: ['admin', 'users', filter],
+    keepsPreviousItems: filter.search !== undefined,
     loadPage: (cursor) => users.listRecords(filter, cursor),
   });
 }

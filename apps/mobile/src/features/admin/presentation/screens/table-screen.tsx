@@ -46,7 +46,11 @@ function TableActions({
       title: formatMessage('admin.delete.title', {
         name: formatMessage(`admin.${path.table}.count`, { count: rowCount }),
       }),
-      message: formatMessage('admin.table.deletion'),
+      message: formatMessage(
+        path.table === 'alignment'
+          ? 'admin.alignment.deletion'
+          : 'admin.table.deletion'
+      ),
       confirmLabel: formatMessage('admin.delete'),
       isDestructive: true,
       onConfirm: () => clearTable.mutate(),
