@@ -116,6 +116,14 @@ test('a device clock more than 60 s off is reported', async () => {
   expect(screen.getByText('This device’s clock is wrong')).toBeOnTheScreen();
 });
 
+test('a reading that the server rejects as future is reported', async () => {
+  const terminal = await launchTerminal(server);
+  await terminal.emitReading(5, {
+    time: new Date(server.getNowMs() + 61_000).toISOString(),
+  });
+  expect(screen.getByText('This device’s clock is wrong')).toBeOnTheScreen();
+});
+
 test.each([600_000, -600_000])(
   'the speed is live with a clock error of %d ms',
   async (errorMs) => {

@@ -13,6 +13,8 @@ import { OwnPositionTracker } from './own-position-tracker';
 interface ReadingSummary {
   /** Server time. */
   readonly receivedAtMs: number;
+  /** How far the time of the reading is ahead of the server's. */
+  readonly leadMs: number;
   readonly accuracyM: number | null;
   readonly rejectionReason: LocationRejectionReason | null;
 }
@@ -109,6 +111,7 @@ export class SharingSession {
     });
     const newestReading = {
       receivedAtMs: serverNowMs,
+      leadMs: Date.parse(reading.time) - serverNowMs,
       accuracyM: reading.accuracyM,
       rejectionReason: outcome.accepted ? null : outcome.reason,
     };

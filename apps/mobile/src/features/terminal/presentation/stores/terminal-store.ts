@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/core/adapters/system';
@@ -36,7 +37,11 @@ export function createTerminalStore(
         ...dependencies,
         repository,
         trainId,
-        onChange: setState,
+        // A change that alters nothing must not make the warnings recompute.
+        onChange: (change) =>
+          setState((state) =>
+            shallow(state, { ...state, ...change }) ? state : change
+          ),
       });
       const stopSession = session.startSession();
       return () => {

@@ -87,7 +87,12 @@ function OfflineNotice(): ReactNode {
 }
 
 function ClockSkewNotice(): ReactNode {
-  const skewMs = useLineSync(({ clockOffsetMs }) => Math.abs(clockOffsetMs));
+  const clockOffsetMs = useLineSync((state) => state.clockOffsetMs);
+  // An external receiver dates its readings by a clock of its own.
+  const readingLeadMs = useTerminal(
+    ({ newestReading }) => newestReading?.leadMs ?? 0
+  );
+  const skewMs = Math.max(Math.abs(clockOffsetMs), readingLeadMs);
   if (skewMs <= MAX_CLOCK_SKEW_MS) return null;
   return (
     <Notice tone="warning" message={formatMessage('terminal.clockSkew.title')}>
