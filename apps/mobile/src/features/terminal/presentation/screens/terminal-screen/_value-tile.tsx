@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card, Row } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { spacing } from '@/core/theme/theme';
+import { useBreakpoint } from '@/core/theme/use-breakpoint';
 
 const LINE_HEIGHT_RATIO = 1.2;
 
@@ -26,6 +27,7 @@ export function ValueTile({
   fontSize,
   isCurrent,
 }: ValueTileProps): ReactNode {
+  const { isWide } = useBreakpoint();
   const spokenValue =
     value === null
       ? formatMessage('terminal.unknownValueLabel')
@@ -40,7 +42,11 @@ export function ValueTile({
       })}
       style={styles.tile}
     >
-      <AppText variant="detail" tone="neutral" numberOfLines={2}>
+      <AppText
+        variant={isWide ? 'body' : 'detail'}
+        tone="neutral"
+        numberOfLines={2}
+      >
         {label}
       </AppText>
       <Row gap="xs" style={styles.valueRow}>
