@@ -3,9 +3,9 @@ import {
   applyFix,
   evaluateLine,
   evaluateMovements,
-  findCrewThreat,
   getSubjectKey,
   listClosingPairs,
+  listCrewThreats,
   listDriverWarnings,
   resolveLineOccupancy,
 } from '@railhead/domain';
@@ -52,7 +52,7 @@ function listWarningKeys(line, workSites) {
       if (kind === 'area') keys.push(`entry:${train.id}:${area.id}`);
     }
     for (const workSite of workSites) {
-      const threat = findCrewThreat([train], [workSite]);
+      const [threat] = listCrewThreats([train], [workSite]);
       if (threat && threat.kind !== 'distant') {
         keys.push(`crew:${train.id}:${workSite.id}`);
       }

@@ -33,7 +33,7 @@ async function launchWithEntries(trainCodes, location = '/hazards') {
 
 test('an alarm repeats its sound while it is not acknowledged', async () => {
   const { adapters, advanceTime } = await launchWithEntries(['57001']);
-  await screen.findByText('Protection zone entered');
+  await screen.findByText(/57001 entered/);
   await advanceTime(15_000);
   expect(adapters.soundPlayer.playedSounds).toEqual(['alarm', 'alarm']);
 });
@@ -47,11 +47,11 @@ test('an acknowledged alarm leaves the overlay and stays in the history', async 
 
 test('a failed acknowledgement says why and keeps the alarm', async () => {
   const { goOffline } = await launchWithEntries(['57001']);
-  await screen.findByText('Protection zone entered');
+  await screen.findByText(/57001 entered/);
   await goOffline();
   await pressButton('Acknowledge');
   await screen.findAllByText(/The server cannot be reached/);
-  expect(screen.getByText('Protection zone entered')).toBeOnTheScreen();
+  expect(screen.getByText(/57001 entered/)).toBeOnTheScreen();
 });
 
 test('a double tap does not acknowledge the next alarm', async () => {

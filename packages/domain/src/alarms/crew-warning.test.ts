@@ -6,13 +6,17 @@ import {
   createTrainFromFixes,
   createWorkSite,
 } from '../../../../tests/support/occupancy-fixtures.ts';
-import { findCrewThreat } from './crew-warning.ts';
+import { listCrewThreats } from './crew-warning.ts';
 
-function findThreat(trains, records = {}) {
+function listThreats(trains, records = {}) {
   const line = createLineOccupancy({ ...records, trains });
-  return findCrewThreat(line.trains, [
+  return listCrewThreats(line.trains, [
     createWorkSite({ track: 'down', authorisedTrainIds: ['a'] }),
   ]);
+}
+
+function findThreat(trains, records) {
+  return listThreats(trains, records)[0];
 }
 
 test('warns of an authorised train on another track from 2 km', () => {
@@ -34,7 +38,7 @@ test.each([
 });
 
 test('ignores a train that moves away', () => {
-  expect(findThreat([createTrain(10.3, 40)])).toBeNull();
+  expect(findThreat([createTrain(10.3, 40)])).toBeUndefined();
 });
 
 test('does not know when a stale train could be within 2 km', () => {
@@ -50,11 +54,22 @@ test('does not know when a tunnel with a train ends within 2 km', () => {
 });
 
 test('ignores a stale train that is parked over 2 km away', () => {
-  expect(findThreat([createTrain(6, 0)], { elapsedSeconds: 3600 })).toBeNull();
+  expect(
+    findThreat([createTrain(6, 0)], { elapsedSeconds: 3600 })
+  ).toBeUndefined();
 });
 
 test('chooses the train that arrives first', () => {
   const trains = [createTrain(9.3, 10), createTrain(11.7, -100, { id: 'b' })];
 
   expect(findThreat(trains).train.id).toBe('b');
+});
+
+test('a passing train does not hide a second one', () => {
+  const trains = [createTrain(10, 20), createTrain(11.7, -100, { id: 'b' })];
+
+  expect(listThreats(trains)).toMatchObject([
+    { kind: 'passing' },
+    { kind: 'approaching' },
+  ]);
 });

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 
 import type { ChainageRange } from '../common/index.ts';
 import { KMH_PER_M_PER_SECOND } from '../tracking/index.ts';
@@ -52,26 +52,19 @@ function assessTrain(
 }
 
 /**
- * The most urgent train for a crew at any of `workSites`, on any track: a train
- * on the adjacent track is as dangerous to a person. Null when there is none.
+ * One threat for each train that concerns a crew at any of `workSites`, most
+ * urgent first. Every track counts: the adjacent one is as dangerous to a person.
  */
-export function findCrewThreat(
+export function listCrewThreats(
   trains: readonly TrainOccupancy[],
   workSites: readonly ChainageRange[]
-): CrewThreat | null {
+): CrewThreat[] {
   const threats = workSites.flatMap((workSite) =>
     trains.flatMap((train) => assessTrain(train, workSite) ?? [])
   );
-  const mostUrgentKind = THREAT_KINDS.find((kind) =>
-    threats.some((threat) => threat.kind === kind)
-  );
-  const mostUrgentThreats = threats.filter(
-    ({ kind }) => kind === mostUrgentKind
-  );
-  return (
-    minBy(
-      mostUrgentThreats,
-      ({ arrivalSeconds, distanceM }) => arrivalSeconds ?? distanceM
-    ) ?? null
-  );
+  const sortedThreats = sortBy(threats, [
+    ({ kind }) => THREAT_KINDS.indexOf(kind),
+    ({ arrivalSeconds, distanceM }) => arrivalSeconds ?? distanceM,
+  ]);
+  return uniqBy(sortedThreats, ({ train }) => train.id);
 }

@@ -45,12 +45,13 @@ export const alarmsMessages = {
   'crewAlert.track.down': 'down track',
   'crewAlert.track.both': 'either track',
 
-  'crewStatus.noTrain': 'No train approaching within 2 km',
+  'crewStatus.noTrain': 'No train approaching within\u00a02\u00a0km',
   'crewStatus.standing': 'Train standing nearby',
   'crewStatus.distance': '{distance} away',
   'crewStatus.advice':
     'Keep this app open and the volume up. It does not replace your lookout.',
 
+  'dispatcherAlert.alarmTime': 'Alarm at {time}',
   'dispatcherAlert.orderOverdue': 'Order not confirmed',
   'dispatcherAlert.orderOverdueSpeech': 'Order not confirmed by {codes}.',
   'dispatcherAlert.newZone': 'New protection zone',

@@ -11,7 +11,7 @@ const MAX_ANNOUNCED_COUNT = 3;
 
 interface AnnouncementRecord {
   readonly level: Alert['level'];
-  readonly stage: number;
+  stage: number;
   readonly announcedAtMs: number;
   seenAtMs: number;
 }
@@ -25,7 +25,7 @@ export class AlertAnnouncer {
   /** @param alerts Most urgent first. */
   updateAlerts(alerts: readonly Alert[], nowMs: number): void {
     const audibleAlerts = alerts.filter(({ speechText }) => speechText);
-    this.cancelEndedAlerts(audibleAlerts, nowMs);
+    this.updateRecords(audibleAlerts, nowMs);
 
     const repeatingAlert = audibleAlerts.find(
       (alert) => alert.repeatIntervalMs
@@ -52,11 +52,14 @@ export class AlertAnnouncer {
     }
   }
 
-  private cancelEndedAlerts(alerts: readonly Alert[], nowMs: number): void {
-    const currentIds = new Set(alerts.map(({ id }) => id));
+  private updateRecords(alerts: readonly Alert[], nowMs: number): void {
+    const stagesById = new Map(alerts.map(({ id, stage = 0 }) => [id, stage]));
     this.records.forEach((record, id) => {
-      if (currentIds.has(id)) {
+      const stage = stagesById.get(id);
+      if (stage !== undefined) {
         record.seenAtMs = nowMs;
+        // A train that backs away by more than one stage hears the countdown again.
+        record.stage = Math.min(record.stage, stage + 1);
         return;
       }
       const isExpired = nowMs - record.seenAtMs >= RETENTION_MS;

@@ -1,5 +1,5 @@
 import { HEARTBEAT_INTERVAL_MS, type WorkSite } from '@railhead/contracts';
-import { type CrewThreat, findCrewThreat } from '@railhead/domain';
+import { type CrewThreat, listCrewThreats } from '@railhead/domain';
 
 import type { AlertContext } from './alert';
 import { resolveLiveOccupancy } from './live-occupancy';
@@ -9,7 +9,7 @@ const MAX_DATA_AGE_MS = 1.5 * HEARTBEAT_INTERVAL_MS;
 
 type CrewStatus =
   | { readonly kind: 'not_checked_in' | 'connecting' | 'disconnected' }
-  | { readonly kind: 'connected'; readonly threat: CrewThreat | null };
+  | { readonly kind: 'connected'; readonly threats: readonly CrewThreat[] };
 
 export function listCheckedInSites(
   workSites: readonly WorkSite[],
@@ -38,5 +38,5 @@ export function getCrewStatus(
     return { kind: 'connecting' };
 
   const { trains } = resolveLiveOccupancy(liveLine, nowMs);
-  return { kind: 'connected', threat: findCrewThreat(trains, workSites) };
+  return { kind: 'connected', threats: listCrewThreats(trains, workSites) };
 }

@@ -75,14 +75,14 @@ function createThreatAlert(threat: CrewThreat): Alert | null {
   };
 }
 
-function findTrainAlert(
+function listTrainAlerts(
   context: AlertContext,
   unitId: string | null
-): Alert | null {
+): Alert[] {
   const status = getCrewStatus(context, unitId);
-  if (status.kind === 'not_checked_in') return null;
+  if (status.kind === 'not_checked_in') return [];
   if (status.kind === 'connected')
-    return status.threat && createThreatAlert(status.threat);
+    return compact(status.threats.map(createThreatAlert));
 
   const alert = createUnknownAlert(
     status.kind,
@@ -91,8 +91,8 @@ function findTrainAlert(
   );
   // Connecting takes a moment and turns into `disconnected` if it lasts.
   return status.kind === 'connecting'
-    ? { ...alert, speechText: undefined, repeatIntervalMs: undefined }
-    : alert;
+    ? [{ ...alert, speechText: undefined, repeatIntervalMs: undefined }]
+    : [alert];
 }
 
 function createOverrunAlert({ id }: WorkSite): Alert {
@@ -123,10 +123,10 @@ export function createCrewAlertSource(unitId: string | null): AlertSource {
           isWorkSiteOverrun(workSite, context.nowMs)
       )
       .map(createOverrunAlert);
-    return compact([
-      findTrainAlert(context, unitId),
+    return [
+      ...listTrainAlerts(context, unitId),
       ...entryAlerts,
       ...overrunAlerts,
-    ]);
+    ];
   };
 }

@@ -9,6 +9,7 @@ import { shallow } from 'zustand/shallow';
 
 import { formatMessage } from '@/core/i18n/format-message';
 import { formatOccupancy, joinDetails } from '@/core/i18n/format-quantity';
+import { formatTime } from '@/core/i18n/format-time';
 
 import type { Alert, AlertContext, AlertSource } from '../../domain/alert';
 import { resolveLiveOccupancy } from '../../domain/live-occupancy';
@@ -67,6 +68,10 @@ function listDispatcherAlerts({ liveLine, nowMs }: AlertContext): Alert[] {
     ...sortBy(alarms, [({ kind }) => KINDS_BY_URGENCY.indexOf(kind)]).map(
       (alarm): Alert => ({
         ...createAlarmAlert(alarm, line.timeZone),
+        title: alarm.summary,
+        detail: formatMessage('dispatcherAlert.alarmTime', {
+          time: formatTime(alarm.occurredAt, line.timeZone, 'timeWithSeconds'),
+        }),
         record: { type: 'alarm', id: alarm.id },
         path: getAlarmPath(alarm),
       })

@@ -38,7 +38,7 @@ function createAreaAlert({
   distanceM,
 }: AreaWarning): Alert {
   const base = {
-    id: `area:${area.id}:${level}`,
+    id: `area:${area.id}:${level}:${relation}`,
     level,
     detail: formatOccupancy(area),
   };

@@ -34,10 +34,10 @@ export function AlertRow({
         <Row style={styles.content}>
           <TriangleAlert size={iconSizes.md} color={onSolid} />
           <Column fill accessible role="alert">
-            <AlertText tone={tone} variant="label" numberOfLines={2}>
+            <AlertText tone={tone} variant="label" numberOfLines={3}>
               {title}
             </AlertText>
-            <AlertText tone={tone} variant="detail" numberOfLines={3}>
+            <AlertText tone={tone} variant="detail" numberOfLines={2}>
               {detail}
             </AlertText>
           </Column>

@@ -24,7 +24,7 @@ export function CrewWarning(): ReactNode {
     getCrewStatus({ liveLine, connection, syncedAtMs, nowMs }, unitId);
   if (status?.kind !== 'connected') return null;
 
-  const { threat } = status;
+  const [threat] = status.threats;
   const isStanding = threat?.kind === 'standing';
   if (threat && !isStanding && threat.kind !== 'distant') return null;
 

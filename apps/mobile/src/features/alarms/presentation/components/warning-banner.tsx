@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -16,6 +17,10 @@ import { useDoubleTapGuard } from '../use-double-tap-guard';
 import { AcknowledgeButton } from './acknowledge-button';
 import { AlertText } from './alert-text';
 
+function needsAcknowledgement(alert: Alert): boolean {
+  return alert.repeatIntervalMs !== undefined;
+}
+
 function PrimaryAlert({
   alert,
   children,
@@ -24,6 +29,11 @@ function PrimaryAlert({
   const { solid, onSolid } = useAppTheme().tones[tone];
   const { isWide, isLandscape } = useBreakpoint();
   const Icon = alert.level === 'notice' ? Info : TriangleAlert;
+  const detailText = (
+    <AlertText tone={tone} numberOfLines={3}>
+      {detail}
+    </AlertText>
+  );
   return (
     <Column
       gap="sm"
@@ -43,13 +53,7 @@ function PrimaryAlert({
           >
             {title}
           </AlertText>
-          <AlertText
-            tone={tone}
-            variant={isWide ? 'body' : 'detail'}
-            numberOfLines={3}
-          >
-            {detail}
-          </AlertText>
+          {isLandscape && detailText}
         </Column>
         {value ? (
           <AlertText
@@ -62,6 +66,7 @@ function PrimaryAlert({
         ) : null}
         {isLandscape && children}
       </Row>
+      {!isLandscape && detailText}
       {!isLandscape && children}
     </Column>
   );
@@ -93,23 +98,25 @@ function NextAlert({
 
 /** The warnings of a driver or a crew, above every screen and readable at arm's length. */
 export function WarningBanner(): ReactNode {
-  const alerts = useAlerts();
-  const acknowledgeAlert = useDoubleTapGuard(
-    useAlertStore().getState().acknowledgeAlert
-  );
-  const [alert, ...laterAlerts] = alerts;
+  const { acknowledgeAlert } = useAlertStore().getState();
+  const [alert, ...otherAlerts] = useAlerts();
+  const acknowledgeAlerts = useDoubleTapGuard((alerts: readonly Alert[]) => {
+    for (const { id } of alerts) acknowledgeAlert(id);
+  });
   if (!alert) return null;
 
-  const repeatingAlert = alerts.find(
-    ({ repeatIntervalMs }) => repeatIntervalMs
+  // A tap acknowledges only the two visible alerts, so the others take turns in the second row.
+  const laterAlerts = partition(otherAlerts, needsAcknowledgement).flat();
+  const pendingAlerts = [alert, ...laterAlerts.slice(0, 1)].filter(
+    needsAcknowledgement
   );
   return (
     <Column gap="xs" style={styles.banner}>
       <PrimaryAlert alert={alert}>
-        {repeatingAlert && (
+        {pendingAlerts.length > 0 && (
           <AcknowledgeButton
             tone={alert.tone}
-            onPress={() => acknowledgeAlert(repeatingAlert.id)}
+            onPress={() => acknowledgeAlerts(pendingAlerts)}
           />
         )}
       </PrimaryAlert>

@@ -2,10 +2,17 @@ import { ALARM_KINDS, type AlarmKind } from '@railhead/domain';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { type ReactNode, useState } from 'react';
 
-import { EmptyState, FilterChips, PagedList, Screen } from '@/core/components';
+import {
+  Column,
+  EmptyState,
+  FilterChips,
+  PagedList,
+  Screen,
+} from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLine } from '@/core/live-line/use-live-line';
 import { usePagedQuery } from '@/core/queries/use-api-query';
+import { spacing } from '@/core/theme/theme';
 
 import { useAlarmRepository } from '../../use-alerts';
 import { AlarmRow } from './_alarm-row';
@@ -36,12 +43,14 @@ export function AlarmHistoryScreen(): ReactNode {
       <PagedList
         query={query}
         header={
-          <FilterChips
-            label={formatMessage('alarmHistory.filter')}
-            options={options}
-            value={kind}
-            onChange={setKind}
-          />
+          <Column style={{ paddingBottom: spacing.sm }}>
+            <FilterChips
+              label={formatMessage('alarmHistory.filter')}
+              options={options}
+              value={kind}
+              onChange={setKind}
+            />
+          </Column>
         }
         renderItem={(alarm) => <AlarmRow alarm={alarm} />}
         emptyState={
