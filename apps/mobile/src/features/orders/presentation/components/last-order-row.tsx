@@ -23,6 +23,7 @@ function OrderSummaryCard({
 }): ReactNode {
   const styles = useStyles();
   const { label, tone } = useOrderSummary(order);
+  const isConfirmed = tone === 'primary';
   return (
     <Row style={styles.card}>
       <TouchableRipple
@@ -32,10 +33,10 @@ function OrderSummaryCard({
         style={styles.button}
       >
         <Row gap="md">
-          <IconBadge icon={tone === 'primary' ? Check : Clock} tone={tone} />
+          <IconBadge icon={isConfirmed ? Check : Clock} tone={tone} />
           <Column fill>
             <AppText variant="label" tone="neutral">
-              {joinDetails(order.number, label)}
+              {joinDetails(order.number, !isConfirmed && label)}
             </AppText>
             <AppText numberOfLines={2}>{order.text}</AppText>
           </Column>

@@ -1,7 +1,12 @@
 import type { DispatchOrder } from '@railhead/contracts';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -17,12 +22,18 @@ import { useOrderInbox } from '../../orders-context';
 import { useIssueTimeFormatter } from '../../use-issue-time';
 import { PopupActions } from './_popup-actions';
 
-/** A longer text is set one size smaller, so that it needs less scrolling. */
 const MAX_LARGE_TEXT_LENGTH = 120;
+const MIN_LARGE_TEXT_WINDOW_HEIGHT = 700;
 
-function getTextVariant(text: string, isWide: boolean): TextVariant {
-  if (text.length > MAX_LARGE_TEXT_LENGTH) return isWide ? 'headline' : 'title';
-  return isWide ? 'display' : 'headline';
+/** One size smaller for a long text or a short window, so that it needs less scrolling. */
+function useTextVariant(text: string): TextVariant {
+  const { isWide } = useBreakpoint();
+  const { height } = useWindowDimensions();
+  const isLarge =
+    text.length <= MAX_LARGE_TEXT_LENGTH &&
+    height >= MIN_LARGE_TEXT_WINDOW_HEIGHT;
+  if (isWide) return isLarge ? 'display' : 'headline';
+  return isLarge ? 'headline' : 'title';
 }
 
 interface OrderDialogProps {
@@ -33,6 +44,7 @@ interface OrderDialogProps {
 function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
   const { colors, tones } = useAppTheme();
   const { isWide } = useBreakpoint();
+  const textVariant = useTextVariant(order.text);
   const formatIssueTime = useIssueTimeFormatter();
 
   // The keyboard of the screen underneath would cover the buttons.
@@ -53,7 +65,7 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
     >
       <Row gap="md">
         <Volume2 size={iconSizes.lg} color={tones.primary.text} />
-        <Row fill wrap style={styles.heading}>
+        <Row fill wrap gap="xs">
           <AppText tone="neutral">
             {formatMessage('orderPopup.heading')}
           </AppText>
@@ -72,6 +84,9 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
         tabIndex={0}
         contentContainerStyle={styles.content}
       >
+        <AppText variant={textVariant} maxFontSizeMultiplier={1.4}>
+          {order.text}
+        </AppText>
         {listOrderLinks(order).map(({ label, tone }) => (
           <AppText
             key={label}
@@ -81,12 +96,6 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
             {label}
           </AppText>
         ))}
-        <AppText
-          variant={getTextVariant(order.text, isWide)}
-          maxFontSizeMultiplier={1.4}
-        >
-          {order.text}
-        </AppText>
       </ScrollView>
       <PopupActions order={order} />
     </SafeAreaView>
@@ -105,7 +114,6 @@ export function OrderPopup(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dialog: { gap: spacing.lg, padding: spacing.lg },
-  heading: { rowGap: 0 },
+  dialog: { gap: spacing.md, padding: spacing.lg },
   content: { gap: spacing.sm },
 });
