@@ -34,6 +34,19 @@ export function getRenderedRange({ window }: DiagramScale): ChainageRange {
   };
 }
 
+/** Where a label of `labelPx` can be centred. A window that fills its canvas would cut one at its ends. */
+export function getLabelledRange(
+  scale: DiagramScale,
+  labelPx: number
+): ChainageRange {
+  if (scale.pixels.startPx > 0) return getRenderedRange(scale);
+  const marginKm = (labelPx * getKmPerPixel(scale)) / 2;
+  return {
+    fromKm: scale.window.start + marginKm,
+    toKm: scale.window.end - marginKm,
+  };
+}
+
 export function isRangeRendered(
   scale: DiagramScale,
   range: ChainageRange

@@ -12,6 +12,7 @@ import { CanvasText } from './canvas-text';
 import {
   getKmPerPixel,
   getLabelKm,
+  getLabelledRange,
   getRenderedRange,
   useDiagramScale,
 } from './diagram-scale';
@@ -60,7 +61,11 @@ export function StationLayer({ stations, tunnels }: NamedFeatures): ReactNode {
       centerPx: toPixel(label.km, scale.window, scale.pixels),
     }))
     .filter(({ km }) => containsChainage(getRenderedRange(scale), km));
-  const arranged = arrangeLabels(labels);
+  const arranged = arrangeLabels(
+    labels.filter(({ km }) =>
+      containsChainage(getLabelledRange(scale, sizePx), km)
+    )
+  );
 
   return labels.map(({ id, km, name, isStation }) =>
     arranged.has(id) ? (

@@ -8,7 +8,7 @@ import { PointAnchor } from './anchors';
 import { CanvasText } from './canvas-text';
 import {
   getKmPerPixel,
-  getRenderedRange,
+  getLabelledRange,
   useDiagramScale,
 } from './diagram-scale';
 
@@ -37,7 +37,7 @@ export function TickLayer({
     TICK_STEPS_KM,
     spacingPx * getKmPerPixel(scale)
   );
-  const { fromKm, toKm } = getRenderedRange(scale);
+  const { fromKm, toKm } = getLabelledRange(scale, spacingPx);
   const tickWindow = {
     start: Math.max(fromKm, extent.startKm),
     end: Math.min(toKm, extent.endKm),
