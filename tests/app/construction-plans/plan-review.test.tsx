@@ -70,6 +70,20 @@ test('the review counts overlapping plans and zones', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the review warns of a crew still on the line for a cancelled plan', async () => {
+  const { crew, dispatcher } = await createTestLineWithCrew(server);
+  const cancelledPlan = await approveTestPlan({ crew, dispatcher });
+  await crew.postJson(`/work-sites/${cancelledPlan.id}/check-in`, {
+    headcount: 14,
+  });
+  await dispatcher.postJson(`/plans/${cancelledPlan.id}/cancel`);
+  const { id } = await submitTestPlan(crew);
+  await launchApp(server, dispatcher, { location: `/plan/${id}` });
+  expect(
+    await screen.findByText(/may still be on the line at K12\+000/)
+  ).toBeOnTheScreen();
+});
+
 test('the dispatcher amends the order text before approval', async () => {
   const { crew, dispatcher } = await createTestLineWithCrew(server);
   const { id } = await submitTestPlan(crew);
@@ -103,7 +117,7 @@ test('a cancellation alerts the unit on any screen until it is acknowledged', as
   await dispatcher.postJson(`/plans/${id}/cancel`, { reason: 'Storm warning' });
   await screen.findByText(/Storm warning/);
 
-  await pressButton('Acknowledge');
+  await pressButton('Acknowledge cancellation');
   await waitFor(() => expect(screen.queryByText(/Storm warning/)).toBeNull());
 });
 

@@ -1,1 +1,2 @@
+export * from './uncleared-work-sites.ts';
 export * from './work-site-state.ts';

@@ -4,6 +4,7 @@ const PATTERNS = {
   time: 'HH:mm',
   timeWithSeconds: 'HH:mm:ss',
   date: 'EEE d MMM',
+  dayAndMonth: 'd MMM',
   dateTime: 'EEE d MMM HH:mm',
   dateWithYear: 'd MMM yyyy',
   dateTimeWithYear: 'd MMM yyyy HH:mm',
@@ -22,7 +23,7 @@ export function formatTime(
 /** Formats a `YYYY-MM-DD` date, as in `Fri 8 Jan`. */
 export function formatLocalDate(
   date: string,
-  style: 'date' | 'dateWithYear' = 'date'
+  style: 'date' | 'dayAndMonth' | 'dateWithYear' = 'date'
 ): string {
   return formatTime(date, 'UTC', style);
 }

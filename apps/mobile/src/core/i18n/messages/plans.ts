@@ -50,6 +50,8 @@ export const plansMessages = {
   'plan.overlaps': 'Overlaps',
   'plan.overlaps.count':
     '{count, plural, =0 {No overlap} one {# overlap} other {# overlaps}} with approved plans or zones.',
+  'plan.overlaps.unclearedSite':
+    '{unitName} may still be on the line at {limits}.',
   'plan.overlaps.zone': 'Protection zone',
 
   'plan.approve': 'Approve',
@@ -76,8 +78,8 @@ export const plansMessages = {
   'plan.cancellation.title': 'Plan cancelled. Its order is void.',
   'plan.cancellation.speech':
     'The dispatcher has cancelled your plan at {limits}.',
-  'plan.cancellation.more': '{count} more after this',
-  'plan.cancellation.acknowledge': 'Acknowledge',
+  'plan.cancellation.more': '{count} more',
+  'plan.cancellation.acknowledge': 'Acknowledge cancellation',
   'plan.cancellation.pending':
     'The unit has not acknowledged the cancellation.',
   'plan.cancellation.acknowledged':

@@ -1,16 +1,17 @@
 import type { ConstructionPlan } from '@railhead/contracts';
 import { expandSpeechText, formatChainageRange } from '@railhead/domain';
 import { type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppButton, AppText, Column, Notice } from '@/core/components';
 import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { formatMessage } from '@/core/i18n/format-message';
-import { formatOccupancy, joinDetails } from '@/core/i18n/format-quantity';
+import { joinDetails } from '@/core/i18n/format-quantity';
 import { useLine } from '@/core/live-line/use-live-line';
 import { useApiQuery } from '@/core/queries/use-api-query';
 import { spacing } from '@/core/theme/theme';
 
-import { formatPeriod } from '../format-period';
+import { formatLimits } from '../format-period';
 import { usePlanDecision, usePlanRepository } from '../use-plans';
 
 function useCancellationAnnouncement(plan: ConstructionPlan): void {
@@ -49,15 +50,14 @@ function CancellationNotice({
   useCancellationAnnouncement(plan);
 
   return (
-    <Column style={{ padding: spacing.sm }}>
+    <Column style={styles.banner}>
       <Notice tone="danger" message={formatMessage('plan.cancellation.title')}>
-        <AppText variant="detail" numberOfLines={4}>
-          {joinDetails(
-            formatOccupancy(plan),
-            formatPeriod(plan, timeZone),
-            plan.cancelReason
-          )}
-        </AppText>
+        <AppText variant="detail">{formatLimits(plan, timeZone)}</AppText>
+        {plan.cancelReason !== null && (
+          <AppText variant="label" numberOfLines={2}>
+            {plan.cancelReason}
+          </AppText>
+        )}
         <AppButton
           variant="danger"
           label={joinDetails(
@@ -96,3 +96,7 @@ export function CancellationAlert(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

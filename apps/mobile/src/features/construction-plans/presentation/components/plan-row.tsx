@@ -12,15 +12,14 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Column, ListRow, Row, StatusPill } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
-import { formatOccupancy, joinDetails } from '@/core/i18n/format-quantity';
+import { joinDetails } from '@/core/i18n/format-quantity';
 import { useLine } from '@/core/live-line/use-live-line';
 import { OutboxStatusPill } from '@/core/outbox/outbox-status-pill';
 import { useUser } from '@/core/session/use-user';
 import { spacing, type Tone } from '@/core/theme/theme';
 
-import type { PlanInput } from '../../domain/plan-input';
 import type { UnsentPlan } from '../../domain/unsent-plans';
-import { formatPeriod } from '../format-period';
+import { formatLimits } from '../format-period';
 
 const STATUS_TONES: Record<PlanStatus, Tone> = {
   draft: 'neutral',
@@ -41,13 +40,6 @@ export function PlanStatusPill({
       tone={STATUS_TONES[status]}
     />
   );
-}
-
-function formatLimits(
-  plan: Omit<PlanInput, 'status'>,
-  timeZone: string
-): string {
-  return `${formatPeriod(plan, timeZone)}\n${formatOccupancy(plan)}`;
 }
 
 interface PlanRowProps {

@@ -1,5 +1,14 @@
-import type { ConstructionPlan, PlanOverlaps } from '@railhead/contracts';
-import type { ChainageRange } from '@railhead/domain';
+import type {
+  ConstructionPlan,
+  PlanOverlaps,
+  WorkSite,
+} from '@railhead/contracts';
+import {
+  type ChainageRange,
+  MS_PER_MINUTE,
+  overlapsUnclearedSite,
+} from '@railhead/domain';
+import { unionBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -13,8 +22,9 @@ import {
 } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { formatOccupancy, joinDetails } from '@/core/i18n/format-quantity';
-import { useLine } from '@/core/live-line/use-live-line';
+import { useLine, useLiveLine } from '@/core/live-line/use-live-line';
 import { useApiQuery } from '@/core/queries/use-api-query';
+import { useNowMs } from '@/core/time/use-now-ms';
 import { LineStrip } from '@/features/diagram/presentation/components/line-strip';
 
 import { PlanRow } from '../../components/plan-row';
@@ -41,6 +51,10 @@ function OverlapList({
   zones,
 }: PlanProps & PlanOverlaps): ReactNode {
   const line = useLine();
+  const nowMs = useNowMs(MS_PER_MINUTE);
+  const unclearedSites = useLiveLine(({ workSites }) =>
+    workSites.filter((workSite) => overlapsUnclearedSite(plan, workSite, nowMs))
+  );
   const count = plans.length + zones.length;
   const summary = formatMessage('plan.overlaps.count', { count });
   return (
@@ -50,10 +64,24 @@ function OverlapList({
         line={line}
         range={getStripRange(plan)}
         plan={plan}
-        workSites={plans}
+        workSites={unionBy<ConstructionPlan | WorkSite, string>(
+          plans,
+          unclearedSites,
+          ({ id }) => id
+        )}
         zones={zones}
       />
-      <Notice tone={count === 0 ? 'primary' : 'warning'} message={summary} />
+      {unclearedSites.map((workSite) => (
+        <Notice
+          key={workSite.id}
+          tone="warning"
+          message={formatMessage('plan.overlaps.unclearedSite', {
+            unitName: workSite.unitName,
+            limits: formatOccupancy(workSite),
+          })}
+        />
+      ))}
+      <Notice tone={count === 0 ? 'neutral' : 'warning'} message={summary} />
       {zones.map((zone) => (
         <ListRow
           key={zone.id}

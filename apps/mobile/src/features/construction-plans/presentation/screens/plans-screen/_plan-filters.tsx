@@ -24,8 +24,9 @@ interface PlanFiltersProps {
 }
 
 function formatWeek(date: string): string {
-  const [monday, sunday] = getWeekDates(date);
-  return `${formatLocalDate(monday)} – ${formatLocalDate(sunday)}`;
+  return getWeekDates(date)
+    .map((day) => formatLocalDate(day, 'dayAndMonth'))
+    .join(' – ');
 }
 
 export function PlanFilters({ filter, onChange }: PlanFiltersProps): ReactNode {
