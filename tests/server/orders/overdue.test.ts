@@ -86,3 +86,16 @@ test('an alert cannot be acknowledged before it is raised', async () => {
   await scenario.dispatcher.postJson(`/orders/${order.id}/acknowledge-overdue`);
   expect((await readReceipt(scenario, order)).overdueAcknowledgedAt).toBeNull();
 });
+
+test('a server process that starts after the order was issued raises its alert', async ({
+  onTestFinished,
+}) => {
+  const scenario = await createOrderScenario(server);
+  const order = await issueTestOrder(scenario);
+  const newServer = await startTestServer({ DATABASE_URL: server.databaseUrl });
+  onTestFinished(() => newServer.stop());
+  await newServer.advanceTime(
+    server.getNowMs() + TIMEOUT_MS - newServer.getNowMs()
+  );
+  expect((await readReceipt(scenario, order)).overdueAt).not.toBeNull();
+});
