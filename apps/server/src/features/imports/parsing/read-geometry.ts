@@ -85,6 +85,8 @@ export function readGeoJson(text: string): Sheet[] {
 
 /** Reads GPX or KML into one sheet of `lat` and `lon` for each separate line. */
 export function readXml(text: string): Sheet[] {
+  // Building the DOM of an oversized GPX file takes several seconds.
+  assertRowCount(text.match(/<(trk|rte)pt\b/g)?.length ?? 0);
   const document = new DOMParser({
     errorHandler: () => {
       throw new UnreadableFileError(

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { Column, FilterChips, SearchField } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
+import { spacing } from '@/core/theme/theme';
 
 import { useAllLines, useAllUnits, useUserPages } from '../admin-queries';
 import {
@@ -42,7 +43,7 @@ export function UsersScreen(): ReactNode {
       icon={UserRound}
       query={query}
       filters={
-        <Column gap="sm">
+        <Column gap="sm" style={{ paddingBottom: spacing.sm }}>
           <SearchField
             placeholder={formatMessage('admin.user.search')}
             value={searchText}

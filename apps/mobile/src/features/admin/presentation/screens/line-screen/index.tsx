@@ -71,7 +71,7 @@ export function LineScreen({ id }: { readonly id: string }): ReactNode {
           }
           onRefresh={() => queryClient.invalidateQueries()}
         >
-          <LinePreview line={line} />
+          <LinePreview key={line.version} line={line} />
           <CoverageNotice line={line} alignmentRange={line.alignmentRange} />
           {line.active ? (
             <SetupChecklist line={line} />
