@@ -64,7 +64,7 @@ export type UserQuery = z.infer<typeof userQuerySchema>;
 export const updateProfileSchema = z.object({ name: nameSchema });
 export type UpdateProfile = z.infer<typeof updateProfileSchema>;
 
-export const phoneSchema = z
+const phoneSchema = z
   .string()
   .normalize('NFKC')
   // Phone contact apps wrap a copied number in invisible direction marks.

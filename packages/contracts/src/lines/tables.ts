@@ -63,7 +63,7 @@ export const TABLE_ROW_SCHEMAS: {
   tunnels: tunnelInputSchema,
 };
 
-export const lineTableSchema = z.enum(
+const lineTableSchema = z.enum(
   LINE_TABLES,
   'Choose alignment, stations, gradients or tunnels.'
 );
