@@ -22,7 +22,7 @@ import {
   type ScenarioContext,
 } from './scenario-context.ts';
 
-const OBSTACLE_DISTANCE_KM = 1.2;
+const OBSTACLE_DISTANCE_KM = 0.8;
 const WORK_SITE_HALF_LENGTH_M = 150;
 const HEADCOUNT = 6;
 const OVERRUN_DELAY_MS = 15 * MS_PER_SECOND;
@@ -35,12 +35,18 @@ const TUNNEL_RUN_SPEED_KMH = 100;
 /** Starts a situation on the demo line and returns what to watch for. */
 type Scenario = (context: ScenarioContext) => Promise<string>;
 
-/** A chainage that the test driver's train reaches in a few minutes. */
-function findObstacleKm(): number {
-  const startKm = getScheduledKm(TEST_DRIVER_TRAIN, Date.now());
-  for (let timeMs = Date.now(); ; timeMs += MS_PER_SECOND) {
-    const km = getScheduledKm(TEST_DRIVER_TRAIN, timeMs);
-    if (Math.abs(km - startKm) >= OBSTACLE_DISTANCE_KM) return round(km, 2);
+/** A chainage on the route of the test driver's train, and the time to reach it. */
+function locateObstacle(): { km: number; delaySeconds: number } {
+  const nowMs = Date.now();
+  const startKm = getScheduledKm(TEST_DRIVER_TRAIN, nowMs);
+  for (let delaySeconds = 0; ; delaySeconds++) {
+    const km = getScheduledKm(
+      TEST_DRIVER_TRAIN,
+      nowMs + delaySeconds * MS_PER_SECOND
+    );
+    if (Math.abs(km - startKm) >= OBSTACLE_DISTANCE_KM) {
+      return { km: round(km, 2), delaySeconds };
+    }
   }
 }
 
@@ -70,7 +76,7 @@ async function openWorkSite(
 
 export const ALARM_SCENARIOS: Record<AlarmKind, Scenario> = {
   zone_entry: async ({ dispatcher, cleanup }) => {
-    const km = findObstacleKm();
+    const { km, delaySeconds } = locateObstacle();
     const { id } = await dispatcher.postJson<Hazard>('/hazards', {
       id: randomUUID(),
       km,
@@ -79,13 +85,13 @@ export const ALARM_SCENARIOS: Record<AlarmKind, Scenario> = {
       description: 'Broken rail, reported by radio',
     });
     cleanup.defer(() => dispatcher.postJson(`/hazards/${id}/close`));
-    return `${TEST_DRIVER_TRAIN.code} enters a zone at ${formatChainage(km)} in about 2 minutes. Watch as the driver or the dispatcher.`;
+    return `${TEST_DRIVER_TRAIN.code} enters a zone at ${formatChainage(km)} within ${delaySeconds} seconds. Watch as the driver or the dispatcher.`;
   },
 
   work_site_entry: async (context) => {
-    const km = findObstacleKm();
+    const { km, delaySeconds } = locateObstacle();
     await openWorkSite(context, km, MS_PER_HOUR);
-    return `${TEST_DRIVER_TRAIN.code} reaches a crew at ${formatChainage(km)} in about 2 minutes. Watch as the driver, the unit or the dispatcher.`;
+    return `${TEST_DRIVER_TRAIN.code} reaches a crew at ${formatChainage(km)} within ${delaySeconds} seconds. Watch as the driver, the unit or the dispatcher.`;
   },
 
   work_site_overrun: async (context) => {
@@ -94,9 +100,9 @@ export const ALARM_SCENARIOS: Record<AlarmKind, Scenario> = {
   },
 
   train_proximity: async (context) => {
-    const km = findObstacleKm();
+    const { km, delaySeconds } = locateObstacle();
     await driveScenarioTrain(context, () => km);
-    return `${TEST_DRIVER_TRAIN.code} closes on ${SCENARIO_TRAIN.code}, which stands at ${formatChainage(km)}. Watch as the driver or the dispatcher.`;
+    return `${TEST_DRIVER_TRAIN.code} closes on ${SCENARIO_TRAIN.code}, which stands at ${formatChainage(km)}, within ${delaySeconds} seconds. Watch as the driver or the dispatcher.`;
   },
 
   tunnel_overdue: async (context) => {
