@@ -30,25 +30,6 @@ async function getWorkSite(
   return workSite;
 }
 
-function assertReportAllowed(
-  workSite: WorkSite,
-  actor: LineActor,
-  { reason }: HeadcountReport
-): void {
-  if (actor.role === 'dispatcher' && !reason) {
-    throw new InvalidFieldError(
-      'reason',
-      'Give a reason, such as who reported this by radio.'
-    );
-  }
-  if (workSite.endedAt) {
-    throw new InvalidStateError(
-      'work_site_ended',
-      'This work site has already ended.'
-    );
-  }
-}
-
 async function recordReport(
   transaction: LineTransaction,
   id: string,
@@ -59,6 +40,46 @@ async function recordReport(
     { id }
   );
   await recordPlanChange(transaction, plan, change);
+}
+
+function assertUnitCanCheckIn(
+  workSite: WorkSite,
+  headcount: number,
+  nowMs: number
+): void {
+  if (workSite.cancelledAt && !isWorkSiteActive(workSite, nowMs)) {
+    throw new InvalidStateError(
+      'plan_cancelled',
+      'This plan is cancelled. Do not enter the line.'
+    );
+  }
+  const checkedInHeadcount = getCheckedInHeadcount(workSite);
+  if (headcount < checkedInHeadcount) {
+    throw new InvalidFieldError(
+      'headcount',
+      `${checkedInHeadcount} checked in. Only the dispatcher can lower the headcount.`
+    );
+  }
+}
+
+function assertCanClear(
+  workSite: WorkSite,
+  headcount: number,
+  nowMs: number
+): void {
+  if (!isWorkSiteActive(workSite, nowMs)) {
+    throw new InvalidStateError(
+      'work_site_not_started',
+      'This work has not started. To call it off, the dispatcher cancels the plan.'
+    );
+  }
+  const checkedInHeadcount = getCheckedInHeadcount(workSite);
+  if (headcount !== checkedInHeadcount) {
+    throw new InvalidFieldError(
+      'headcount',
+      `${checkedInHeadcount} checked in, but ${headcount} counted off the line. Count again, and call the dispatcher if the numbers still differ.`
+    );
+  }
 }
 
 @Injectable()
@@ -78,42 +99,22 @@ export class WorkSitesService {
     id: string,
     report: HeadcountReport
   ): Promise<WorkSite> {
-    const { actor } = request;
-    return this.writeRunner.runLineWrite(
+    return this.runReport(
       request,
-      actor.lineId,
-      async (transaction) => {
-        const { manager, now, nowMs } = transaction;
-        const workSite = await getWorkSite(manager, actor, id);
-        assertReportAllowed(workSite, actor, report);
-        const checkedInHeadcount = getCheckedInHeadcount(workSite);
-        if (report.headcount === checkedInHeadcount) return workSite;
-
-        const isUnit = actor.role === 'unit';
-        if (
-          isUnit &&
-          workSite.cancelledAt &&
-          !isWorkSiteActive(workSite, nowMs)
-        ) {
-          throw new InvalidStateError(
-            'plan_cancelled',
-            'This plan is cancelled. Do not enter the line.'
-          );
+      { ...report, id },
+      async (transaction, workSite) => {
+        if (report.headcount === getCheckedInHeadcount(workSite))
+          return workSite;
+        if (request.actor.role === 'unit') {
+          assertUnitCanCheckIn(workSite, report.headcount, transaction.nowMs);
         }
-        if (isUnit && report.headcount < checkedInHeadcount) {
-          throw new InvalidFieldError(
-            'headcount',
-            `${checkedInHeadcount} checked in. Only the dispatcher can lower the headcount.`
-          );
-        }
-
         const action = workSite.checkedInAt
           ? 'headcount_changed'
           : 'checked_in';
         await recordReport(transaction, id, { ...report, action });
         return updateWorkSite(transaction, workSite, {
           headcount: report.headcount,
-          checkedInAt: workSite.checkedInAt ?? now,
+          checkedInAt: workSite.checkedInAt ?? transaction.now,
         });
       }
     );
@@ -124,30 +125,46 @@ export class WorkSitesService {
     id: string,
     report: HeadcountReport
   ): Promise<WorkSite> {
+    return this.runReport(
+      request,
+      { ...report, id },
+      async (transaction, workSite) => {
+        assertCanClear(workSite, report.headcount, transaction.nowMs);
+        await recordReport(transaction, id, { ...report, action: 'cleared' });
+        return updateWorkSite(transaction, workSite, {
+          endedAt: transaction.now,
+        });
+      }
+    );
+  }
+
+  private runReport(
+    request: LineWriteRequest,
+    { id, reason }: HeadcountReport & { readonly id: string },
+    applyReport: (
+      transaction: LineTransaction,
+      workSite: WorkSite
+    ) => Promise<WorkSite>
+  ): Promise<WorkSite> {
     const { actor } = request;
     return this.writeRunner.runLineWrite(
       request,
       actor.lineId,
       async (transaction) => {
-        const { manager, now, nowMs } = transaction;
-        const workSite = await getWorkSite(manager, actor, id);
-        assertReportAllowed(workSite, actor, report);
-        if (!isWorkSiteActive(workSite, nowMs)) {
+        const workSite = await getWorkSite(transaction.manager, actor, id);
+        if (workSite.endedAt) {
           throw new InvalidStateError(
-            'work_site_not_started',
-            'This work has not started. To call it off, the dispatcher cancels the plan.'
+            'work_site_ended',
+            'This work site has already ended.'
           );
         }
-        const checkedInHeadcount = getCheckedInHeadcount(workSite);
-        if (report.headcount !== checkedInHeadcount) {
+        if (actor.role === 'dispatcher' && !reason) {
           throw new InvalidFieldError(
-            'headcount',
-            `${checkedInHeadcount} checked in, but ${report.headcount} counted off the line. Count again, and call the dispatcher if the numbers still differ.`
+            'reason',
+            'Give a reason, such as who reported this by radio.'
           );
         }
-
-        await recordReport(transaction, id, { ...report, action: 'cleared' });
-        return updateWorkSite(transaction, workSite, { endedAt: now });
+        return applyReport(transaction, workSite);
       }
     );
   }
