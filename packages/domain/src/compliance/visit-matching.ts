@@ -8,7 +8,7 @@ export const MAX_LATE_RUNNING_MS = 12 * MS_PER_HOUR;
 /** A trip takes over a station from the one before it this long before it is due. */
 const TAKEOVER_LEAD_MS = 15 * MS_PER_MINUTE;
 
-export interface MatchContext {
+interface MatchContext {
   /** Every trip of the train around the date, in order of departure. */
   readonly trips: readonly Trip[];
   readonly getVisits: (stationKm: number) => readonly StationVisit[];

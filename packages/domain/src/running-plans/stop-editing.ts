@@ -19,7 +19,7 @@ import {
 import type { StationLocation } from './stop-validation.ts';
 
 /** A new return trip departs this long after the outward trip ends. */
-export const TURNAROUND_MS = 15 * MS_PER_MINUTE;
+const TURNAROUND_MS = 15 * MS_PER_MINUTE;
 
 interface TripSchedule<Stop extends RunningStop> {
   readonly date: string;

@@ -34,7 +34,7 @@ export interface StopError extends RowError {
   readonly rowIndex: number;
 }
 
-export type StopValidationResult =
+type StopValidationResult =
   | { readonly ok: true; readonly stops: LocatedStop[] }
   | { readonly ok: false; readonly error: StopError };
 

@@ -33,6 +33,7 @@ interface TrainSectionProps {
 
 function TrainSection({ summary, date }: TrainSectionProps): ReactNode {
   const { deviations, pendingCount } = summary;
+  const punctualTone = summary.onTimeCount > 0 ? 'primary' : 'neutral';
   return (
     <>
       <ListRow
@@ -49,7 +50,7 @@ function TrainSection({ summary, date }: TrainSectionProps): ReactNode {
         )}
         status={
           <StatusPill
-            tone={deviations.length > 0 ? 'warning' : 'primary'}
+            tone={deviations.length > 0 ? 'warning' : punctualTone}
             label={formatMessage('compliance.deviationCount', {
               count: deviations.length,
             })}

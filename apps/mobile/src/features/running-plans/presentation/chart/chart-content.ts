@@ -25,5 +25,7 @@ export interface ChartContent {
   readonly trajectories: readonly TrainTrajectory[];
   readonly planOccupancies: readonly PlanOccupancy[];
   readonly zones: readonly TimedOccupancy[];
+  /** False on the chart of a single train. */
+  readonly showsTrainCodes: boolean;
   readonly markers: readonly ChartMarker[];
 }

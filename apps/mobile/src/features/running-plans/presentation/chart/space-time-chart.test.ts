@@ -40,6 +40,7 @@ const CONTENT = {
   planOccupancies: [],
   zones: [],
   markers: [],
+  showsTrainCodes: true,
 };
 const SCALES = createScales(
   {

@@ -11,7 +11,7 @@ import { formatCellTimes, formatEarlierStart } from '../format-trip';
 import { createDayDocument, type PrintedDay } from './day-document';
 
 const TRIP_COUNT_PER_TABLE = 7;
-const STYLES = `section { break-inside: avoid; }
+const STYLES = `section + section { break-inside: avoid; }
 table { table-layout: fixed; font-size: 8.5pt; }
 th:first-child { width: 32mm; }
 td { white-space: pre-line; }

@@ -97,6 +97,7 @@ export function ComplianceChart({
         trips,
         zones,
         planOccupancies,
+        showsTrainCodes: false,
         trajectories: [compliance],
         markers: compliance.deviations.map(toDeviationMarker),
       }}

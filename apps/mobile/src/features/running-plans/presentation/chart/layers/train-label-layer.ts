@@ -96,6 +96,7 @@ export function drawTrainLabels({
   scales,
   theme,
 }: LayerInput): TextShape[] {
+  if (!content.showsTrainCodes) return [];
   const plannedTrainIds = new Set(
     content.trips.map(({ plan }) => plan.trainId)
   );

@@ -87,6 +87,7 @@ export function DiagramView({
       trips,
       zones,
       trajectories,
+      showsTrainCodes: true,
       planOccupancies: occupancies.data ?? [],
       markers: (conflicts.data ?? []).map((conflict) =>
         toConflictMarker(conflict, line.timeZone)

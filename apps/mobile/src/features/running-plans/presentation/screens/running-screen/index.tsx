@@ -23,8 +23,9 @@ import { NewTripButton, TripsView } from './_trips-view';
 import { ViewFrame } from './_view-frame';
 
 /** From this width the controls fit beside the title, which leaves the height to the view. */
-const MIN_WIDE_HEADER_WIDTH_PX = 780;
-const HEADER_CONTROLS_WIDTH_PX = 540;
+const MIN_WIDE_HEADER_WIDTH_PX = 800;
+const HEADER_CONTROLS_WIDTH_PX = 570;
+const HEADER_VIEW_CONTROL_WIDTH_PX = 305;
 
 const viewSchema = z.enum(['trips', 'diagram', 'timetable']);
 
@@ -55,7 +56,7 @@ export function RunningScreen(): ReactNode {
       <Column fill={hasWideHeader}>
         <DateStepper date={date} onChange={setDate} />
       </Column>
-      <Column fill={hasWideHeader}>
+      <Column style={hasWideHeader && styles.headerViewControl}>
         <SegmentedControl
           label={formatMessage('running.view')}
           options={viewSchema.options.map((value) => ({
@@ -121,5 +122,6 @@ const styles = StyleSheet.create({
     width: HEADER_CONTROLS_WIDTH_PX,
     marginRight: spacing.sm,
   },
+  headerViewControl: { width: HEADER_VIEW_CONTROL_WIDTH_PX },
   emptyContent: { flexGrow: 1 },
 });
