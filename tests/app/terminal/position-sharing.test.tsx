@@ -81,6 +81,19 @@ test('fixes recorded offline are sent after a restart', async () => {
   await waitForStoredFixes(terminal, 3);
 });
 
+test('fixes recorded offline are sent after the driver has left the train', async () => {
+  const terminal = await launchTerminal(server);
+  terminal.goOffline();
+  await screen.findByText('Offline');
+  await terminal.emitReading(5);
+  await terminal.advanceTime(1000);
+  await server.admin.patchJson(`/trains/${terminal.train.id}`, {
+    driverUserId: null,
+  });
+  await terminal.goOnline();
+  await waitForStoredFixes(terminal, 1);
+});
+
 test('eight hours of backlog do not delay the live position', async () => {
   const terminal = await launchTerminal(server);
   terminal.goOffline();

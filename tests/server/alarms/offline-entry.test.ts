@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { holdLineLock } from '../../support/line-lock.ts';
 import { listOpenAlarms } from '../../support/test-alarms.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -71,6 +72,24 @@ describe('a train that entered offline and backed out', () => {
     const readings = await recordOutage(terminal, CHAINAGES_KM);
     await reconnectTerminal(terminal, readings);
     await reconnectTerminal(terminal, readings);
+    expect(await listOpenAlarms(dispatcher)).toHaveLength(1);
+  });
+
+  test('raises one alarm when the current fix overtakes its backlog', async () => {
+    const { dispatcher, terminal } = await createZonedLine(server);
+    const readings = await recordOutage(terminal, CHAINAGES_KM);
+    const releaseLock = await holdLineLock(server, terminal.train.lineId);
+    const requests = [
+      terminal.sendFix(9.6),
+      // Once its one late fix is stored, the rest of this backlog awaits the lock.
+      terminal.uploadBacklog([
+        terminal.createReading(9.6, -60),
+        ...readings.slice(0, -1),
+      ]),
+    ];
+    await expect.poll(() => terminal.listFixes()).toHaveLength(2);
+    await releaseLock();
+    await Promise.all(requests);
     expect(await listOpenAlarms(dispatcher)).toHaveLength(1);
   });
 

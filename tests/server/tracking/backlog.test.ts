@@ -1,6 +1,6 @@
-import { Client } from 'pg';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
+import { holdLineLock } from '../../support/line-lock.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createTrackedLine } from './tracked-line.ts';
 
@@ -57,17 +57,11 @@ test('the speed of late fixes continues across requests', async () => {
 test('late fixes are stored while another write holds the line lock', async () => {
   const { line, terminal } = await createTrackedLine(server);
   await terminal.sendFix(20);
-  const client = new Client(server.databaseUrl);
-  await client.connect();
-  onTestFinished(() => client.end());
-  await client.query('BEGIN');
-  await client.query('SELECT FROM line_state WHERE line_id = $1 FOR UPDATE', [
-    line.id,
-  ]);
+  const releaseLock = await holdLineLock(server, line.id);
 
   const upload = terminal.uploadBacklog(createBacklog(terminal, 3));
   await expect.poll(() => terminal.listFixes()).toHaveLength(4);
-  await client.query('ROLLBACK');
+  await releaseLock();
   await upload;
 });
 

@@ -27,6 +27,10 @@ function TerminalProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (trainId) return store.getState().startSharing(trainId);
   }, [store, trainId]);
+  useEffect(
+    () => store.getState().startFormerTrainUploads(trainId),
+    [store, trainId]
+  );
 
   return (
     <TerminalStoreProvider value={store}>{children}</TerminalStoreProvider>

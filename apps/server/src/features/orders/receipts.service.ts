@@ -14,6 +14,7 @@ import { getLineRoom, getRoleRoom } from '../../core/realtime/rooms.ts';
 import type { LineWriteRequest } from '../../core/writes/write-request.ts';
 import { WriteRunner } from '../../core/writes/write-runner.ts';
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
+import { getAssignmentEndMs } from '../trains/driver-assignments.ts';
 import { TrainEntity } from '../trains/train.entities.ts';
 import { getLineOrder } from './load-orders.ts';
 import { OrderReceiptEntity } from './order.entities.ts';
@@ -68,24 +69,27 @@ export class ReceiptsService {
       request,
       lineId,
       async (transaction) => {
-        const train = await transaction.manager.findOneBy(TrainEntity, {
-          lineId,
-          driverUserId,
-        });
-        if (!train || (report.trainId && report.trainId !== train.id)) {
+        const { manager, now } = transaction;
+        const ownTrain = await manager.findOneBy(TrainEntity, { driverUserId });
+        const { trainId = ownTrain?.id, occurredAt = now } = report;
+        const assignmentEndMs = trainId
+          ? await getAssignmentEndMs(manager, trainId, driverUserId)
+          : -Infinity;
+        if (Date.parse(occurredAt) >= assignmentEndMs) {
           throw new ForbiddenError('You are not the driver of this train.');
         }
         const order = await getLineOrder(transaction, report.orderId);
         const current = order.receipts.find(
-          ({ trainId }) => trainId === train.id
+          (receipt) => receipt.trainId === trainId
         );
-        if (!current) throw new NotFoundError('order');
+        if (!current || Date.parse(order.issuedAt) >= assignmentEndMs)
+          throw new NotFoundError('order');
 
         const progress = advanceReceipt(current, {
           status: report.status,
-          occurredAt: report.occurredAt ?? transaction.now,
+          occurredAt,
           issuedAt: order.issuedAt,
-          receivedAt: transaction.now,
+          receivedAt: now,
         });
         if (!progress) return current;
 

@@ -4,10 +4,12 @@ import { Mutex, partition } from 'es-toolkit';
 import { EntityManager } from 'typeorm';
 
 import type { LineActor } from '../../core/access/actor.ts';
-import { TrainEntity, TrainStateEntity } from '../trains/train.entities.ts';
+import { getAssignmentEndMs } from '../trains/driver-assignments.ts';
+import { TrainStateEntity } from '../trains/train.entities.ts';
 import { isLateFix } from './fix-batch.ts';
 import {
   FixIngestService,
+  type FixSubmission,
   IngestOverloadError,
   WrongTrainError,
 } from './fix-ingest.service.ts';
@@ -56,31 +58,48 @@ export class BacklogService {
     actor: LineActor,
     { trainId, fixes }: FixBacklog
   ): Promise<number> {
-    const { manager } = this;
-    const isDriver = await manager.existsBy(TrainEntity, {
-      id: trainId,
-      driverUserId: actor.id,
-    });
-    if (!isDriver) throw new WrongTrainError();
+    const endMs = await getAssignmentEndMs(this.manager, trainId, actor.id);
+    const readings = fixes
+      .filter(({ time }) => Date.parse(time) < endMs)
+      .sort((a, b) => Date.parse(a.time) - Date.parse(b.time));
+    const submission = { actor, trainId, readings };
+    if (endMs === Infinity) return this.storeDriverFixes(submission);
 
-    // A fix that is late now stays late, so this read needs no lock.
-    const state = await manager.findOneBy(TrainStateEntity, { trainId });
-    const [lateReadings, newReadings] = partition(
-      fixes.toSorted((a, b) => Date.parse(a.time) - Date.parse(b.time)),
+    if (readings.length === 0) throw new WrongTrainError();
+    // A former driver completes the history, but no longer moves the train.
+    return this.lateFixes.storeLateFixes(submission);
+  }
+
+  private async storeDriverFixes(submission: FixSubmission): Promise<number> {
+    const [late, live] = await this.splitLateFixes(submission);
+    const lateCount = await this.lateFixes.storeLateFixes(late);
+    const newestReading = live.readings.at(-1);
+    if (!newestReading) return lateCount;
+
+    const outcomes = await this.ingest.ingestFixes(live);
+    // A `fix` event that committed meanwhile made these fixes late too.
+    const state = await this.findTrainState(submission.trainId);
+    if (state?.position && state.position.time > newestReading.time)
+      await this.lateFixes.storeLateFixes(live);
+    return lateCount + outcomes.filter(({ accepted }) => accepted).length;
+  }
+
+  /** A fix that is late now stays late, so this read needs no lock. */
+  private async splitLateFixes(
+    submission: FixSubmission
+  ): Promise<[late: FixSubmission, live: FixSubmission]> {
+    const state = await this.findTrainState(submission.trainId);
+    const [lateReadings, liveReadings] = partition(
+      submission.readings,
       (reading) => state !== null && isLateFix(state, reading)
     );
+    return [
+      { ...submission, readings: lateReadings },
+      { ...submission, readings: liveReadings },
+    ];
+  }
 
-    const lateCount = await this.lateFixes.storeLateFixes({
-      actor,
-      trainId,
-      readings: lateReadings,
-    });
-    if (newReadings.length === 0) return lateCount;
-    const outcomes = await this.ingest.ingestFixes({
-      actor,
-      trainId,
-      readings: newReadings,
-    });
-    return lateCount + outcomes.filter(({ accepted }) => accepted).length;
+  private findTrainState(trainId: string): Promise<TrainStateEntity | null> {
+    return this.manager.findOneBy(TrainStateEntity, { trainId });
   }
 }

@@ -7,6 +7,7 @@ import type {
   WriteTransaction,
 } from '../../core/writes/write-transaction.ts';
 import { UserChangeHooks } from '../accounts/user-change-hooks.ts';
+import { recordDriverRelease } from './driver-assignments.ts';
 import { publishTrain } from './publish-train.ts';
 import { TrainEntity } from './train.entities.ts';
 
@@ -16,6 +17,7 @@ async function releaseDriver(
 ): Promise<void> {
   const { id, code, driverUserId, driverName } = train;
   await transaction.manager.update(TrainEntity, { id }, { driverUserId: null });
+  await recordDriverRelease(transaction, train);
   await transaction.recordAudit({
     action: 'train.updated',
     subjectId: id,

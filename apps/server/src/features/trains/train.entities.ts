@@ -33,6 +33,14 @@ export class TrainEntity implements Train {
   @Column('boolean') active: boolean;
 }
 
+/** When a user last stopped being the driver of a train. */
+@Entity('former_driver')
+export class FormerDriverEntity {
+  @PrimaryColumn('uuid') trainId: string;
+  @PrimaryColumn('uuid') userId: string;
+  @InstantColumn() releasedAt: string;
+}
+
 /** What the fixes of a train have established so far. */
 @Entity('train_state')
 export class TrainStateEntity {

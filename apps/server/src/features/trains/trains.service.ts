@@ -20,6 +20,7 @@ import { NotFoundError } from '../../core/errors/request-error.ts';
 import type { WriteRequest } from '../../core/writes/write-request.ts';
 import { WriteRunner } from '../../core/writes/write-runner.ts';
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
+import { recordDriverRelease } from './driver-assignments.ts';
 import { publishTrain } from './publish-train.ts';
 import { TrainEntity } from './train.entities.ts';
 import { assertTrainValid } from './train-checks.ts';
@@ -57,6 +58,8 @@ async function applyTrainUpdate(
   const changes = { code, active, driverUserId: active ? driverUserId : null };
   await assertTrainValid(manager, { ...previous, ...changes });
   await manager.update(TrainEntity, { id }, changes);
+  if (changes.driverUserId !== previous.driverUserId)
+    await recordDriverRelease(transaction, previous);
 
   const train = await getTrain(manager, lineId, id);
   await transaction.recordAudit({

@@ -1,5 +1,6 @@
 import { fixReadingSchema } from '@railhead/contracts';
 import type { FixReading } from '@railhead/domain';
+import { uniq } from 'es-toolkit/array';
 import { Mutex } from 'es-toolkit/promise';
 
 import type { KeyValueStorage } from '@/core/adapters/storage';
@@ -8,6 +9,7 @@ import type { KeyValueStorage } from '@/core/adapters/storage';
 export const CHUNK_READING_COUNT = 120;
 /** 33 hours at 1 Hz, which leaves room for partial chunks within 24 hours. */
 export const MAX_CHUNK_COUNT = 1000;
+const KEY_PREFIX = 'fixes:';
 
 interface FixChunk {
   readonly index: number;
@@ -23,6 +25,15 @@ function parseReadings(text: string): FixReading[] {
       return [];
     }
   });
+}
+
+export async function listBufferedTrainIds(
+  storage: KeyValueStorage
+): Promise<string[]> {
+  const keys = await storage.listKeys(KEY_PREFIX);
+  return uniq(
+    keys.map((key) => key.slice(KEY_PREFIX.length, key.lastIndexOf(':')))
+  );
 }
 
 /**
@@ -44,7 +55,7 @@ export class FixBuffer {
     private readonly storage: KeyValueStorage,
     trainId: string
   ) {
-    this.keyPrefix = `fixes:${trainId}:`;
+    this.keyPrefix = `${KEY_PREFIX}${trainId}:`;
   }
 
   /** Resolves when `reading` is on disk. A full buffer drops its oldest chunk. */

@@ -2,15 +2,11 @@ import type { FixReading } from '@railhead/domain';
 
 import type { Clock, Unsubscribe } from '@/core/adapters/system';
 
-import type { FixBuffer } from './fix-buffer';
-import type { FixRepository } from './fix-repository';
+import { type BufferUpload, uploadBuffer } from './upload-buffer';
 
 const RETRY_INTERVAL_MS = 10_000;
 
-interface FixUploaderOptions {
-  readonly trainId: string;
-  readonly repository: FixRepository;
-  readonly buffer: FixBuffer;
+interface FixUploaderOptions extends BufferUpload {
   readonly clock: Clock;
   /** Reports whether the newest use of `buffer` failed. */
   readonly onStorageResult: (hasFailed: boolean) => void;
@@ -70,26 +66,14 @@ export class FixUploader {
   }
 
   private async uploadChunks(): Promise<void> {
-    const { repository, buffer, trainId } = this.options;
-
     // With the newest fix first, the backlog does not replay as live movement.
-    const newestReading = await buffer.readNewestReading();
+    const newestReading = await this.options.buffer.readNewestReading();
     const isServerBehind =
       newestReading && newestReading.time > this.newestAcknowledgedTime;
     if (isServerBehind && !(await this.sendCurrentReading(newestReading)))
       return;
 
-    while (!this.isStopped) {
-      const chunk = await buffer.readOldestChunk();
-      if (!chunk) return;
-      const result = await repository.uploadBacklog({
-        trainId,
-        fixes: chunk.readings,
-      });
-      // After a stop, the next uploader of this train owns the files.
-      if (result.isErr() || this.isStopped) return;
-      await buffer.deleteChunk(chunk);
-    }
+    await uploadBuffer(this.options, () => this.isStopped);
   }
 
   private async reportStorageResult(operation: Promise<void>): Promise<void> {

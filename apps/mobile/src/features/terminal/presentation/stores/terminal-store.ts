@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/core/adapters/system';
 
+import { startFormerTrainUploads } from '../../domain/former-train-uploads';
 import type { FixRepository } from '../../domain/fix-repository';
 import {
   type SharingDependencies,
@@ -13,6 +14,8 @@ import {
 export interface TerminalStore extends SharingState {
   /** Shares the position of the device as that of `trainId`. */
   startSharing(trainId: string): Unsubscribe;
+  /** Sends the fixes that a change of train left on the device. */
+  startFormerTrainUploads(ownTrainId: string | undefined): Unsubscribe;
   retryLocation(): void;
 }
 
@@ -50,6 +53,14 @@ export function createTerminalStore(
         setState(IDLE_STATE);
       };
     },
+
+    startFormerTrainUploads: (ownTrainId) =>
+      startFormerTrainUploads({
+        ...dependencies,
+        repository,
+        ownTrainId,
+        onStorageFailure: () => setState({ hasStorageFailure: true }),
+      }),
 
     retryLocation: () => void session?.watcher.checkAccess(),
   }));
