@@ -32,6 +32,25 @@ test("a unit cannot read another unit's plan, order or work site", async () => {
   expect((await otherCrew.getJson('/plans')).items).toEqual([]);
 });
 
+test("a unit's snapshot omits the work sites of other units", async () => {
+  const testLine = await createTestLineWithCrew(server);
+  await approveTestPlan(testLine);
+  const otherCrew = await createTestCrew(server, testLine.line);
+  const snapshot = await otherCrew.getJson(
+    `/lines/${testLine.line.id}/snapshot`
+  );
+  expect(snapshot.workSites).toEqual([]);
+});
+
+test('a unit receives only the changes of its own work sites', async () => {
+  const testLine = await createTestLineWithCrew(server);
+  const crew = await createTestCrew(server, testLine.line);
+  const events = recordEvents(await crew.connectSocket(), 'work-site:changed');
+  await approveTestPlan(testLine);
+  const { id } = await approveTestPlan({ ...testLine, crew });
+  await expect.poll(() => events).toMatchObject([{ workSite: { id } }]);
+});
+
 test("a unit cannot change another unit's plan", async () => {
   const { line, crew } = await createTestLineWithCrew(server);
   const { id } = await submitTestPlan(crew, { status: 'draft' });

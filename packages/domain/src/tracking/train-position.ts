@@ -14,6 +14,7 @@ export interface TrainPosition {
   readonly speedKmh: number | null;
   readonly direction: Direction | null;
   readonly gradient: number | null;
+  /** Also true for a train that fell silent at a portal, whose `tunnel` is null. */
   readonly inTunnel: boolean;
   /** The tunnel that contains the newest fix. */
   readonly tunnel: ChainageRange | null;

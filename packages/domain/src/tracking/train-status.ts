@@ -59,6 +59,17 @@ export function resolveTrainStatus(
   return { kind: ageMs > STALE_TIMEOUT_MS ? 'stale' : 'live' };
 }
 
+/** Marks a train that fell silent at a portal `inTunnel`, and removes its live values. */
+export function resolveCurrentPosition(
+  position: TrainPosition,
+  tunnels: readonly ChainageRange[],
+  nowMs: number
+): TrainPosition {
+  const { kind } = resolveTrainStatus(position, tunnels, nowMs);
+  if (kind !== 'tunnel') return position;
+  return { ...position, inTunnel: true, speedKmh: null, gradient: null };
+}
+
 /** The nearest station ahead in the direction of the train. */
 export function findNextStation<Station extends { readonly km: number }>(
   { km, direction }: Pick<TrainPosition, 'km' | 'direction'>,

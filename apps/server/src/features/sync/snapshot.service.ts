@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Snapshot, WorkSite } from '@railhead/contracts';
-import { toIsoInstant } from '@railhead/domain';
+import { resolveCurrentPosition, toIsoInstant } from '@railhead/domain';
 import { DataSource } from 'typeorm';
 
 import type { Actor } from '../../core/access/actor.ts';
@@ -17,17 +17,18 @@ import {
 import { listOpenWorkSites } from '../work-sites/work-site-queries.ts';
 import { listActiveZones } from '../zones/zone-queries.ts';
 
+function canSeeWorkSite(actor: Actor, workSite: WorkSite): boolean {
+  return actor.role !== 'unit' || workSite.unitId === actor.unitId;
+}
+
 /** A unit sees trains only while it has a crew checked in. */
 function canSeePositions(
   actor: Actor,
-  workSites: readonly WorkSite[]
+  visibleSites: readonly WorkSite[]
 ): boolean {
   return (
     actor.role !== 'unit' ||
-    workSites.some(
-      ({ unitId, checkedInAt }) =>
-        unitId === actor.unitId && checkedInAt !== null
-    )
+    visibleSites.some(({ checkedInAt }) => checkedInAt !== null)
   );
 }
 
@@ -46,14 +47,20 @@ export class SnapshotService {
       const { revision } = await manager.findOneByOrFail(LineStateEntity, {
         lineId,
       });
-      const workSites = await listOpenWorkSites(manager, lineId);
+      const workSites = (await listOpenWorkSites(manager, lineId)).filter(
+        (workSite) => canSeeWorkSite(actor, workSite)
+      );
+      const positions = canSeePositions(actor, workSites)
+        ? await listPositions(manager, lineId)
+        : [];
+      const nowMs = this.clock.getNowMs();
       return {
         revision,
         lineVersion: line.version,
         trains: await listTrains(manager, lineId),
-        positions: canSeePositions(actor, workSites)
-          ? await listPositions(manager, lineId)
-          : [],
+        positions: positions.map((position) =>
+          resolveCurrentPosition(position, line.tunnels, nowMs)
+        ),
         fixRejections:
           actor.role === 'dispatcher'
             ? await listFixRejections(manager, lineId)

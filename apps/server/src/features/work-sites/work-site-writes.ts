@@ -1,6 +1,6 @@
 import type { ConstructionPlan, WorkSite } from '@railhead/contracts';
 
-import { getLineRoom } from '../../core/realtime/rooms.ts';
+import { getRoleRoom, getUnitRoom } from '../../core/realtime/rooms.ts';
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
 import { WorkSiteEntity } from './work-site.entity.ts';
 import { toWorkSite } from './work-site-queries.ts';
@@ -14,7 +14,13 @@ function publishWorkSite(
   transaction: LineTransaction,
   workSite: WorkSite
 ): void {
-  const rooms = [getLineRoom(workSite.lineId)];
+  const { lineId, unitId } = workSite;
+  const rooms = [
+    getRoleRoom(lineId, 'dispatcher'),
+    getRoleRoom(lineId, 'driver'),
+    getRoleRoom(lineId, 'inspector'),
+    getUnitRoom(lineId, unitId),
+  ];
   transaction.publishEvent(rooms, 'work-site:changed', { workSite });
 }
 
