@@ -4,7 +4,11 @@ import {
   intersectsTrack,
 } from '../common/index.ts';
 import type { ProtectedArea } from './line-occupancy.ts';
-import { joinRanges, measureGapM } from './range-distance.ts';
+import {
+  joinConnectedTunnels,
+  joinRanges,
+  measureGapM,
+} from './range-distance.ts';
 import type { TrainFormation, TrainOccupancy } from './train-occupancy.ts';
 
 const REARM_DISTANCE_M = 50;
@@ -41,9 +45,9 @@ export function isClearOfArea(
   tunnels: readonly ChainageRange[]
 ): boolean {
   if (!isEntryProhibited(train, area)) return true;
-  const affectedTunnels = tunnels.filter((tunnel) =>
-    intersectsRange(tunnel, area)
-  );
+  const affectedTunnels = tunnels
+    .filter((tunnel) => intersectsRange(tunnel, area))
+    .map((tunnel) => joinConnectedTunnels(tunnel, tunnels));
   return [area, ...affectedTunnels].every(
     (range) => measureGapM(train, range) >= REARM_DISTANCE_M
   );

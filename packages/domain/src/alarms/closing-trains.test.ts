@@ -72,6 +72,12 @@ describe('a stale train', () => {
     ).toBe('alarm');
   });
 
+  test('that follows another stale train at its speed is only a warning', () => {
+    expect(findLevel(createTrain(5, 40), createTrain(5.4, 40), records)).toBe(
+      'warning'
+    );
+  });
+
   test('extends forward at its last speed for the warning', () => {
     expect(
       findLevel(createTrain(5, 60), createTrain(8.9, 0, LIVE), records)

@@ -3,7 +3,7 @@ import {
   intersectsTrack,
   measureOffsetM,
 } from '../common/index.ts';
-import { KMH_PER_M_PER_SECOND } from '../tracking/index.ts';
+import { KMH_PER_M_PER_SECOND, STALE_TIMEOUT_MS } from '../tracking/index.ts';
 import { measureGapM, WARNING_DISTANCE_M } from './range-distance.ts';
 import type { TrainOccupancy } from './train-occupancy.ts';
 
@@ -40,12 +40,22 @@ function getWarningDistanceM(closingSpeedKmh: number): number {
   );
 }
 
-/** A stale or overdue train may have stopped, so it never counts as moving away. */
-function getApproachSpeedKmh(train: TrainOccupancy, sign: 1 | -1): number {
+/** Two trains that became stale together are compared as they were last seen. */
+function mayHaveStopped(train: TrainOccupancy, other: TrainOccupancy): boolean {
+  if (train.status !== 'stale') return train.status === 'overdue_in_tunnel';
+  const lagMs =
+    Date.parse(other.position.time) - Date.parse(train.position.time);
+  return other.status !== 'stale' || lagMs > STALE_TIMEOUT_MS;
+}
+
+/** A train that may have stopped never counts as moving away from `other`. */
+function getApproachSpeedKmh(
+  train: TrainOccupancy,
+  other: TrainOccupancy,
+  sign: 1 | -1
+): number {
   const speedKmh = sign * train.position.velocityKmh;
-  const isObstacle =
-    train.status === 'stale' || train.status === 'overdue_in_tunnel';
-  return isObstacle ? Math.max(0, speedKmh) : speedKmh;
+  return mayHaveStopped(train, other) ? Math.max(0, speedKmh) : speedKmh;
 }
 
 /** Two trains that entered a tunnel by one portal are ordered by entry time. */
@@ -66,8 +76,8 @@ export function findClosingPair(
 ): ClosingPair | null {
   if (!intersectsTrack(a.track, b.track)) return null;
   const [lower, upper] = isLowerTrain(a, b) ? [a, b] : [b, a];
-  const lowerSpeedKmh = getApproachSpeedKmh(lower, 1);
-  const upperSpeedKmh = getApproachSpeedKmh(upper, -1);
+  const lowerSpeedKmh = getApproachSpeedKmh(lower, upper, 1);
+  const upperSpeedKmh = getApproachSpeedKmh(upper, lower, -1);
   const alarmSpeedKmh = lowerSpeedKmh + upperSpeedKmh;
   // Without two current positions, a warning does not rely on a train moving away.
   const closingSpeedKmh =

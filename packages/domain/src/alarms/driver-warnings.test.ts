@@ -116,3 +116,15 @@ test('an alarm comes first, then warnings by distance', () => {
     { area: { kind: 'zone' } },
   ]);
 });
+
+test('a zone in an overlapping tunnel shows from 2 km before the first portal', () => {
+  const line = createLineOccupancy({
+    trains: [createTrain(1.5, 40)],
+    tunnels: [
+      { fromKm: 3, toKm: 6 },
+      { fromKm: 5, toKm: 11 },
+    ],
+    zones: [createZone()],
+  });
+  expect(listDriverWarnings(line, 'a')).toMatchObject([{ relation: 'ahead' }]);
+});

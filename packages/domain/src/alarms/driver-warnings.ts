@@ -10,6 +10,7 @@ import { findClosingPair } from './closing-trains.ts';
 import type { LineOccupancy, ProtectedArea } from './line-occupancy.ts';
 import {
   isRangeBehind,
+  joinConnectedTunnels,
   joinRanges,
   measureGapM,
   WARNING_DISTANCE_M,
@@ -65,6 +66,7 @@ function getLookaheadRange(
         measureGapM(train.projectedRange, tunnel) <= WARNING_DISTANCE_M &&
         !isIgnoredRange(train, tunnel)
     )
+    .map((tunnel) => joinConnectedTunnels(tunnel, tunnels))
     .reduce(joinRanges, train.projectedRange);
 }
 

@@ -54,6 +54,15 @@ describe('zone entry', () => {
     expect(runFixes([9.7, 10.3])).toEqual(['zone_entry']);
   });
 
+  test('alarms for a zone in a tunnel that continues the occupied one', () => {
+    const tunnels = [
+      { fromKm: 7, toKm: 8 },
+      { fromKm: 8, toKm: 9 },
+      { fromKm: 8.9, toKm: 11 },
+    ];
+    expect(runFixes([6.99, 7.01], { tunnels })).toEqual(['zone_entry']);
+  });
+
   test('alarms once for any fixes within 50 m of the zone', () => {
     const nearbyKm = fc
       .integer({ min: 9751, max: 10_249 })
@@ -217,6 +226,16 @@ describe('overdue in a tunnel', () => {
     expect(
       listAlarmKinds({ tunnels, trains: [createTrainFromFixes(chainagesKm)] })
     ).toEqual(['tunnel_overdue']);
+  });
+
+  test('expects the exit at the end of an overlapping tunnel', () => {
+    expect(
+      listAlarmKinds({
+        tunnels: [...tunnels, { fromKm: 5.9, toKm: 8 }],
+        trains: [createTrain(5, 36)],
+        elapsedSeconds: 479,
+      })
+    ).toEqual([]);
   });
 
   test('alarms after 3 minutes when the speed is unknown', () => {

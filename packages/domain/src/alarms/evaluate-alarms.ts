@@ -114,12 +114,11 @@ function evaluateTunnels({ line, trainsById, latch, now }: Evaluation): void {
       occurredAt: now,
     });
   }
-  latch.clearAlarms(
-    now,
-    ({ kind, trainId }) =>
-      kind === 'tunnel_overdue' &&
-      trainsById.get(trainId)?.status !== 'overdue_in_tunnel'
-  );
+  latch.clearAlarms(now, ({ kind, trainId }) => {
+    if (kind !== 'tunnel_overdue') return false;
+    const status = trainsById.get(trainId)?.status;
+    return status !== 'overdue_in_tunnel' && status !== 'in_tunnel';
+  });
 }
 
 function evaluateOverruns({ line, areasById, latch, now }: Evaluation): void {

@@ -1,6 +1,7 @@
 import {
   type ChainageRange,
   type Direction,
+  intersectsRange,
   measureOffsetM,
 } from '../common/index.ts';
 
@@ -22,6 +23,18 @@ export function joinRanges(a: ChainageRange, b: ChainageRange): ChainageRange {
     fromKm: Math.min(a.fromKm, b.fromKm),
     toKm: Math.max(a.toKm, b.toKm),
   };
+}
+
+/** Extends `tunnel` by each one that continues it: a train is not seen between them. */
+export function joinConnectedTunnels(
+  tunnel: ChainageRange,
+  tunnels: readonly ChainageRange[]
+): ChainageRange {
+  const range = tunnels
+    .filter((other) => intersectsRange(other, tunnel))
+    .reduce(joinRanges, tunnel);
+  const hasGrown = range.fromKm < tunnel.fromKm || range.toKm > tunnel.toKm;
+  return hasGrown ? joinConnectedTunnels(range, tunnels) : range;
 }
 
 /** Whether all of `target` lies behind a `train` that runs in `direction`. */

@@ -15,12 +15,14 @@ import {
   resolveTrainStatus,
   type TrainPosition,
 } from '../tracking/index.ts';
-import { joinRanges } from './range-distance.ts';
+import { joinConnectedTunnels, joinRanges } from './range-distance.ts';
 
 const TUNNEL_EXIT_TOLERANCE_MS = 3 * MS_PER_MINUTE;
 /** A younger position is not extrapolated. */
 const PROJECTION_DELAY_MS = 3 * MS_PER_SECOND;
 const MAX_CURRENT_AGE_MS = 15 * MS_PER_SECOND;
+/** Within this time, an old fix can still be followed by the rest of its backlog. */
+const BACKLOG_TIMEOUT_MS = 3 * MS_PER_SECOND;
 
 export interface TrainFormation {
   readonly id: string;
@@ -73,12 +75,15 @@ function isOverdueInTunnel(
   tunnel: ChainageRange,
   nowMs: number
 ): boolean {
-  // Each difference is within one clock, so an offset of the terminal's clock cancels.
-  const reportingMs =
-    Date.parse(position.time) - Date.parse(position.lastKnownAt);
   const silenceMs = nowMs - Date.parse(position.receivedAt);
+  // The present by the terminal's clock, if its newest fix arrived without delay.
+  const terminalNowMs = Date.parse(position.time) + silenceMs;
+  const endMs =
+    silenceMs < BACKLOG_TIMEOUT_MS
+      ? terminalNowMs
+      : Math.max(terminalNowMs, nowMs);
   return (
-    reportingMs + silenceMs >=
+    endMs - Date.parse(position.lastKnownAt) >=
     estimateTransitMs(position, tunnel) + TUNNEL_EXIT_TOLERANCE_MS
   );
 }
@@ -101,12 +106,12 @@ function locateLocomotive(
     return { status: trainStatus.kind, range: lastKnownRange };
   }
 
-  const { tunnel } = trainStatus;
+  const tunnel = joinConnectedTunnels(trainStatus.tunnel, tunnels);
   const isOverdue = isOverdueInTunnel(position, tunnel, nowMs);
   return {
     status: isOverdue ? 'overdue_in_tunnel' : 'in_tunnel',
     // Without a fix inside the tunnel, the train may have stopped before the portal.
-    range: position.inTunnel ? tunnel : joinRanges(tunnel, lastKnownRange),
+    range: position.tunnel ? tunnel : joinRanges(tunnel, lastKnownRange),
   };
 }
 
