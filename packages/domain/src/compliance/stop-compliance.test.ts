@@ -184,6 +184,22 @@ describe('several trips', () => {
     ]);
   });
 
+  test('a second trip that runs 20 minutes early keeps its own visits', () => {
+    const results = compareTrips([OUTWARD, SECOND_OUTWARD], {
+      '08:00': 0,
+      '08:20': 10,
+      '08:45': 20,
+      '09:30': 0,
+      '09:40': 0,
+      '10:00': 10,
+      '10:25': 20,
+    });
+    expect(results.map(listMinutes)).toEqual([
+      [0, 0, 0],
+      [-20, -20, -20],
+    ]);
+  });
+
   test('noise at the station radius is not an arrival of the return trip', () => {
     const [, returnResults] = compareTrips(
       [OUTWARD, RETURN],

@@ -14,6 +14,11 @@ interface MatchContext {
   readonly getVisits: (stationKm: number) => readonly StationVisit[];
 }
 
+interface StopTraffic extends Pick<MatchContext, 'trips'> {
+  /** The actual times at the stop, in the direction of the examined trip. */
+  readonly visitTimesMs: readonly number[];
+}
+
 /** The half-open interval that holds every fix that can count for `trip`. */
 export function getFixWindow(trip: Trip): TimeWindow {
   return {
@@ -22,15 +27,27 @@ export function getFixWindow(trip: Trip): TimeWindow {
   };
 }
 
-function getTakeoverMs(earlierMs: number, laterMs: number): number {
-  return laterMs - Math.min(TAKEOVER_LEAD_MS, (laterMs - earlierMs) / 2);
+/** A trip that has had its own visit cannot be running late, so it yields at halfway. */
+function getTakeoverMs(
+  earlierMs: number,
+  laterMs: number,
+  visitTimesMs: readonly number[]
+): number {
+  const halfIntervalMs = (laterMs - earlierMs) / 2;
+  const hasEarlierTripRun = visitTimesMs.some(
+    (timeMs) => Math.abs(timeMs - earlierMs) < halfIntervalMs
+  );
+  const leadMs = hasEarlierTripRun
+    ? halfIntervalMs
+    : Math.min(TAKEOVER_LEAD_MS, halfIntervalMs);
+  return laterMs - leadMs;
 }
 
 /** The interval in which a visit belongs to `trip` and not to another in its direction. */
 function getStopWindow(
   trip: Trip,
   stop: TripStop,
-  trips: readonly Trip[]
+  { trips, visitTimesMs }: StopTraffic
 ): TimeWindow {
   const isOrigin = stop === trip.origin;
   const plannedMs = isOrigin ? stop.depMs : stop.arrMs;
@@ -47,7 +64,7 @@ function getStopWindow(
         .filter((timeMs) => timeMs < plannedMs)
         .map((timeMs) =>
           Math.min(
-            getTakeoverMs(timeMs, plannedMs),
+            getTakeoverMs(timeMs, plannedMs, visitTimesMs),
             timeMs + MAX_LATE_RUNNING_MS
           )
         )
@@ -56,7 +73,7 @@ function getStopWindow(
       plannedMs + MAX_LATE_RUNNING_MS,
       ...otherTimesMs
         .filter((timeMs) => timeMs > plannedMs)
-        .map((timeMs) => getTakeoverMs(plannedMs, timeMs))
+        .map((timeMs) => getTakeoverMs(plannedMs, timeMs, visitTimesMs))
     ),
   };
 }
@@ -72,19 +89,23 @@ function listCandidateVisits(
   stop: TripStop,
   { trips, getVisits }: MatchContext
 ): StationVisit[] {
-  const { startMs, endMs } = getStopWindow(trip, stop, trips);
-  const isInWindow = (timeMs: number): boolean =>
-    startMs <= timeMs && timeMs < endMs;
-  return getVisits(stop.km).filter((visit) => {
-    if (isTimedOnDeparture(trip, stop)) {
-      return visit.exitDirection === trip.direction && isInWindow(visit.exitMs);
-    }
+  const usesExit = isTimedOnDeparture(trip, stop);
+  const getTimeMs = (visit: StationVisit): number =>
+    usesExit ? visit.exitMs : visit.enterMs;
+  const visits = getVisits(stop.km).filter((visit) => {
+    if (usesExit) return visit.exitDirection === trip.direction;
     const enterDirection =
       visit.enterDirection ?? visit.exitDirection ?? trip.direction;
-    const isApproach =
-      stop === trip.origin || enterDirection === trip.direction;
-    return isApproach && isInWindow(visit.enterMs);
+    return stop === trip.origin || enterDirection === trip.direction;
   });
+
+  const { startMs, endMs } = getStopWindow(trip, stop, {
+    trips,
+    visitTimesMs: visits.map(getTimeMs),
+  });
+  return visits.filter(
+    (visit) => startMs <= getTimeMs(visit) && getTimeMs(visit) < endMs
+  );
 }
 
 /** Ignores each movement from which the train was back before it was due to leave. */
