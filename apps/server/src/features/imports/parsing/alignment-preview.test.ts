@@ -34,6 +34,13 @@ test.each([
     '<gpx><trk><trkseg><trkpt lat="0" lon="10"/><trkpt lat="0" lon="10.01"/></trkseg></trk></gpx>',
   ],
   [
+    'GPX with elevations and extensions',
+    `<gpx><trk><trkseg>
+      <trkpt lat="0" lon="10"><ele>4</ele><extensions><x:hr>90</x:hr></extensions></trkpt>
+      <trkpt lat="0" lon="10.01"><time>2027-01-08T01:00:00Z</time></trkpt>
+    </trkseg></trk></gpx>`,
+  ],
+  [
     'KML',
     '<kml><Placemark><LineString><coordinates>10,0 10.01,0</coordinates></LineString></Placemark></kml>',
   ],

@@ -8,6 +8,9 @@ import { z } from 'zod';
 import { assertRowCount, UnreadableFileError } from './file-errors.ts';
 import { MAX_CHOICE_COUNT, type Sheet } from './sheet.ts';
 
+/** An element that holds only text, other than `name`. */
+const GPX_DETAIL_ELEMENT = /<(?!name>)([\w:]+)>[^<]*<\/\1>\s*/g;
+
 const positionsSchema = z.array(z.tuple([z.number(), z.number()], z.unknown()));
 
 const geoJsonSchema = z.object({
@@ -86,14 +89,17 @@ export function readGeoJson(text: string): Sheet[] {
 /** Reads GPX or KML into one sheet of `lat` and `lon` for each separate line. */
 export function readXml(text: string): Sheet[] {
   // Building the DOM of an oversized GPX file takes several seconds.
-  assertRowCount(text.match(/<(trk|rte)pt\b/g)?.length ?? 0);
+  const gpxPointCount = text.match(/<(trk|rte)pt\b/g)?.length ?? 0;
+  assertRowCount(gpxPointCount);
+  // The unused elevation and time of each point would quadruple the parsing cost.
+  const xml = gpxPointCount > 0 ? text.replace(GPX_DETAIL_ELEMENT, '') : text;
   const document = new DOMParser({
     errorHandler: () => {
       throw new UnreadableFileError(
         'The file is not well-formed XML: it is cut off or damaged.'
       );
     },
-  }).parseFromString(text, 'text/xml');
+  }).parseFromString(xml, 'text/xml');
 
   const rootName = document.documentElement?.localName;
   if (rootName === 'gpx') return createSheets(listPolylines(gpx(document)));
