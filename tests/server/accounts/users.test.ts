@@ -120,6 +120,12 @@ test('a user can change their name but not their role', async () => {
   });
 });
 
+test('two units can have the same name', async () => {
+  await admin.postJson('/units', { name: 'Track gang 1' });
+  const response = await admin.http.post('/units', { name: 'Track gang 1' });
+  expect(response.status).toBe(201);
+});
+
 test('a unit can be renamed', async () => {
   const { id } = await admin.postJson('/units', { name: 'bridges' });
   const unit = await admin.patchJson(`/units/${id}`, { name: 'Bridges' });

@@ -80,9 +80,23 @@ test('a retry with the same id creates no second plan', async () => {
   expect((await crew.getJson(`/plans/${id}`)).history).toHaveLength(1);
 });
 
-test('an id reused with different content is refused', async () => {
-  const { id } = await submitTestPlan(crew);
-  expect((await postPlan({ id, headcount: 3 })).status).toBe(409);
+test.each([{ headcount: 3 }, { status: 'submitted' }, { contact: 'Li Wei' }])(
+  'the id of a draft reused with %j is refused',
+  async (change) => {
+    const { id } = await submitTestPlan(crew, { status: 'draft' });
+    expect((await postPlan({ id, status: 'draft', ...change })).status).toBe(
+      409
+    );
+  }
+);
+
+test('null stands for an absent optional field', async () => {
+  const plan = await submitTestPlan(crew, {
+    machinery: null,
+    contact: null,
+    parentWeeklyId: null,
+  });
+  expect(plan).toMatchObject({ machinery: '', parentWeeklyId: null });
 });
 
 test("an id reused by another unit does not return the first unit's plan", async () => {

@@ -179,3 +179,11 @@ test('a user of a deactivated line cannot be reactivated', async () => {
   await admin.patchJson(`/lines/${line.id}`, { active: false });
   expect((await admin.http.patch(userPath, { active: true })).status).toBe(422);
 });
+
+test('a null table is an empty one', async () => {
+  const { line } = await createTestLine(server, {
+    alignment: null,
+    tunnels: null,
+  });
+  expect(line).toMatchObject({ alignment: [], tunnels: [] });
+});

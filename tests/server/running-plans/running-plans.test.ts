@@ -175,3 +175,14 @@ describe('the timetable CSV', () => {
     expect(await exportTimetable(formulaContext)).toContain(`,"'=1+1",`);
   });
 });
+
+test('a null day offset is 0', async () => {
+  const { stops } = await createTestTrip(
+    await createTestLineWithTrain(server),
+    [
+      ['West Depot', null, '08:00', { arrDayOffset: null }],
+      ['Summit', '08:50'],
+    ]
+  );
+  expect(stops[0].arrDayOffset).toBe(0);
+});

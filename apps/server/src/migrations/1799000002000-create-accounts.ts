@@ -8,7 +8,6 @@ export class CreateAccounts1799000002000 implements MigrationInterface {
         name text NOT NULL,
         active boolean NOT NULL
       );
-      CREATE UNIQUE INDEX ON unit (lower(name));
 
       CREATE TABLE app_user (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

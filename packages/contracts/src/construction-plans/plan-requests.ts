@@ -35,7 +35,7 @@ export const planFieldsSchema = occupancySchema.extend({
   endAt: instantSchema,
   content: createRequiredTextSchema(MAX_CONTENT_LENGTH),
   headcount: createHeadcountSchema(1),
-  machinery: createTextSchema(MAX_MACHINERY_LENGTH).optional(),
+  machinery: createTextSchema(MAX_MACHINERY_LENGTH).nullish(),
   /** Free text, such as a name and a phone number. Null or empty removes it. */
   contact: createTextSchema(MAX_CONTACT_LENGTH).nullish(),
   status: z

@@ -38,10 +38,15 @@ const extentCheck = z.refine<LineExtent>((line) => line.startKm < line.endKm, {
   error: 'The end chainage must be greater than the start chainage.',
 });
 
-function createTableSchema<Row extends z.ZodType>(
-  rowSchema: Row
-): z.ZodDefault<z.ZodArray<Row>> {
-  return z.array(rowSchema).max(MAX_TABLE_ROW_COUNT).default([]);
+function createTableSchema<Row>(
+  rowSchema: z.ZodType<Row>
+): z.ZodDefault<z.ZodType<Row[]>> {
+  return z
+    .array(rowSchema)
+    .max(MAX_TABLE_ROW_COUNT)
+    .nullable()
+    .transform((rows) => rows ?? [])
+    .default([]);
 }
 
 export const lineSchema = z.object({

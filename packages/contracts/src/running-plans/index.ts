@@ -35,6 +35,9 @@ const dayOffsetSchema = z
   .int(createRowError(`The day offset must be from 0 to ${MAX_DAY_OFFSET}.`))
   .min(0)
   .max(MAX_DAY_OFFSET)
+  .nullable()
+  .transform((dayOffset) => dayOffset ?? 0)
+  .pipe(z.int())
   .default(0);
 
 const runningStopSchema = z.object(

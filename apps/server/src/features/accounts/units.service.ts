@@ -10,7 +10,7 @@ import {
   type Unit,
   type UpdateUnit,
 } from '@railhead/contracts';
-import { EntityManager, Not, Raw } from 'typeorm';
+import { EntityManager } from 'typeorm';
 import { z } from 'zod';
 
 import { type PageOrder, readPage } from '../../core/database/read-page.ts';
@@ -37,14 +37,7 @@ export async function getUnit(
 }
 
 async function saveUnit(manager: EntityManager, unit: Unit): Promise<Unit> {
-  const { id, name, active } = unit;
-  const sameName = Raw((column) => `lower(${column}) = lower(:name)`, { name });
-  if (await manager.existsBy(UnitEntity, { name: sameName, id: Not(id) })) {
-    throw new InvalidStateError(
-      'name_taken',
-      'A unit with this name already exists.'
-    );
-  }
+  const { id, active } = unit;
   const activeMembers = { unitId: id, active: true };
   if (!active && (await manager.existsBy(UserEntity, activeMembers))) {
     throw new InvalidStateError(

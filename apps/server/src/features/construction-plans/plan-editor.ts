@@ -48,6 +48,19 @@ async function saveContact(
   if (contact) await manager.insert(PlanContactEntity, { planId, contact });
 }
 
+/** Whether returning `storedPlan` for a repeated `id` would lose a submission or a contact. */
+async function hasUnsavedChange(
+  manager: EntityManager,
+  storedPlan: ConstructionPlan,
+  { status, contact }: Pick<CreatePlan, 'status' | 'contact'>
+): Promise<boolean> {
+  if (status === 'submitted' && storedPlan.status === 'draft') return true;
+  const stored = await manager.findOneBy(PlanContactEntity, {
+    planId: storedPlan.id,
+  });
+  return (stored?.contact ?? '') !== (contact ?? '');
+}
+
 /** The writes of a unit before a plan is decided. */
 @Injectable()
 export class PlanEditor {
@@ -80,8 +93,11 @@ export class PlanEditor {
         const storedPlan = await manager.findOneBy(ConstructionPlanEntity, {
           id,
         });
-        if (storedPlan && isMatch(storedPlan, fields)) return storedPlan;
         if (storedPlan) {
+          const isRetry =
+            isMatch(storedPlan, fields) &&
+            !(await hasUnsavedChange(manager, storedPlan, { status, contact }));
+          if (isRetry) return storedPlan;
           throw new InvalidStateError(
             'plan_id_reused',
             'This plan was already sent with different content.'
@@ -128,11 +144,12 @@ export class PlanEditor {
           );
         }
 
-        const { fromKm, toKm, status } = { ...storedPlan, ...input };
+        const { fromKm, toKm, status, machinery } = { ...storedPlan, ...input };
         const changes = {
           ...input,
           ...createRange(fromKm, toKm),
           ...getStatusFields(status, now),
+          machinery: machinery ?? '',
         };
         const plan = { ...storedPlan, ...changes };
         const line = await this.lineReader.getLine(manager, actor.lineId);
