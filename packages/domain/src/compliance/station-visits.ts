@@ -1,4 +1,4 @@
-import { type Direction, measureOffsetM } from '../common/index.ts';
+import { type Direction, offsetChainage } from '../common/index.ts';
 import {
   interpolateTimeMs,
   type TrajectoryPoint,
@@ -22,22 +22,33 @@ export interface StationVisit {
   readonly estimated: boolean;
 }
 
+/** Exact for a `km` that is rounded to the millimetre, as that of a stored fix is. */
+function createRadiusTest(
+  stationKm: number,
+  radiusM: number
+): (km: number) => boolean {
+  const fromKm = offsetChainage(stationKm, -radiusM);
+  const toKm = offsetChainage(stationKm, radiusM);
+  return (km) => fromKm <= km && km <= toKm;
+}
+
 /** Each stay at or passage through `stationKm`. `fixes` are in time order. */
 export function findStationVisits(
   fixes: readonly TrajectoryPoint[],
   stationKm: number
 ): StationVisit[] {
+  const isAtStation = createRadiusTest(stationKm, STATION_RADIUS_M);
+  const isNearStation = createRadiusTest(stationKm, STATION_EXIT_RADIUS_M);
   const visits: StationVisit[] = [];
   let openVisit: StationVisit | null = null;
   let previous: TrajectoryPoint | null = null;
 
   for (const fix of fixes) {
-    const distanceM = Math.abs(measureOffsetM(stationKm, fix.km));
     const side = fix.km > stationKm ? 'up' : 'down';
     const approach: Direction | null =
       previous && (previous.km < stationKm ? 'up' : 'down');
 
-    if (distanceM <= STATION_RADIUS_M) {
+    if (isAtStation(fix.km)) {
       if (!openVisit) {
         openVisit = {
           enterMs: fix.timeMs,
@@ -50,7 +61,7 @@ export function findStationVisits(
       }
       openVisit.exitMs = fix.timeMs;
     } else if (openVisit) {
-      if (distanceM > STATION_EXIT_RADIUS_M) {
+      if (!isNearStation(fix.km)) {
         openVisit.exitDirection = side;
         openVisit = null;
       }
