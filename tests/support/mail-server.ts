@@ -7,7 +7,7 @@ import { SMTPServer } from 'smtp-server';
 import { findFreePort } from './free-port.ts';
 
 /** A loopback SMTP server that retains the newest message for each recipient. */
-export async function startMailServer() {
+export async function startMailServer(fixedPort?: number) {
   const newestMails = new Map<string, string>();
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
@@ -19,7 +19,7 @@ export async function startMailServer() {
       acceptMail();
     },
   });
-  const port = await findFreePort();
+  const port = fixedPort ?? (await findFreePort());
   await once(server.listen(port, '127.0.0.1'), 'listening');
 
   return {

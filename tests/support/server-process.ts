@@ -30,8 +30,10 @@ export async function startServerProcess(settings: NodeJS.ProcessEnv) {
     url,
     pid: child.pid,
     errorLogLines,
+    /** Resolves with the exit code, which is null if the signal ended the process. */
     async stop(signal: NodeJS.Signals = 'SIGKILL') {
       if (child.kill(signal)) await once(child, 'exit');
+      return child.exitCode;
     },
   };
 }

@@ -4,6 +4,7 @@ import { connect, createServer } from 'node:net';
 /** A loopback proxy in front of `targetUrl` that simulates a failing link. */
 export async function startTcpProxy(targetUrl) {
   const sockets = new Set();
+  let target = new URL(targetUrl);
   let mode = 'open';
 
   const destroySockets = () => sockets.forEach((socket) => socket.destroy());
@@ -21,8 +22,8 @@ export async function startTcpProxy(targetUrl) {
   const server = createServer({ noDelay: true }, (client) => {
     if (mode === 'cut') return client.destroy();
     const upstream = connect({
-      host: '127.0.0.1',
-      port: Number(new URL(targetUrl).port),
+      host: target.hostname,
+      port: Number(target.port),
       noDelay: true,
     });
     upstream.on('data', () => mode === 'dropping' && client.destroy());
@@ -49,6 +50,10 @@ export async function startTcpProxy(targetUrl) {
     restoreLink() {
       if (mode === 'stalled') destroySockets();
       mode = 'open';
+    },
+    /** Sends new connections to another server, as a load balancer does. */
+    changeTarget(url) {
+      target = new URL(url);
     },
     close() {
       destroySockets();

@@ -8,6 +8,7 @@ import { CoreModule, type ServerAdapters } from './core/core.module.ts';
 import { ErrorFilter } from './core/errors/error.filter.ts';
 import { validationPipe } from './core/errors/validation.pipe.ts';
 import { configureHttp } from './core/http/configure-http.ts';
+import { enableGracefulShutdown } from './core/http/graceful-shutdown.ts';
 import { RealtimeAdapter } from './core/realtime/realtime-adapter.ts';
 
 /** Connects to the database, applies pending migrations and builds the server. */
@@ -23,7 +24,7 @@ export async function createApp(
   app.useGlobalFilters(new ErrorFilter());
   app.useGlobalPipes(validationPipe);
   app.useWebSocketAdapter(new RealtimeAdapter(app, config.REDIS_URL));
-  app.enableShutdownHooks();
+  enableGracefulShutdown(app);
   configureHttp(app, config);
   return app;
 }

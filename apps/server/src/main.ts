@@ -1,6 +1,6 @@
 import { SystemClock } from './core/clock/clock.ts';
 import { runCommand } from './core/config/run-command.ts';
-import { loadConfig } from './core/config/server-config.ts';
+import { ConfigError, loadConfig } from './core/config/server-config.ts';
 import { createSmtpMailer } from './core/mail/smtp-mailer.ts';
 import { createApp } from './create-app.ts';
 
@@ -10,5 +10,8 @@ await runCommand(async () => {
     clock: new SystemClock(),
     mailer: createSmtpMailer(config),
   });
-  await app.listen(config.PORT, config.HOST);
+  await app.init();
+  await app.listen(config.PORT, config.HOST).catch((error: Error) => {
+    throw new ConfigError(`Cannot listen on HOST and PORT: ${error.message}.`);
+  });
 });

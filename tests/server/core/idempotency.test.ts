@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@railhead/domain';
 import { afterAll, expect, test } from 'vitest';
 
 import { startTestServer } from '../../support/test-server.ts';
@@ -34,4 +35,52 @@ test('the key of a refused request can be reused', async () => {
   await createUnit('Ballast', 'key-3');
   await createUnit('Ballast', 'key-4');
   expect((await createUnit('Welding', 'key-4')).status).toBe(201);
+});
+
+test('a deeply nested body with a key is refused', async () => {
+  const nesting = '['.repeat(100_000) + ']'.repeat(100_000);
+  const response = await server.admin.http.post(
+    '/units',
+    Buffer.from(`{"name":"Survey","unknownField":${nesting}}`),
+    {
+      headers: {
+        'Content-Type': 'application/json',
+        'Idempotency-Key': 'key-5',
+      },
+    }
+  );
+  expect(response.status).toBe(422);
+});
+
+test('a retry may list its fields in another order', async () => {
+  const options = { headers: { 'Idempotency-Key': 'key-8' } };
+  const { http } = server.admin;
+  await http.post('/units', { name: 'Fencing', note: '' }, options);
+  const retry = await http.post(
+    '/units',
+    { note: '', name: 'Fencing' },
+    options
+  );
+  expect(retry.status).toBe(201);
+});
+
+test('a retry after 29 days returns the first response', async () => {
+  const { data } = await createUnit('Catenary', 'key-6');
+  await server.advanceTime(29 * MS_PER_DAY);
+  expect(await createUnit('Catenary', 'key-6')).toMatchObject({
+    status: 201,
+    data,
+  });
+});
+
+test('a retry after its response expired is not applied again', async () => {
+  // Two steps, because a session ends after 30 days without a request.
+  for (const dayCount of [29, 2]) {
+    await createUnit('Tunnels', 'key-7');
+    await server.advanceTime(dayCount * MS_PER_DAY);
+  }
+  expect(await createUnit('Tunnels', 'key-7')).toMatchObject({
+    status: 409,
+    data: { code: 'already_applied' },
+  });
 });

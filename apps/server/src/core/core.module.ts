@@ -16,6 +16,7 @@ import { Mailer } from './mail/mailer.ts';
 import { EventPublisher } from './realtime/event-publisher.ts';
 import { AuditEntryEntity } from './writes/audit-entry.entity.ts';
 import { LineStateEntity } from './writes/line-state.entity.ts';
+import { ResponseExpiry } from './writes/response-expiry.ts';
 import { WriteRunner } from './writes/write-runner.ts';
 
 export interface ServerAdapters {
@@ -59,7 +60,7 @@ export class CoreModule {
         TypeOrmModule.forFeature([AuditEntryEntity, LineStateEntity]),
       ],
       controllers: [HealthController],
-      providers,
+      providers: [...providers, ResponseExpiry],
       exports: providers,
     };
   }

@@ -16,6 +16,7 @@ export class CreateWritePath1799000000000 implements MigrationInterface {
         created_at timestamptz NOT NULL,
         PRIMARY KEY (user_id, key)
       );
+      CREATE INDEX ON idempotency_record (created_at) WHERE response IS NOT NULL;
 
       CREATE TABLE audit_entry (
         id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,

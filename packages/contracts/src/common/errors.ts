@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** The write of this `Idempotency-Key` was applied, and its stored response has expired. */
+export const ALREADY_APPLIED_CODE = 'already_applied';
+
 const fieldErrorSchema = z.object({
   /** Dot-separated path into the request, such as `stops.2.arr`. */
   path: z.string(),

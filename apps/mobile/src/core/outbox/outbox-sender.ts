@@ -87,7 +87,7 @@ export class OutboxSender {
     try {
       const result = await sendItem(item);
       if (result.isOk()) await queue.removeSentItem(item);
-      else await this.handleFailure(item.id, result.error);
+      else await this.handleFailure(item, result.error);
     } catch {
       // The outcome could not be stored. The idempotency key makes a repeat safe.
       this.scheduleRetry(item.id);
@@ -96,20 +96,27 @@ export class OutboxSender {
     this.fillChannels();
   }
 
-  private async handleFailure(itemId: string, error: AppError): Promise<void> {
+  private async handleFailure(
+    item: OutboxItem,
+    error: AppError
+  ): Promise<void> {
     const { queue } = this.options;
     switch (classifyFailure(error)) {
+      case 'already-applied':
+        return queue.removeSentItem(item);
       case 'unauthorized':
         return this.stopSending();
       case 'rejection':
-        return queue.setStatus(itemId, 'rejected', error.message);
+        return queue.setStatus(item.id, 'rejected', error.message);
       case 'transient':
-        return this.scheduleRetry(itemId);
+        return this.scheduleRetry(item.id);
       case 'fault':
-        if (incrementCount(this.faultCounts, itemId) >= FAULT_COUNT_THRESHOLD) {
-          await queue.setStatus(itemId, 'failing', error.message);
+        if (
+          incrementCount(this.faultCounts, item.id) >= FAULT_COUNT_THRESHOLD
+        ) {
+          await queue.setStatus(item.id, 'failing', error.message);
         }
-        return this.scheduleRetry(itemId);
+        return this.scheduleRetry(item.id);
     }
   }
 

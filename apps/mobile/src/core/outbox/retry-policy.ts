@@ -1,3 +1,4 @@
+import { ALREADY_APPLIED_CODE } from '@railhead/contracts';
 import { MS_PER_SECOND } from '@railhead/domain';
 import { HttpStatusCode } from 'axios';
 
@@ -9,7 +10,8 @@ import {
 } from '../errors/app-error';
 
 const INITIAL_RETRY_DELAY_MS = MS_PER_SECOND;
-const MAX_RETRY_DELAY_MS = 30 * MS_PER_SECOND;
+/** No reconnect announces the end of a database outage, so this bounds the recovery. */
+const MAX_RETRY_DELAY_MS = 8 * MS_PER_SECOND;
 
 /** The number of faults after which an item is flagged and lets unrelated items pass. */
 export const FAULT_COUNT_THRESHOLD = 3;
@@ -26,8 +28,10 @@ const TRANSIENT_STATUSES: readonly number[] = [
  * - `transient`: any other item would fail too.
  * - `fault`: the cause may be specific to this item, and may pass.
  * - `rejection`: repeating the request cannot succeed.
+ * - `already-applied`: an earlier attempt succeeded.
  */
-type FailureKind = 'transient' | 'fault' | 'unauthorized' | 'rejection';
+type FailureKind =
+  'already-applied' | 'transient' | 'fault' | 'unauthorized' | 'rejection';
 
 /** The device itself determined that an item cannot be sent. */
 export class UnsendableItemError extends AppError {}
@@ -42,6 +46,7 @@ export function classifyFailure(error: AppError): FailureKind {
     return 'transient';
   // A 4xx page from a proxy or a captive portal is not the server's decision.
   if (!(error instanceof ApiError)) return 'fault';
+  if (error.code === ALREADY_APPLIED_CODE) return 'already-applied';
   if (error.status === HttpStatusCode.Unauthorized) return 'unauthorized';
   return error.status < HttpStatusCode.InternalServerError
     ? 'rejection'

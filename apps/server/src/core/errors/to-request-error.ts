@@ -10,17 +10,20 @@ import {
 
 const logger = new Logger('RequestError');
 
-/** Socket errors, and the SQLSTATE classes for lost or refused connections. */
-const CONNECTION_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|53|57P)/;
+const SOCKET_ERROR_CODE =
+  /^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)/;
+/** A lost connection, a deadlock, exhausted resources, a shutdown or a timeout. */
+const TRANSIENT_SQLSTATE = /^(08|40|53|57|25P03)/;
 /** node-postgres reports these connection failures without a code. */
 const CONNECTION_ERROR_MESSAGE =
   /Connection terminated|not queryable|trying to connect|already released/;
 
-function isConnectionError(error: unknown): boolean {
+function isTransientDatabaseError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const code = 'code' in error ? String(error.code) : '';
   return (
-    CONNECTION_ERROR_CODE.test(code) ||
+    SOCKET_ERROR_CODE.test(code) ||
+    TRANSIENT_SQLSTATE.test(code) ||
     CONNECTION_ERROR_MESSAGE.test(error.message)
   );
 }
@@ -47,7 +50,7 @@ export function toRequestError(error: unknown): RequestError {
   }
 
   logger.error({ err: error }, 'Request failed');
-  if (isConnectionError(error))
+  if (isTransientDatabaseError(error))
     return new UnavailableError(
       'The database is not available. Try again shortly.'
     );

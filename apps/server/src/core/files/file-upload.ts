@@ -8,9 +8,11 @@ import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import type { Request } from 'express';
 
 import { InvalidFieldError } from '../errors/request-error.ts';
+import { UploadLimitInterceptor } from './upload-limit.interceptor.ts';
 
 const FILE_FIELD_NAME = 'file';
 const MAX_TEXT_FIELD_COUNT = 20;
+const MAX_TEXT_FIELD_SIZE_BYTES = 10_000;
 
 export type UploadedFile = Express.Multer.File;
 
@@ -18,11 +20,13 @@ export type UploadedFile = Express.Multer.File;
 export function AcceptFile(maxSizeBytes: number): MethodDecorator {
   return applyDecorators(
     UseInterceptors(
+      UploadLimitInterceptor,
       FileInterceptor(FILE_FIELD_NAME, {
         limits: {
           fileSize: maxSizeBytes,
           files: 1,
           fields: MAX_TEXT_FIELD_COUNT,
+          fieldSize: MAX_TEXT_FIELD_SIZE_BYTES,
         },
         defParamCharset: 'utf8',
       })

@@ -1,26 +1,42 @@
 import { type INestApplication, Logger } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/redis-streams-adapter';
-import { Redis } from 'ioredis';
 import type { Server, ServerOptions } from 'socket.io';
+
+import { RedisPublisher } from './redis-publisher.ts';
 
 /** Both sides notice a dead link within the interval plus the timeout. */
 const PING_INTERVAL_MS = 5000;
 const PING_TIMEOUT_MS = 5000;
+const MAX_CLIENT_EVENT_SIZE_BYTES = 100_000;
+
+const logger = new Logger('RealtimeAdapter');
+
+function shareEvents(server: Server, redis: RedisPublisher): void {
+  let isReconnection = false;
+  redis.on('error', (error) =>
+    logger.error({ err: error }, 'Connection to REDIS_URL failed')
+  );
+  redis.once('reconnecting', () => {
+    isReconnection = true;
+  });
+  redis.on('ready', () => {
+    // Other instances missed positions and sign-outs, which no heartbeat reveals.
+    // A client that reconnects is authenticated again and reloads the snapshot.
+    if (isReconnection) server.disconnectSockets(true);
+  });
+  server.adapter(createAdapter(redis));
+}
 
 /** Configures Socket.IO. With `redisUrl`, events reach the sockets of every instance. */
 export class RealtimeAdapter extends IoAdapter {
-  private readonly redis?: Redis;
+  private redis?: RedisPublisher;
 
-  constructor(app: INestApplication, redisUrl: string | undefined) {
+  constructor(
+    app: INestApplication,
+    private readonly redisUrl: string | undefined
+  ) {
     super(app);
-    if (redisUrl) {
-      const logger = new Logger(RealtimeAdapter.name);
-      this.redis = new Redis(redisUrl);
-      this.redis.on('error', (error) =>
-        logger.error({ err: error }, 'Connection to REDIS_URL failed')
-      );
-    }
   }
 
   override createIOServer(port: number, options: ServerOptions): Server {
@@ -30,8 +46,12 @@ export class RealtimeAdapter extends IoAdapter {
       serveClient: false,
       pingInterval: PING_INTERVAL_MS,
       pingTimeout: PING_TIMEOUT_MS,
+      maxHttpBufferSize: MAX_CLIENT_EVENT_SIZE_BYTES,
     });
-    if (this.redis) server.adapter(createAdapter(this.redis));
+    if (this.redisUrl) {
+      this.redis = new RedisPublisher(this.redisUrl);
+      shareEvents(server, this.redis);
+    }
     return server;
   }
 

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { createParamDecorator } from '@nestjs/common';
+import { isPlainObject, pick } from 'es-toolkit';
 
 import type {
   Actor,
@@ -25,9 +26,21 @@ export interface WriteRequest<Writer extends Actor | null = Actor> {
 
 export type LineWriteRequest = WriteRequest<LineActor>;
 
+/** Sorts the keys, because a retry may serialize the same fields in another order. */
+function serializeBody(body: unknown): string {
+  try {
+    return JSON.stringify(body ?? null, (_key, value: unknown) =>
+      isPlainObject(value) ? pick(value, Object.keys(value).sort()) : value
+    );
+  } catch {
+    throw new ValidationError('The request body is nested too deeply.');
+  }
+}
+
 function hashRequest(request: AuthenticatedRequest): string {
   return createHash('sha256')
-    .update(JSON.stringify([request.method, request.originalUrl, request.body]))
+    .update(`${request.method} ${request.originalUrl}\n`)
+    .update(serializeBody(request.body))
     .update(request.file?.buffer ?? '')
     .digest('hex');
 }

@@ -1,4 +1,6 @@
-import { Injectable } from '@nestjs/common';
+import { setImmediate } from 'node:timers/promises';
+
+import { type BeforeApplicationShutdown, Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 
 import type { Actor } from '../access/actor.ts';
@@ -35,7 +37,9 @@ async function saveRevision({
 
 /** The write path: lock, check the idempotency key, apply, commit, then emit. */
 @Injectable()
-export class WriteRunner {
+export class WriteRunner implements BeforeApplicationShutdown {
+  private readonly activeTransactions = new Set<Promise<unknown>>();
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
@@ -47,7 +51,7 @@ export class WriteRunner {
     lineId: string,
     applyChange: (transaction: LineTransaction) => Promise<Result>
   ): Promise<Result> {
-    const committed = await this.dataSource.transaction(async (manager) => {
+    const committed = await this.runTransaction(async (manager) => {
       const transaction = await this.beginLineTransaction(
         manager,
         actor,
@@ -68,7 +72,7 @@ export class WriteRunner {
     { actor, idempotency }: WriteRequest<Actor | null>,
     applyChange: (transaction: WriteTransaction) => Promise<Result>
   ): Promise<Result> {
-    const committed = await this.dataSource.transaction(async (manager) => {
+    const committed = await this.runTransaction(async (manager) => {
       await acquireNamedLock(manager, 'global-write');
       const transaction = new WriteTransaction({
         manager,
@@ -98,6 +102,20 @@ export class WriteRunner {
     await applyChange(transaction);
     await saveRevision(transaction);
     parent.runAfterCommit(() => transaction.notifyCommitted());
+  }
+
+  /** Nest closes the sockets next, which would discard pending acknowledgements. */
+  async beforeApplicationShutdown(): Promise<void> {
+    await Promise.allSettled(this.activeTransactions);
+    await setImmediate();
+  }
+
+  private runTransaction<Result>(
+    runQueries: (manager: EntityManager) => Promise<Result>
+  ): Promise<Result> {
+    const result = this.dataSource.transaction(runQueries);
+    this.activeTransactions.add(result);
+    return result.finally(() => this.activeTransactions.delete(result));
   }
 
   private async beginLineTransaction(
