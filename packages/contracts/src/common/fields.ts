@@ -12,6 +12,8 @@ export const MAX_NAME_LENGTH = 120;
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2200;
 const YEAR_MESSAGE = `The year must be between ${MIN_YEAR} and ${MAX_YEAR}.`;
+const INSTANT_MESSAGE = 'Enter a valid date and time.';
+const TIME_WITHOUT_SECONDS = /T\d\d:\d\d(?=[Z+-])/;
 
 /** NUL and unpaired surrogates, which PostgreSQL text and jsonb refuse. */
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
@@ -24,14 +26,12 @@ function hasSupportedYear(isoText: string): boolean {
 export const idSchema = z.uuid('Choose an existing record.').toLowerCase();
 
 /** Accepts any UTC offset and yields UTC with milliseconds. */
-export const instantSchema = z.iso
-  .datetime({
-    offset: true,
-    abort: true,
-    error: 'Enter a valid date and time.',
-  })
-  .refine(hasSupportedYear, YEAR_MESSAGE)
-  .overwrite(toIsoInstant);
+export const instantSchema = z
+  .string(INSTANT_MESSAGE)
+  .overwrite((text) => text.replace(TIME_WITHOUT_SECONDS, '$&:00'))
+  .check(z.iso.datetime({ offset: true, abort: true, error: INSTANT_MESSAGE }))
+  .overwrite(toIsoInstant)
+  .refine(hasSupportedYear, YEAR_MESSAGE);
 
 /** A `YYYY-MM-DD` date in the time zone of the line. */
 export const localDateSchema = z.iso
@@ -57,10 +57,16 @@ export const occupancySchema = chainageRangeSchema.extend({
   track: trackSchema,
 });
 
+const textSchema = z.string('Fill in this field.');
+/** For names. Normalization precedes the length check, because it can lengthen a text. */
+export const normalizedTextSchema = textSchema.normalize();
+
 /** Trimmed user text of at most `maxLength` characters; may be empty. */
-export function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string('Fill in this field.')
+export function createTextSchema(
+  maxLength: number,
+  baseSchema = textSchema
+): z.ZodString {
+  return baseSchema
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters.`)
     .refine(
@@ -69,8 +75,14 @@ export function createTextSchema(maxLength: number): z.ZodString {
     );
 }
 
-export function createRequiredTextSchema(maxLength: number): z.ZodString {
-  return createTextSchema(maxLength).min(1, 'Fill in this field.');
+export function createRequiredTextSchema(
+  maxLength: number,
+  baseSchema = textSchema
+): z.ZodString {
+  return createTextSchema(maxLength, baseSchema).min(1, 'Fill in this field.');
 }
 
-export const nameSchema = createRequiredTextSchema(MAX_NAME_LENGTH).normalize();
+export const nameSchema = createRequiredTextSchema(
+  MAX_NAME_LENGTH,
+  normalizedTextSchema
+);

@@ -21,6 +21,7 @@ import {
   tunnelSchema,
 } from './tables.ts';
 
+const MAX_TIME_ZONE_LENGTH = 64;
 const TIME_ZONE_MESSAGE = 'Choose a time zone such as Asia/Shanghai.';
 
 /** `Intl` also accepts UTC offsets, which do not follow daylight saving. */
@@ -80,6 +81,7 @@ const lineFields = {
   endKm: kmSchema,
   timeZone: z
     .string(TIME_ZONE_MESSAGE)
+    .max(MAX_TIME_ZONE_LENGTH, { error: TIME_ZONE_MESSAGE, abort: true })
     .refine(isIanaTimeZone, TIME_ZONE_MESSAGE),
 };
 

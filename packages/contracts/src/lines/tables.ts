@@ -8,6 +8,7 @@ import {
   kmSchema,
   MAX_NAME_LENGTH,
   nameSchema,
+  normalizedTextSchema,
 } from '../common/index.ts';
 
 const MAX_PERMILLE = 1000;
@@ -42,8 +43,7 @@ export const gradientSegmentSchema =
 export type GradientSegment = z.infer<typeof gradientSegmentSchema>;
 
 export const tunnelInputSchema = chainageRangeSchema.extend({
-  name: createTextSchema(MAX_NAME_LENGTH)
-    .normalize()
+  name: createTextSchema(MAX_NAME_LENGTH, normalizedTextSchema)
     .nullable()
     .overwrite((name) => name || null)
     .default(null),

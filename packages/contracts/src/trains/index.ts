@@ -8,6 +8,7 @@ import {
   idSchema,
   instantSchema,
   kmSchema,
+  normalizedTextSchema,
   pageQuerySchema,
   trackSchema,
 } from '../common/index.ts';
@@ -46,7 +47,7 @@ export type UpdateTrainSettings = z.infer<typeof updateTrainSettingsSchema>;
 
 export const createTrainSchema = updateTrainSettingsSchema.extend({
   lineId: idSchema,
-  code: createRequiredTextSchema(MAX_TRAIN_CODE_LENGTH).normalize(),
+  code: createRequiredTextSchema(MAX_TRAIN_CODE_LENGTH, normalizedTextSchema),
   driverUserId: idSchema.nullish(),
 });
 export type CreateTrain = z.infer<typeof createTrainSchema>;
