@@ -110,6 +110,17 @@ describe('a train that entered offline and backed out', () => {
   });
 });
 
+test('an alarm from before the outage does not hide a second entry', async () => {
+  const { dispatcher, terminal } = await createZonedLine(server);
+  await terminal.sendFix(9.85);
+  await server.advanceTime(10_000);
+  await reconnectTerminal(
+    terminal,
+    await recordOutage(terminal, [9.78, 9.6, 9.85, 9.6])
+  );
+  expect(await listOpenAlarms(dispatcher)).toHaveLength(2);
+});
+
 test('a single late fix inside a zone raises no alarm', async () => {
   const { dispatcher, terminal } = await createZonedLine(server);
   await terminal.sendFix(9.6, 10);

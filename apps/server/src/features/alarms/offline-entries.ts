@@ -75,16 +75,27 @@ function listTimedAreas(
   );
 }
 
+/** A live alarm stands for an entry between its previous fix and its own time. */
+function accountsForEntry(alarm: AlarmEntity, visit: AreaVisit): boolean {
+  const entryAt = visit.occurrence.occurredAt;
+  if (alarm.backlogEntryAt !== null) return alarm.backlogEntryAt === entryAt;
+  return (
+    alarm.occurredAt >= visit.startAt &&
+    (alarm.previousFixAt === null || alarm.previousFixAt <= entryAt)
+  );
+}
+
 /**
  * A visit may have an alarm already: from before the outage, from the fix sent
  * on reconnect, or from an earlier upload. Each alarm accounts for one entry.
  */
 async function recordVisit(
   transaction: LineTransaction,
-  { occurrence, hasEntry, isContinuation, startAt, endAt }: AreaVisit,
+  visit: AreaVisit,
   records: AlarmRecords
 ): Promise<void> {
   const { manager } = transaction;
+  const { occurrence, hasEntry, isContinuation, startAt, endAt } = visit;
   const concurrentAlarms = await manager.find(AlarmEntity, {
     where: {
       subjectKey: getSubjectKey(occurrence),
@@ -95,10 +106,7 @@ async function recordVisit(
   });
   const backlogEntryAt = hasEntry ? occurrence.occurredAt : null;
   const alarm = concurrentAlarms.find(
-    (candidate) =>
-      isContinuation ||
-      candidate.backlogEntryAt === null ||
-      candidate.backlogEntryAt === backlogEntryAt
+    (candidate) => isContinuation || accountsForEntry(candidate, visit)
   );
 
   if (alarm) {
