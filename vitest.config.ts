@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -23,11 +25,13 @@ export default defineConfig({
       },
       {
         extends: true,
+        resolve: { alias: { '@': path.resolve('apps/mobile/src') } },
         test: {
           name: 'faults',
           include: ['tests/faults/**/*.test.ts'],
-          testTimeout: 600_000,
-          fileParallelism: false,
+          testTimeout: 120_000,
+          maxWorkers: 2,
+          sequence: { groupOrder: 1 },
         },
       },
       {

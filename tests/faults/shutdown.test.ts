@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import { request as createRequest } from 'node:http';
+
+import { noop } from 'es-toolkit';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { startProductionServer } from '../support/production-server.ts';
+import { createOrderScenario, issueTestOrder } from '../support/test-orders.ts';
+import { holdLineLock } from './support/line-lock.ts';
+
+async function startScenario() {
+  const server = await startProductionServer();
+  onTestFinished(() => server.stop());
+  return { server, ...(await createOrderScenario(server)) };
+}
+
+/** Returns the result of a write that is waiting for the line lock at SIGTERM. */
+async function terminateDuringWrite(server, sendWrite) {
+  const lock = await holdLineLock(server);
+  // The alarm monitor may wait too, so only a second writer proves that a write arrived.
+  const result = Promise.any([sendWrite(), sendWrite()]);
+  await lock.waitForWriters(2);
+  const exitCode = server.serverProcess.stop('SIGTERM');
+  await lock.releaseLock();
+  return { result: await result, exitCode: await exitCode };
+}
+
+test('a request in progress at SIGTERM is answered', async () => {
+  const scenario = await startScenario();
+  expect(
+    await terminateDuringWrite(scenario.server, () => issueTestOrder(scenario))
+  ).toMatchObject({ result: { kind: 'running' }, exitCode: 0 });
+});
+
+test('an event in progress at SIGTERM is acknowledged', async () => {
+  const scenario = await startScenario();
+  const order = await issueTestOrder(scenario);
+  const socket = await scenario.driver.connectSocket();
+  expect(
+    await terminateDuringWrite(scenario.server, () =>
+      socket.emitWithAck('order:confirm', { orderId: order.id })
+    )
+  ).toEqual({ result: { ok: true }, exitCode: 0 });
+});
+
+test('a request that never completes does not prevent the exit', async () => {
+  const { server } = await startScenario();
+  const request = createRequest(`${server.url}/api/auth/codes`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', Expect: '100-continue' },
+  }).on('error', noop);
+  await once(request, 'continue');
+  expect(await server.serverProcess.stop('SIGTERM')).toBe(0);
+});
