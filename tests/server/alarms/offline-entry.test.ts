@@ -121,6 +121,30 @@ test('an alarm from before the outage does not hide a second entry', async () =>
   expect(await listOpenAlarms(dispatcher)).toHaveLength(2);
 });
 
+describe('a train that left a zone offline and reconnects 20 m before it', () => {
+  async function reconnectNearZone(terminal) {
+    const readings = await recordOutage(terminal, [9.85, 9.6, 9.77]);
+    await terminal.sendFix(9.78, 1);
+    return readings;
+  }
+
+  test('alarms for an entry after the upload', async () => {
+    const { dispatcher, terminal } = await createZonedLine(server);
+    await terminal.uploadBacklog(await reconnectNearZone(terminal));
+    await terminal.sendFix(9.81, 5);
+    expect(await listOpenAlarms(dispatcher)).toHaveLength(2);
+  });
+
+  test('alarms for an entry before the upload', async () => {
+    const { dispatcher, terminal } = await createZonedLine(server);
+    const readings = await reconnectNearZone(terminal);
+    await terminal.sendFix(9.81, 5);
+    await terminal.uploadBacklog(readings);
+    await server.advanceTime(6000);
+    expect(await listOpenAlarms(dispatcher)).toHaveLength(2);
+  });
+});
+
 test('a single late fix inside a zone raises no alarm', async () => {
   const { dispatcher, terminal } = await createZonedLine(server);
   await terminal.sendFix(9.6, 10);

@@ -13,6 +13,7 @@ import { listPositions } from '../trains/train-queries.ts';
 import { AlarmInputsReader } from './alarm-inputs-reader.ts';
 import { applyTransitions } from './alarm-writes.ts';
 import { raiseOfflineEntries } from './offline-entries.ts';
+import { rearmAlarm } from './rearm-alarm.ts';
 
 interface MovementBatch {
   /** Every position of the line after the batch. */
@@ -40,14 +41,19 @@ export class AlarmEvaluator {
     await applyTransitions(transaction, transitions, inputs);
   }
 
-  /** @param fixes Late fixes, oldest first, preceded by the stored fix before them. */
+  /** @param fixes Late fixes, oldest first, between the stored fixes that adjoin them. */
   async evaluateBacklog(
     transaction: LineTransaction,
     trainId: string,
     fixes: readonly BacklogFix[]
   ): Promise<void> {
     const inputs = await this.inputsReader.getInputs(transaction);
-    await raiseOfflineEntries(transaction, { trainId, fixes }, inputs);
+    const visits = await raiseOfflineEntries(
+      transaction,
+      { trainId, fixes },
+      inputs
+    );
+    for (const visit of visits) await rearmAlarm(transaction, visit, inputs);
   }
 
   /** Call it last in a write that changes a zone or a train, after the audit entry. */

@@ -77,11 +77,14 @@ function listTimedAreas(
 
 /** A live alarm stands for an entry between its previous fix and its own time. */
 function accountsForEntry(alarm: AlarmEntity, visit: AreaVisit): boolean {
+  const { backlogEntryAt, previousFixAt } = alarm;
   const entryAt = visit.occurrence.occurredAt;
-  if (alarm.backlogEntryAt !== null) return alarm.backlogEntryAt === entryAt;
+  if (backlogEntryAt !== null) {
+    return backlogEntryAt >= entryAt && backlogEntryAt <= visit.endAt;
+  }
   return (
     alarm.occurredAt >= visit.startAt &&
-    (alarm.previousFixAt === null || alarm.previousFixAt <= entryAt)
+    (previousFixAt === null || previousFixAt <= entryAt)
   );
 }
 
@@ -121,15 +124,15 @@ async function recordVisit(
   }
 }
 
-/** Raises one alarm for each entry into an area that was protected at the time. */
+/** Raises one alarm for each entry into an area that was protected at the time, and returns the visits. */
 export async function raiseOfflineEntries(
   transaction: LineTransaction,
   { trainId, fixes }: TrainBacklog,
   currentRecords: AlarmRecords
-): Promise<void> {
+): Promise<AreaVisit[]> {
   const train = currentRecords.trains.find(({ id }) => id === trainId);
   const [oldestFix] = fixes;
-  if (!train || !oldestFix) return;
+  if (!train || !oldestFix) return [];
 
   const records = await addAreasEndedAfter(
     transaction,
@@ -141,4 +144,5 @@ export async function raiseOfflineEntries(
     listTimedAreas(records, transaction.nowMs)
   );
   for (const visit of visits) await recordVisit(transaction, visit, records);
+  return visits;
 }

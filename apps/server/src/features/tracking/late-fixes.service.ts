@@ -5,9 +5,10 @@ import {
   type FixReading,
   getAlignmentIndex,
   locateReading,
+  toIsoInstant,
   type TrackingState,
 } from '@railhead/domain';
-import { EntityManager, LessThan } from 'typeorm';
+import { And, EntityManager, LessThan, MoreThan } from 'typeorm';
 
 import { WriteRunner } from '../../core/writes/write-runner.ts';
 import { AlarmEvaluator } from '../alarms/alarm-evaluator.ts';
@@ -18,6 +19,9 @@ import { PositionFixEntity } from './position-fix.entity.ts';
 
 /** Enough stored fixes to continue the speed window across two requests. */
 const PRECEDING_FIX_COUNT = 3;
+/** A stored fix this soon after a backlog shows that no batch is missing between them. */
+const MAX_ADJOINING_GAP_MS = 5000;
+const FOLLOWING_FIX_COUNT = 600;
 /** A single late fix was reordered in transit. It is not a run made offline. */
 const MIN_OFFLINE_RUN_FIX_COUNT = 2;
 
@@ -49,6 +53,28 @@ function deriveFixRows(
     rows.push(createFixRow(reading, km, state.position));
   }
   return rows;
+}
+
+/** The fixes sent since the reconnect, which the live rules evaluated without `run`. */
+async function appendFollowingFixes(
+  manager: EntityManager,
+  trainId: string,
+  run: readonly LocatedReading[]
+): Promise<readonly LocatedReading[]> {
+  const endAt = run.at(-1)?.time;
+  if (!endAt) return run;
+  const gapEndAt = toIsoInstant(Date.parse(endAt) + MAX_ADJOINING_GAP_MS);
+  const hasAdjoiningFix = await manager.existsBy(PositionFixEntity, {
+    trainId,
+    time: And(MoreThan(endAt), LessThan(gapEndAt)),
+  });
+  if (!hasAdjoiningFix) return run;
+  const followingFixes = await manager.find(PositionFixEntity, {
+    where: { trainId, time: MoreThan(endAt) },
+    order: { time: 'ASC' },
+    take: FOLLOWING_FIX_COUNT,
+  });
+  return [...run, ...followingFixes];
 }
 
 /** Adds fixes to the history of a train, without changing its live state. */
@@ -84,8 +110,12 @@ export class LateFixesService {
       await this.writeRunner.runLineWrite(
         { actor: null },
         line.id,
-        (transaction) =>
-          this.alarmEvaluator.evaluateBacklog(transaction, trainId, offlineRun)
+        async (transaction) =>
+          this.alarmEvaluator.evaluateBacklog(
+            transaction,
+            trainId,
+            await appendFollowingFixes(transaction.manager, trainId, offlineRun)
+          )
       );
     }
     return fixes.length;
