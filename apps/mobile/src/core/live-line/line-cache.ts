@@ -15,6 +15,7 @@ import type { LiveLine } from './line-replica';
 export class LineCache {
   private readonly writeMutex = new Mutex();
   private storedLine: Line | null = null;
+  private newestWriteId = 0;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -36,7 +37,7 @@ export class LineCache {
     return line && snapshot && { line, snapshot };
   }
 
-  /** Resolves with false if the storage refused the write. */
+  /** Resolves with false if the storage refused the write, or a newer one replaced it. */
   async writeLine(
     { line, positions, fixRejections, ...records }: LiveLine,
     syncedAtMs: number
@@ -50,8 +51,10 @@ export class LineCache {
       positions: Object.values(positions),
       fixRejections: Object.values(fixRejections),
     };
+    const writeId = ++this.newestWriteId;
     await this.writeMutex.acquire();
     try {
+      if (writeId !== this.newestWriteId) return false;
       if (line !== this.storedLine)
         await this.storage.writeItem(
           `${this.keyPrefix}:line`,

@@ -152,11 +152,11 @@ export class LineSynchronizer {
       )
       .on('position', (positions) => {
         this.replica.addPositions(positions);
-        this.publishLiveLine();
+        this.publishPositions();
       })
       .on('fix:rejected', (rejections) => {
         this.replica.addFixRejections(rejections);
-        this.publishLiveLine();
+        this.publishPositions();
       });
   }
 
@@ -229,6 +229,21 @@ export class LineSynchronizer {
       applyChange: (records) => applyRecord(records, record),
     });
     void this.publishRecords();
+  }
+
+  /** Runs many times a second, so it does not compare the records. */
+  private publishPositions(): void {
+    const previous = this.store.getState().liveLine;
+    const next = this.replica.liveLine;
+    if (!previous || !next) return;
+    const { positions, fixRejections } = next;
+    this.store.setState({
+      liveLine: replaceEqualDeep(previous, {
+        ...previous,
+        positions,
+        fixRejections,
+      }),
+    });
   }
 
   private publishLiveLine(): void {
