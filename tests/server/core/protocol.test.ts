@@ -56,3 +56,8 @@ test('an unknown event is acknowledged with a refusal', async () => {
     code: 'not_found',
   });
 });
+
+test('an API response forbids caching', async () => {
+  const { headers } = await server.admin.http.get('/me');
+  expect(headers['cache-control']).toBe('no-store');
+});

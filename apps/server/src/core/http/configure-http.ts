@@ -21,6 +21,17 @@ function addSecurityHeaders(
   app.use(helmet({ contentSecurityPolicy: { directives } }));
 }
 
+/** Without this, iOS may answer a request from its disk cache. A route can override it. */
+function disableApiCaching(app: NestExpressApplication): void {
+  app.use(
+    '/api',
+    (_request: Request, response: Response, next: NextFunction) => {
+      response.setHeader('Cache-Control', 'no-store');
+      next();
+    }
+  );
+}
+
 function serveBrowserBuild(
   app: NestExpressApplication,
   directory: string
@@ -57,6 +68,7 @@ export function configureHttp(
 ): void {
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   addSecurityHeaders(app, config.PUBLIC_URL);
+  disableApiCaching(app);
   app.enableCors({ origin: config.CORS_ORIGINS });
   app.use(compression());
   app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });

@@ -1,12 +1,4 @@
-import {
-  Controller,
-  Get,
-  Header,
-  HttpStatus,
-  Param,
-  Req,
-  Res,
-} from '@nestjs/common';
+import { Controller, Get, HttpStatus, Param, Req, Res } from '@nestjs/common';
 import {
   type OrderDocument,
   orderDocumentSchema,
@@ -39,7 +31,6 @@ export class OrderDocumentsController {
   /** A page for a browser, and JSON for a client that does not prefer HTML. */
   @Get('order-verifications/:token')
   @AllowPublic()
-  @Header('Cache-Control', 'no-store')
   @ResponseSchema(orderVerificationSchema)
   async verifyOrder(
     @Param('token') token: string,
