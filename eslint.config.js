@@ -48,6 +48,44 @@ const layerZones = [
   },
 ];
 
+// Node or Chromium has these, so no test would notice that a phone does not.
+const HERMES_MESSAGE = 'Hermes does not implement it.';
+const MISSING_HERMES_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'location',
+  'history',
+  'localStorage',
+  'sessionStorage',
+  'indexedDB',
+  'crypto',
+  'Buffer',
+  'Temporal',
+];
+const MISSING_HERMES_PROPERTIES = [
+  ...[
+    'toSorted',
+    'isWellFormed',
+    'toWellFormed',
+    'getOrInsert',
+    'getOrInsertComputed',
+    'toBase64',
+    'fromBase64',
+  ].map((property) => ({ property })),
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Promise', property: 'try' },
+];
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/expo-env.d.ts', 'screenshots']),
   expoConfig,
@@ -89,6 +127,26 @@ export default defineConfig([
       ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['apps/mobile/src/**/*.{ts,tsx}', 'packages/**/*.ts'],
+    ignores: [...TEST_FILES, 'apps/mobile/src/platform/browser/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_HERMES_GLOBALS.map((name) => ({
+          name,
+          message: HERMES_MESSAGE,
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_HERMES_PROPERTIES.map((entry) => ({
+          ...entry,
+          message: HERMES_MESSAGE,
+        })),
+      ],
     },
   },
 ]);
