@@ -82,6 +82,14 @@ test('leaving the app notifies that warnings are paused', async () => {
   ]);
 });
 
+test('leaving the app says that warnings are paused', async () => {
+  const { system, speech } = await launchCheckedInCrew();
+  await act(() => system.emitForeground(false));
+  expect(speech.spokenTexts).toEqual([
+    expect.stringMatching(/^Train warnings are paused/),
+  ]);
+});
+
 test('an overrun is announced', async () => {
   const endAt = new Date(server.getNowMs() + 10_000).toISOString();
   const { advanceTime, speech } = await launchCheckedInCrew({ endAt });

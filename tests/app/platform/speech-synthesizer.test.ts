@@ -1,6 +1,7 @@
 import * as Speech from 'expo-speech';
 
 import { createSpeechSynthesizer } from '@/platform/shared/speech-synthesizer';
+import { systemClock } from '@/platform/shared/system-clock';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 
@@ -20,7 +21,7 @@ test.each([
   async (_name, text) => {
     Speech.speak.mockImplementation((_text, { onDone }) => onDone());
 
-    await createSpeechSynthesizer().speakText(text);
+    await createSpeechSynthesizer(systemClock).speakText(text);
 
     const acceptedUtterances = Speech.speak.mock.calls
       .map(([utterance]) => utterance)
@@ -30,7 +31,7 @@ test.each([
 );
 
 test('stopping drops the rest of a long text', async () => {
-  const speech = createSpeechSynthesizer();
+  const speech = createSpeechSynthesizer(systemClock);
   const pendingSpeech = speech.speakText('Stop at once. '.repeat(600));
 
   await speech.stopSpeech();
@@ -40,7 +41,7 @@ test('stopping drops the rest of a long text', async () => {
 });
 
 test('text is spoken after an earlier stop', async () => {
-  const speech = createSpeechSynthesizer();
+  const speech = createSpeechSynthesizer(systemClock);
   await speech.stopSpeech();
 
   void speech.speakText('Zone ahead');
@@ -49,7 +50,8 @@ test('text is spoken after an earlier stop', async () => {
 });
 
 test('speech resolves when the engine never calls back', async () => {
-  const pendingSpeech = createSpeechSynthesizer().speakText('Zone ahead');
+  const pendingSpeech =
+    createSpeechSynthesizer(systemClock).speakText('Zone ahead');
 
   jest.runOnlyPendingTimers();
 

@@ -6,14 +6,18 @@ import type { AppAdapters } from '@/core/adapters/app-adapters';
 import { DependenciesProvider } from '@/core/dependencies/app-dependencies';
 
 import { createDependencies } from './create-dependencies';
+import { useReloadOnRemount } from './use-reload-on-remount';
 
 export function registerApp(adapters: AppAdapters): void {
   const dependencies = createDependencies(adapters);
   const routes = require.context('../app');
   void preventAutoHideAsync();
-  registerRootComponent(() => (
-    <DependenciesProvider value={dependencies}>
-      <ExpoRoot context={routes} />
-    </DependenciesProvider>
-  ));
+  registerRootComponent(function AppRoot() {
+    useReloadOnRemount();
+    return (
+      <DependenciesProvider value={dependencies}>
+        <ExpoRoot context={routes} />
+      </DependenciesProvider>
+    );
+  });
 }

@@ -9,6 +9,8 @@ import type { Clock, DeviceSystem, Unsubscribe } from '../adapters/system';
 const CONNECT_TIMEOUT_MS = 8000;
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 3000;
+/** Three of the server's ping intervals. */
+const WATCHDOG_TIMEOUT_MS = 15_000;
 
 export type AppSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
@@ -40,6 +42,15 @@ export function maintainConnection({
   onRefused,
 }: ConnectionOptions): Unsubscribe {
   let cancelRetry: Unsubscribe | undefined;
+  let cancelWatchdog: Unsubscribe | undefined;
+
+  /** Android pauses the timers with which Socket.IO detects a dead link and retries. */
+  function resetWatchdog(): void {
+    cancelWatchdog?.();
+    cancelWatchdog = clock.scheduleInterval(() => {
+      if (!system.isInForeground()) socket.disconnect().connect();
+    }, WATCHDOG_TIMEOUT_MS);
+  }
 
   function handleConnectError(): void {
     if (socket.active) return;
@@ -64,6 +75,8 @@ export function maintainConnection({
   const stopWatchingNetwork = system.watchNetworkRestored(() => {
     if (!socket.connected) socket.disconnect().connect();
   });
+  resetWatchdog();
+  socket.io.on('open', resetWatchdog).on('ping', resetWatchdog);
   socket
     .on('connect_error', handleConnectError)
     .on('disconnect', handleDisconnect)
@@ -73,6 +86,8 @@ export function maintainConnection({
     cancelRetry?.();
     stopWatchingForeground();
     stopWatchingNetwork();
+    cancelWatchdog?.();
+    socket.io.off('open', resetWatchdog).off('ping', resetWatchdog);
     socket
       .off('connect_error', handleConnectError)
       .off('disconnect', handleDisconnect)

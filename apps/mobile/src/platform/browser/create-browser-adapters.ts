@@ -1,6 +1,7 @@
 import type { AppAdapters } from '@/core/adapters/app-adapters';
 
 import { createSharedAdapters } from '../shared/create-shared-adapters';
+import { systemClock } from '../shared/system-clock';
 import { uploadEncoder } from './blobs';
 import { BrowserDateTimePicker } from './date-time-picker';
 import { deviceSystem } from './device-system';
@@ -16,7 +17,7 @@ import {
 
 export function createBrowserAdapters(): AppAdapters {
   return {
-    ...createSharedAdapters(),
+    ...createSharedAdapters(systemClock),
     serverUrl: window.location.origin,
     system: deviceSystem,
     tokenStorage,

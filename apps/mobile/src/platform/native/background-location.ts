@@ -10,7 +10,7 @@ import { createSerialQueue } from './serial-queue';
 const TASK_NAME = 'share-train-position';
 /**
  * In the background, Android runs JavaScript timers only during a task. Keeping
- * the task open this long lets due reconnects and order repeats fire.
+ * the task open this long lets Socket.IO's due timers fire.
  */
 const TIMER_WINDOW_MS = 50;
 

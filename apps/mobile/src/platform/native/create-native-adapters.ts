@@ -1,6 +1,10 @@
+import { Platform } from 'react-native';
+
 import type { AppAdapters } from '@/core/adapters/app-adapters';
 
 import { createSharedAdapters } from '../shared/create-shared-adapters';
+import { systemClock } from '../shared/system-clock';
+import { createBackgroundClock } from './background-clock';
 import { NativeDateTimePicker } from './date-time-picker';
 import { deviceSystem } from './device-system';
 import { documentExporter } from './document-exporter';
@@ -14,8 +18,12 @@ import { uploadEncoder } from './upload-encoder';
 
 export function createNativeAdapters(serverUrl: string): AppAdapters {
   configureAudioSession().catch(console.warn);
+  const clock =
+    Platform.OS === 'android'
+      ? createBackgroundClock(deviceSystem)
+      : systemClock;
   return {
-    ...createSharedAdapters(),
+    ...createSharedAdapters(clock),
     serverUrl,
     system: deviceSystem,
     tokenStorage,

@@ -1,20 +1,22 @@
 import type { AppAdapters } from '@/core/adapters/app-adapters';
+import type { Clock } from '@/core/adapters/system';
 
 import { filePicker } from './file-picker';
 import { imagePicker } from './image-picker';
-import { soundPlayer } from './sound-player';
+import { createSoundPlayer } from './sound-player';
 import { createSpeechSynthesizer } from './speech-synthesizer';
-import { systemClock } from './system-clock';
 
 /** The adapters whose libraries work alike on a device and in a browser. */
-export function createSharedAdapters(): Pick<
+export function createSharedAdapters(
+  clock: Clock
+): Pick<
   AppAdapters,
   'clock' | 'speech' | 'soundPlayer' | 'filePicker' | 'imagePicker'
 > {
   return {
-    clock: systemClock,
-    speech: createSpeechSynthesizer(),
-    soundPlayer,
+    clock,
+    speech: createSpeechSynthesizer(clock),
+    soundPlayer: createSoundPlayer(clock),
     filePicker,
     imagePicker,
   };

@@ -1,5 +1,6 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { getCalendars } from 'expo-localization';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState, Linking } from 'react-native';
 
 import type { DeviceSystem } from '@/core/adapters/system';
@@ -21,8 +22,11 @@ export const sharedSystem: Omit<
   },
 
   watchNetworkRestored(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) listener();
+    let previousState: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the state at each change of signal strength.
+      if (state.isConnected && !isEqual(state, previousState)) listener();
+      previousState = state;
     });
     return () => subscription.remove();
   },

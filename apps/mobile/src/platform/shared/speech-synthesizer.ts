@@ -1,6 +1,7 @@
 import * as Speech from 'expo-speech';
 
 import type { SpeechSynthesizer } from '@/core/adapters/feedback';
+import type { Clock } from '@/core/adapters/system';
 
 /**
  * Up to 3,000 characters, ending at a word boundary where there is one. Android
@@ -12,14 +13,18 @@ const UTTERANCE_PATTERN = /.{1,3000}(?=\s|$)|.{1,3000}/gs;
 const BASE_TIMEOUT_MS = 10_000;
 const TIMEOUT_MS_PER_CHARACTER = 400;
 
-function speakUtterance(text: string, signal: AbortSignal): Promise<void> {
+function speakUtterance(
+  text: string,
+  signal: AbortSignal,
+  clock: Clock
+): Promise<void> {
   return new Promise((resolve) => {
     const finishUtterance = (): void => {
-      clearTimeout(timer);
+      cancelTimeout();
       signal.removeEventListener('abort', finishUtterance);
       resolve();
     };
-    const timer = setTimeout(
+    const cancelTimeout = clock.scheduleTimeout(
       finishUtterance,
       BASE_TIMEOUT_MS + text.length * TIMEOUT_MS_PER_CHARACTER
     );
@@ -34,14 +39,14 @@ function speakUtterance(text: string, signal: AbortSignal): Promise<void> {
   });
 }
 
-export function createSpeechSynthesizer(): SpeechSynthesizer {
+export function createSpeechSynthesizer(clock: Clock): SpeechSynthesizer {
   let abortController = new AbortController();
   return {
     async speakText(text) {
       const { signal } = abortController;
       for (const utterance of text.match(UTTERANCE_PATTERN) ?? []) {
         if (signal.aborted) return;
-        await speakUtterance(utterance, signal);
+        await speakUtterance(utterance, signal, clock);
       }
     },
     stopSpeech() {

@@ -59,6 +59,9 @@ export const terminalMessages = {
   'terminal.clockSkew.title': 'This device’s clock is wrong',
   'terminal.clockSkew.remedy':
     'It is off by {skew}, so the dispatcher may not see your live position. Set the date and time to automatic.',
+  'terminal.paused.title': 'Orders and warnings are paused',
+  'terminal.paused.remedy':
+    'This device is not sharing its position. Open Railhead to continue.',
   'terminal.storageFailure.title': 'Positions cannot be saved',
   'terminal.storageFailure.remedy':
     'Free some storage on this device, or the record of this run will have a gap.',

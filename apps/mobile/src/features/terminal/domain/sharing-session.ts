@@ -3,6 +3,7 @@ import type { LocationRejectionReason, TrainPosition } from '@railhead/domain';
 import type { LocationReading } from '@/core/adapters/location';
 import type { Unsubscribe } from '@/core/adapters/system';
 import type { UserDependencies } from '@/core/dependencies/user-dependencies';
+import { formatMessage } from '@/core/i18n/format-message';
 
 import { FixBuffer } from './fix-buffer';
 import type { FixRepository } from './fix-repository';
@@ -52,6 +53,7 @@ export class SharingSession {
   private readonly uploader: FixUploader;
   private hasOwnPosition = false;
   private hasRequestedNotifications = false;
+  private isLocationBlocked = false;
 
   constructor(private readonly options: SharingOptions) {
     const { trainId, fileStorage, onChange } = options;
@@ -75,10 +77,24 @@ export class SharingSession {
       store.subscribe(() => this.followServerPosition()),
       this.uploader.startUploading(),
       this.watcher.startWatching(),
+      this.options.system.watchForeground(() => {
+        if (this.isLocationBlocked) this.notifyIfInBackground();
+      }),
     ];
     return () => {
       for (const stopTask of stopCallbacks) stopTask();
+      this.notifyIfInBackground();
     };
+  }
+
+  /** Without location updates, the system suspends an app that is in the background. */
+  private notifyIfInBackground(): void {
+    const { system, notifier } = this.options;
+    if (system.isInForeground()) return;
+    void notifier.showNotification({
+      title: formatMessage('terminal.paused.title'),
+      body: formatMessage('terminal.paused.remedy'),
+    });
   }
 
   /** An app that restarts in a tunnel gets no reading, but must still warn. */
@@ -90,6 +106,7 @@ export class SharingSession {
   }
 
   private handleAccessChange(access: LocationAccess): void {
+    this.isLocationBlocked = access !== 'granted';
     this.options.onChange({ access });
     if (this.hasRequestedNotifications) return;
     // Android shows one permission prompt at a time, so this one follows the location prompt.
