@@ -31,6 +31,8 @@ export function SignedInLayout(): ReactNode {
       <Stack
         screenOptions={{
           headerShown: false,
+          // On iOS 26 the default would take a drag on a chart as a swipe back.
+          fullScreenGestureEnabled: false,
           contentStyle: { backgroundColor: colors.background },
         }}
       />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ScreenKindContext } from '@/core/navigation/screen-kind';
 import { ROLE_TABS } from '@/core/navigation/tabs';
+import { useIsKeyboardVisible } from '@/core/navigation/use-is-keyboard-visible';
 import { useUser } from '@/core/session/use-user';
 
 import { TabBar } from './tab-bar';
@@ -11,13 +12,15 @@ const TAB_NAMES = [...new Set(Object.values(ROLE_TABS).flat())];
 
 export function TabsLayout(): ReactNode {
   const { role } = useUser();
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <ScreenKindContext value="tab">
       <Tabs
         backBehavior="none"
         screenOptions={{ headerShown: false }}
         tabBar={({ state }) =>
-          role && (
+          role &&
+          !isKeyboardVisible && (
             <TabBar
               userRole={role}
               activeName={state.routes[state.index]?.name}

@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 
 import { formatMessage } from '../i18n/format-message';
 import { radii, sizes, spacing } from '../theme/theme';
 import { createThemedStyles } from '../theme/use-app-theme';
 import { AppButton, ButtonRow } from './app-button';
+import { AppModal } from './app-modal';
 import { AppText } from './app-text';
+import { FormScrollView } from './form-scroll-view';
 import { Column } from './layout';
 
 interface AppDialogProps extends PropsWithChildren {
@@ -15,7 +16,7 @@ interface AppDialogProps extends PropsWithChildren {
   readonly action?: ReactNode;
   /** Replaces "Cancel" where that word would be ambiguous. */
   readonly dismissLabel?: string;
-  /** Ignores a tap outside the dialog, which is often meant to close the keyboard. */
+  /** Makes a tap outside the dialog close only the keyboard. */
   readonly hasUnsavedInput?: boolean;
   readonly onDismiss: () => void;
 }
@@ -31,50 +32,46 @@ export function AppDialog({
 }: AppDialogProps): ReactNode {
   const styles = useStyles();
   return (
-    <Portal>
-      <Modal
-        visible
-        dismissable={!hasUnsavedInput}
-        dismissableBackButton
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={formatMessage('common.close')}
-        contentContainerStyle={styles.card}
-      >
-        <Column role="dialog" aria-label={title} gap="lg" style={styles.body}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <AppText variant="title" role="heading">
-              {title}
-            </AppText>
-            {children}
-          </ScrollView>
-          <ButtonRow>
-            <AppButton
-              variant="secondary"
-              label={dismissLabel}
-              onPress={onDismiss}
-            />
-            {action}
-          </ButtonRow>
-        </Column>
-      </Modal>
-    </Portal>
+    <AppModal onDismiss={onDismiss} style={styles.backdrop}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => (hasUnsavedInput ? Keyboard.dismiss() : onDismiss())}
+        style={StyleSheet.absoluteFill}
+      />
+      <Column role="dialog" aria-label={title} gap="lg" style={styles.card}>
+        <FormScrollView contentContainerStyle={styles.content}>
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
+          {children}
+        </FormScrollView>
+        <ButtonRow>
+          <AppButton
+            variant="secondary"
+            label={dismissLabel}
+            onPress={onDismiss}
+          />
+          {action}
+        </ButtonRow>
+      </Column>
+    </AppModal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { justifyContent: 'center', backgroundColor: colors.backdrop },
   card: {
     alignSelf: 'center',
     width: '92%',
     maxWidth: sizes.dialogWidth,
     maxHeight: '90%',
+    padding: spacing.xl,
     borderRadius: radii.xl,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.background,
   },
-  body: { flexShrink: 1, padding: spacing.xl },
   content: { gap: spacing.lg },
 }));

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useScreenReaderMessage } from '../feedback/use-screen-reader-message';
 import { iconSizes, radii, spacing, type Tone } from '../theme/theme';
 import { useAppTheme } from '../theme/use-app-theme';
 import { AppText } from './app-text';
@@ -25,6 +26,7 @@ export function Notice({
   const { tint, text } = useAppTheme().tones[tone];
   const isAlert = tone === 'danger' || tone === 'warning';
   const Icon = icon ?? (isAlert ? TriangleAlert : Info);
+  useScreenReaderMessage(tone === 'danger' ? message : null);
   return (
     <Column
       gap="sm"

@@ -1,6 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type PropsWithChildren, type ReactNode, use } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatMessage } from '../i18n/format-message';
@@ -11,6 +11,7 @@ import { sizes, spacing } from '../theme/theme';
 import { useAppTheme } from '../theme/use-app-theme';
 import { AccountButton } from './account-button';
 import { ButtonRow } from './app-button';
+import { FormScrollView } from './form-scroll-view';
 import { Column } from './layout';
 import { Notice } from './notice';
 import { ScreenHeader } from './screen-header';
@@ -78,14 +79,13 @@ export function Screen({
           )}
         </View>
         {layout === 'scroll' ? (
-          <ScrollView
+          <FormScrollView
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             refreshControl={onRefresh && <RefreshControl {...pullToRefresh} />}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <Column fill>{children}</Column>
         )}

@@ -8,6 +8,7 @@ import { AppDialog } from '../components/app-dialog';
 import { AppText } from '../components/app-text';
 import { useDependencies } from '../dependencies/app-dependencies';
 import { sizes } from '../theme/theme';
+import { useScreenReaderMessage } from './use-screen-reader-message';
 
 const SNACKBAR_DURATION_MS = 5000;
 /** Clears the tab bar and a screen's bottom action. */
@@ -44,6 +45,7 @@ function ConfirmationDialog(): ReactNode {
 /** Renders the pending confirmation and the snackbar. */
 export function FeedbackHost(): ReactNode {
   const { message, dismissMessage } = useStore(useDependencies().snackbarStore);
+  useScreenReaderMessage(message);
   return (
     <>
       <ConfirmationDialog />

@@ -3,6 +3,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Column, Row } from '../components';
+import { useScreenReaderMessage } from '../feedback/use-screen-reader-message';
 import { radii, sizes, spacing } from '../theme/theme';
 import { useAppTheme } from '../theme/use-app-theme';
 
@@ -28,12 +29,13 @@ export function FieldFrame({
   errorMessage,
   children,
 }: PropsWithChildren<FieldTexts>): ReactNode {
+  useScreenReaderMessage(errorMessage);
   return (
     <Column gap="xs">
       <AppText variant="label">{label}</AppText>
       {children}
       {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="detail" tone="danger">
+        <AppText role="alert" variant="detail" tone="danger">
           {errorMessage}
         </AppText>
       ) : null}

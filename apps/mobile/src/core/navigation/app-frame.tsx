@@ -1,4 +1,9 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useMemo,
+  useState,
+} from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import {
@@ -6,7 +11,9 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
+import { LayerStack, ModalLayer } from '../components/modal-layer';
 import { FeedbackHost } from '../feedback/feedback-host';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
 interface AppFrameProps extends PropsWithChildren {
   readonly banners?: ReactNode;
@@ -21,6 +28,15 @@ export function AppFrame({
 }: AppFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [hasBanner, setHasBanner] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const contentInsets = useMemo(
+    () => ({
+      ...insets,
+      top: hasBanner ? 0 : insets.top,
+      bottom: isKeyboardVisible ? 0 : insets.bottom,
+    }),
+    [insets, hasBanner, isKeyboardVisible]
+  );
   return (
     <View style={[styles.fill, hasBanner && { paddingTop: insets.top }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -32,15 +48,15 @@ export function AppFrame({
         >
           {banners}
         </View>
-        <SafeAreaInsetsContext
-          value={hasBanner ? { ...insets, top: 0 } : insets}
-        >
+        <SafeAreaInsetsContext value={contentInsets}>
           <View style={styles.fill}>
-            <Portal.Host>
-              {children}
-              <FeedbackHost />
-            </Portal.Host>
-            {overlays}
+            <LayerStack>
+              <Portal.Host>
+                <ModalLayer kind="screen">{children}</ModalLayer>
+                <FeedbackHost />
+              </Portal.Host>
+              {overlays}
+            </LayerStack>
           </View>
         </SafeAreaInsetsContext>
       </KeyboardAvoidingView>

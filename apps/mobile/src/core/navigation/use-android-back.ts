@@ -1,19 +1,18 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Replaces the action of Android's back button while the screen is in front. */
-export function useAndroidBack(onBack: () => void): void {
-  const isFocused = useIsFocused();
+/** Replaces the action of Android's back button. The caller that was enabled last wins. */
+export function useAndroidBack(onBack: () => void, isEnabled = true): void {
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (!isFocused || Platform.OS !== 'android') return undefined;
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        onBack();
+        handleBack();
         return true;
       }
     );
     return () => subscription.remove();
-  }, [isFocused, onBack]);
+  }, [isEnabled]);
 }

@@ -12,6 +12,8 @@ import { isRangeRendered, useDiagramScale } from './diagram-scale';
 import { centerLane, getTrackCenterPx, TRACK_SPACING_PX } from './lanes';
 
 const MIN_LENGTH_PX = 8;
+/** Larger than any band. On a device, `100%` keeps its first value when a zoom resizes the band. */
+const HATCH_SIZE_PX = 5000;
 /** The width on one track. A plan under review is wider, to frame what it overlaps. */
 const BAND_WIDTHS_PX = { zone: 22, workSite: 18, plan: 32, wagons: 8 };
 
@@ -41,7 +43,11 @@ export function OccupancyBand({
         {kind === 'workSite' && (
           <Svg width="100%" height="100%">
             <HatchPattern id={patternId} />
-            <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+            <Rect
+              width={HATCH_SIZE_PX}
+              height={HATCH_SIZE_PX}
+              fill={`url(#${patternId})`}
+            />
           </Svg>
         )}
       </View>

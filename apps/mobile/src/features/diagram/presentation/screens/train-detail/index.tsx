@@ -1,5 +1,5 @@
 import type { Train } from '@railhead/contracts';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppButton, ButtonRow, Column } from '@/core/components';
@@ -21,7 +21,7 @@ export function TrainDetail({
 }): ReactNode {
   const user = useUser();
   const isDispatcher = user.role === 'dispatcher';
-  useAndroidBack(onClose);
+  useAndroidBack(onClose, useIsFocused());
   return (
     <Column gap="md">
       <PanelHeader

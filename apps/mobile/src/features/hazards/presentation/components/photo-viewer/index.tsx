@@ -4,9 +4,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 
-import { AppText, RoundButton, Row } from '@/core/components';
+import { AppModal, AppText, RoundButton, Row } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { darkTheme, spacing } from '@/core/theme/theme';
 import { ThemeScope } from '@/core/theme/theme-scope';
@@ -31,51 +30,45 @@ export function PhotoViewer({
   const count = hazard.photos.length;
 
   return (
-    <Portal>
+    <AppModal onDismiss={onDismiss} style={styles.page}>
       <ThemeScope theme={darkTheme}>
-        <Modal
-          visible
-          onDismiss={onDismiss}
-          contentContainerStyle={styles.page}
-        >
-          <Row style={[styles.bar, styles.topBar]}>
-            <RoundButton
-              icon={X}
-              label={formatMessage('hazard.photos.close')}
-              onPress={onDismiss}
-            />
-          </Row>
-          <ZoomableView key={photoId}>
-            {photoId && <HazardPhoto hazardId={hazard.id} photoId={photoId} />}
-          </ZoomableView>
-          <Row gap="xl" style={styles.bar}>
-            <RoundButton
-              icon={ChevronLeft}
-              label={formatMessage('hazard.photos.previous')}
-              isDisabled={index === 0}
-              onPress={() => setIndex(index - 1)}
-            />
-            <AppText variant="strong" aria-live="polite">
-              {formatMessage('hazard.photos.position', {
-                number: index + 1,
-                count,
-              })}
-            </AppText>
-            <RoundButton
-              icon={ChevronRight}
-              label={formatMessage('hazard.photos.next')}
-              isDisabled={index === count - 1}
-              onPress={() => setIndex(index + 1)}
-            />
-          </Row>
-        </Modal>
+        <Row style={[styles.bar, styles.topBar]}>
+          <RoundButton
+            icon={X}
+            label={formatMessage('hazard.photos.close')}
+            onPress={onDismiss}
+          />
+        </Row>
+        <ZoomableView key={photoId}>
+          {photoId && <HazardPhoto hazardId={hazard.id} photoId={photoId} />}
+        </ZoomableView>
+        <Row gap="xl" style={styles.bar}>
+          <RoundButton
+            icon={ChevronLeft}
+            label={formatMessage('hazard.photos.previous')}
+            isDisabled={index === 0}
+            onPress={() => setIndex(index - 1)}
+          />
+          <AppText variant="strong" aria-live="polite">
+            {formatMessage('hazard.photos.position', {
+              number: index + 1,
+              count,
+            })}
+          </AppText>
+          <RoundButton
+            icon={ChevronRight}
+            label={formatMessage('hazard.photos.next')}
+            isDisabled={index === count - 1}
+            onPress={() => setIndex(index + 1)}
+          />
+        </Row>
       </ThemeScope>
-    </Portal>
+    </AppModal>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: darkTheme.colors.background },
+  page: { backgroundColor: darkTheme.colors.background },
   bar: { justifyContent: 'center', padding: spacing.lg },
   topBar: { justifyContent: 'flex-end' },
 });

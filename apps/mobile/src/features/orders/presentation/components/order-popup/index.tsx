@@ -1,4 +1,5 @@
 import type { DispatchOrder } from '@railhead/contracts';
+import { noop } from 'es-toolkit/function';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { type ReactNode, useEffect } from 'react';
 import {
@@ -7,15 +8,16 @@ import {
   StyleSheet,
   useWindowDimensions,
 } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { AppText, Row } from '@/core/components';
+import { AppText, ModalLayer, Row } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
+import { useAndroidBack } from '@/core/navigation/use-android-back';
 import { iconSizes, spacing, type TextVariant } from '@/core/theme/theme';
 import { useAppTheme } from '@/core/theme/use-app-theme';
 import { useBreakpoint } from '@/core/theme/use-breakpoint';
+import { useSafeAreaPadding } from '@/core/theme/use-safe-area-padding';
 
 import { listOrderLinks } from '../../order-links';
 import { useOrderInbox } from '../../orders-context';
@@ -46,19 +48,22 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
   const { isWide } = useBreakpoint();
   const textVariant = useTextVariant(order.text);
   const formatIssueTime = useIssueTimeFormatter();
+  const safeAreaPadding = useSafeAreaPadding(spacing.lg);
 
   // The keyboard of the screen underneath would cover the buttons.
   useEffect(() => Keyboard.dismiss(), []);
+  useAndroidBack(noop);
 
   return (
-    <SafeAreaView
+    <ModalLayer
+      kind="overlay"
       role="alertdialog"
       aria-modal
       aria-label={formatMessage('orderPopup.notification', {
         number: order.number,
       })}
       style={[
-        StyleSheet.absoluteFill,
+        safeAreaPadding,
         styles.dialog,
         { backgroundColor: colors.background },
       ]}
@@ -98,7 +103,7 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
         ))}
       </ScrollView>
       <PopupActions order={order} />
-    </SafeAreaView>
+    </ModalLayer>
   );
 }
 
@@ -114,6 +119,6 @@ export function OrderPopup(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dialog: { gap: spacing.md, padding: spacing.lg },
+  dialog: { gap: spacing.md },
   content: { gap: spacing.sm },
 });

@@ -1,13 +1,19 @@
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText, Column, IconBadge, Notice } from '@/core/components';
+import {
+  AppText,
+  Column,
+  FormScrollView,
+  IconBadge,
+  Notice,
+} from '@/core/components';
 import { useDependencies } from '@/core/dependencies/app-dependencies';
 import { formatMessage } from '@/core/i18n/format-message';
 import { sizes, spacing } from '@/core/theme/theme';
+import { useSafeAreaPadding } from '@/core/theme/use-safe-area-padding';
 
 import type { SignInRepository } from '../../../domain/sign-in-repository';
 import { CodeStep } from './_code-step';
@@ -24,14 +30,12 @@ export function SignInScreen({
     useDependencies().sessionStore,
     ({ state }) => state.status === 'signedOut' && state.reason
   );
+  const safeAreaPadding = useSafeAreaPadding();
   const [step, setStep] = useState({ email: '', isCodeSent: false });
 
   return (
-    <SafeAreaView style={styles.screen}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+    <Column fill style={safeAreaPadding}>
+      <FormScrollView contentContainerStyle={styles.content}>
         <Column gap="sm">
           <IconBadge
             isSolid
@@ -63,13 +67,12 @@ export function SignInScreen({
             {children}
           </Column>
         )}
-      </ScrollView>
-    </SafeAreaView>
+      </FormScrollView>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   content: {
     flexGrow: 1,
     justifyContent: 'center',
