@@ -5,6 +5,7 @@ import {
   getLocalDate,
   getLocalDayRange,
   intersectsTimeRange,
+  resolveLocalTimeMs,
   toIsoInstant,
 } from './line-time.ts';
 
@@ -19,6 +20,15 @@ test('the day that starts daylight saving has 23 hours', () => {
     startAt: '2027-03-27T23:00:00.000Z',
     endAt: '2027-03-28T22:00:00.000Z',
   });
+});
+
+test.each([
+  ['repeated', '2027-10-31', '2027-10-31T00:30:00.000Z'],
+  ['skipped', '2027-03-28', '2027-03-28T01:30:00.000Z'],
+])('a time that is %s on %s resolves to %s', (_name, date, expected) => {
+  expect(toIsoInstant(resolveLocalTimeMs(date, '02:30', 'Europe/Paris'))).toBe(
+    expected
+  );
 });
 
 test('every instant lies in the range of its local date', () => {

@@ -1,7 +1,4 @@
-import { tz } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { DateTime } from 'luxon';
 
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
@@ -9,6 +6,8 @@ export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 const LOCAL_DATE_PATTERN = 'yyyy-MM-dd';
+/** Luxon has its own English names. For another locale it uses `Intl`, which omits them on iOS. */
+const LOCALE = 'en-US';
 
 /** An ISO 8601 string or epoch milliseconds. */
 export type Instant = string | number;
@@ -24,13 +23,16 @@ export function toIsoInstant(instant: Instant): string {
   return new Date(instant).toISOString();
 }
 
-/** Formats `instant` in `timeZone` with a date-fns `pattern`. */
+/** Formats `instant` in `timeZone` with a Luxon `pattern`. */
 export function formatInTimeZone(
   instant: Instant,
   timeZone: string,
   pattern: string
 ): string {
-  return format(new Date(instant), pattern, { in: tz(timeZone) });
+  return DateTime.fromJSDate(new Date(instant), { zone: timeZone }).toFormat(
+    pattern,
+    { locale: LOCALE }
+  );
 }
 
 /** The `YYYY-MM-DD` date of `instant` in `timeZone`. */
@@ -40,17 +42,22 @@ export function getLocalDate(instant: Instant, timeZone: string): string {
 
 /** Adds `dayCount` calendar days to a `YYYY-MM-DD` date. */
 export function addLocalDays(date: string, dayCount: number): string {
-  const midnight = parseISO(date, { in: tz('UTC') });
-  return format(addDays(midnight, dayCount), LOCAL_DATE_PATTERN);
+  return getLocalDate(Date.parse(date) + dayCount * MS_PER_DAY, 'UTC');
 }
 
-/** Epoch milliseconds of `time` (`HH:mm[:ss]`) on `date` in `timeZone`. */
+/**
+ * Epoch milliseconds of `time` (`HH:mm[:ss]`) on `date` in `timeZone`. A time that
+ * a clock change repeats resolves to its first occurrence.
+ */
 export function resolveLocalTimeMs(
   date: string,
   time: string,
   timeZone: string
 ): number {
-  return parseISO(`${date}T${time}`, { in: tz(timeZone) }).getTime();
+  const occurrences = DateTime.fromISO(`${date}T${time}`, {
+    zone: timeZone,
+  }).getPossibleOffsets();
+  return Math.min(...occurrences.map((occurrence) => occurrence.toMillis()));
 }
 
 /** Midnight to midnight; 23 or 25 hours on a daylight-saving change. */

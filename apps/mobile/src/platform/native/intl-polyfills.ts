@@ -1,7 +1,3 @@
-// Hermes lacks `Intl.PluralRules` (intl-messageformat) and the `longOffset` time
-// zone name (@date-fns/tz). Each polyfill leaves a complete `Intl` unchanged.
+// Hermes lacks `Intl.PluralRules`, which intl-messageformat needs.
 import '@formatjs/intl-pluralrules/polyfill.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-datetimeformat/polyfill.js';
-import '@formatjs/intl-datetimeformat/locale-data/en.js';
-import '@formatjs/intl-datetimeformat/add-all-tz.js';

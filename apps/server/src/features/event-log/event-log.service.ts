@@ -67,7 +67,7 @@ export class EventLogService {
     const rows = entries.map((entry) => [
       date,
       formatInTimeZone(entry.occurredAt, line.timeZone, 'HH:mm:ss'),
-      formatInTimeZone(entry.occurredAt, line.timeZone, "'UTC'xxx"),
+      formatInTimeZone(entry.occurredAt, line.timeZone, "'UTC'ZZ"),
       entry.actorName ?? SYSTEM_ACTOR_NAME,
       entry.summary,
       entry.trainIds.map((id) => trainCodesById.get(id)).join(', '),

@@ -2,7 +2,7 @@ import { formatInTimeZone, type OrderValidity } from '@railhead/domain';
 
 import type { VerificationResult } from './order-documents.service.ts';
 
-const ISSUE_TIME_PATTERN = "d MMM yyyy, HH:mm '(UTC'xxx')'";
+const ISSUE_TIME_PATTERN = "d MMM yyyy, HH:mm '(UTC'ZZ')'";
 
 const VERDICTS: Record<
   OrderValidity | 'unknown',

@@ -15,7 +15,7 @@ const DEFAULT_END_TIME = '17:00';
 
 /** The Monday and Sunday of the week that contains `date`. */
 export function getWeekDates(date: string): [string, string] {
-  const isoWeekday = Number(formatInTimeZone(date, 'UTC', 'i'));
+  const isoWeekday = Number(formatInTimeZone(date, 'UTC', 'E'));
   return [
     addLocalDays(date, 1 - isoWeekday),
     addLocalDays(date, DAYS_PER_WEEK - isoWeekday),

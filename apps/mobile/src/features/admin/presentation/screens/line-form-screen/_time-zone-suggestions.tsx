@@ -1,4 +1,4 @@
-import { supportedValuesOf } from '@formatjs/intl-supportedvaluesof';
+import { getAllTimezones } from 'countries-and-timezones';
 import { once } from 'es-toolkit/function';
 import type { ReactNode } from 'react';
 
@@ -6,8 +6,10 @@ import { Chip, Row } from '@/core/components';
 
 const MAX_SUGGESTION_COUNT = 4;
 
-// Hermes has no `Intl.supportedValuesOf`.
-const listTimeZones = once(() => supportedValuesOf('timeZone'));
+// Hermes has no `Intl.supportedValuesOf`. `deprecated` adds aliases such as Europe/Oslo.
+const listTimeZones = once(() =>
+  Object.keys(getAllTimezones({ deprecated: true }))
+);
 
 interface TimeZoneSuggestionsProps {
   readonly text: string;
