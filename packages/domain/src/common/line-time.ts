@@ -1,3 +1,8 @@
+// date-fns handles calendar dates. Luxon converts time zones, because
+// @date-fns/tz needs a 0.9 MB `Intl` polyfill on Hermes.
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { DateTime } from 'luxon';
 
 export const MS_PER_SECOND = 1000;
@@ -42,7 +47,7 @@ export function getLocalDate(instant: Instant, timeZone: string): string {
 
 /** Adds `dayCount` calendar days to a `YYYY-MM-DD` date. */
 export function addLocalDays(date: string, dayCount: number): string {
-  return getLocalDate(Date.parse(date) + dayCount * MS_PER_DAY, 'UTC');
+  return lightFormat(addDays(parseISO(date), dayCount), LOCAL_DATE_PATTERN);
 }
 
 /**

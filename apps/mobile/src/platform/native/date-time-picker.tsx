@@ -1,7 +1,8 @@
 import SystemPicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { DateTime } from 'luxon';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
@@ -16,18 +17,15 @@ type PickerMode = DateTimePickerProps['mode'];
 const TIME_REFERENCE_DATE = '2001-01-10';
 
 function parseValue(mode: PickerMode, value: string): Date {
-  return DateTime.fromISO(
+  return parseISO(
     mode === 'date'
       ? `${value}T12:00`
       : `${TIME_REFERENCE_DATE}T${value || '00:00'}`
-  ).toJSDate();
+  );
 }
 
 function formatValue(mode: PickerMode, date: Date): string {
-  return DateTime.fromJSDate(date).toFormat(
-    mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm',
-    { locale: 'en-US' }
-  );
+  return format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
 }
 
 /** Opens the dialog once. The library's component resets it on each render. */
