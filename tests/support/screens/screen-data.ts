@@ -1,4 +1,7 @@
+import { createDemoReading } from '@railhead/dev-support/demo-line';
+import { getScheduledKm } from '@railhead/dev-support/demo-trains';
 import { TEST_LOGINS } from '@railhead/dev-support/test-logins';
+import { round } from 'es-toolkit';
 
 import { seedConstructionPlans } from '../../../dev/server/src/demo/construction-plans.ts';
 import { seedHazards } from '../../../dev/server/src/demo/hazards.ts';
@@ -6,29 +9,25 @@ import { seedLineAndUsers } from '../../../dev/server/src/demo/line-and-users.ts
 import { seedOrders } from '../../../dev/server/src/demo/orders.ts';
 import { seedRunningPlans } from '../../../dev/server/src/demo/running-plans.ts';
 import {
-  createFixReading,
   createTestCrew,
   createTestLine,
   createTestUser,
 } from '../test-line.ts';
 
+/** At 09:13, no demo train is in a tunnel or near the crew. */
+const DEMO_START_DELAY_MS = 13 * 60_000;
 const OVERDUE_ORDER_AGE_MS = 160_000;
 
-/** Four readings, one a second, that end at `nowMs` and `km`. */
-export function createRunReadings({ line, nowMs }, { km, velocityKmh }) {
-  return [-3, -2, -1, 0].map((offsetSeconds) =>
-    createFixReading(
-      line,
-      km + (velocityKmh * offsetSeconds) / 3600,
-      nowMs + offsetSeconds * 1000
-    )
+/** The last four readings of a train on `schedule`, one a second. */
+export function createRecentReadings(schedule, nowMs) {
+  return [3000, 2000, 1000, 0].map((ageMs) =>
+    createDemoReading(getScheduledKm(schedule, nowMs - ageMs), nowMs - ageMs)
   );
 }
 
-/** `runs` is in the order of `data.trains`. */
-async function uploadRuns(data, runs) {
-  for (const [index, { train, driver }] of data.trains.entries()) {
-    const fixes = createRunReadings(data, runs[index]);
+async function uploadPositions(trains, nowMs) {
+  for (const { train, driver, schedule } of trains) {
+    const fixes = createRecentReadings(schedule, nowMs);
     await driver.postJson('/fixes', { trainId: train.id, fixes });
   }
 }
@@ -65,6 +64,7 @@ export async function seedEmptyLine(server) {
 
 /** The data of `npm run dev` at the test clock's time, with the records that screens open. */
 export async function seedDemoLine(server) {
+  await server.advanceTime(DEMO_START_DELAY_MS);
   await server.admin.postJson('/users', {
     ...TEST_LOGINS.admin,
     role: 'admin',
@@ -77,11 +77,7 @@ export async function seedDemoLine(server) {
   await seedOrders(demo);
   await seedConstructionPlans(demo);
   await seedRunningPlans(demo);
-  await uploadRuns(demo, [
-    { km: 10.2, velocityKmh: 40 },
-    { km: 21.3, velocityKmh: -35 },
-    { km: 2.4, velocityKmh: 25 },
-  ]);
+  await uploadPositions(demo.trains, demo.nowMs);
 
   const { dispatcher, trackCrew, trains } = demo;
   const findPlan = (status) =>
@@ -136,25 +132,24 @@ export async function seedRenamedLine(server) {
   return data;
 }
 
-/** An overdue order, a new zone that a train has entered, and a train approaching the crew. */
+/** An overdue order, 57005 inside a new zone, and 57001 approaching another zone and the crew. */
 export async function seedIncident(server) {
   const data = await seedRenamedLine(server);
-  const hazard = await data.inspector.postJson('/hazards', {
-    km: 3.2,
-    track: 'both',
-    risk: 'high',
-    description: '路基塌陷，两股道悬空约五米。',
-  });
+  const nowMs = data.nowMs + OVERDUE_ORDER_AGE_MS;
+  const reportHazardNear = ({ schedule }, distanceKm) =>
+    data.inspector.postJson('/hazards', {
+      km: round(getScheduledKm(schedule, nowMs) + distanceKm, 1),
+      track: 'both',
+      risk: 'high',
+      description: '路基塌陷，两股道悬空约五米。',
+    });
+  await reportHazardNear(data.trains[2], 0);
+  const hazard = await reportHazardNear(data.trains[0], 0.8);
   const runningOrder = await data.dispatcher.postJson('/orders', {
     trainIds: data.trains.slice(0, 2).map(({ train }) => train.id),
-    text: 'Stop before K13+800 and wait for a further order. The embankment has slipped.',
+    text: 'Stop before K11+600 and wait for a further order. The embankment has slipped.',
   });
   await server.advanceTime(OVERDUE_ORDER_AGE_MS);
-  const incident = { ...data, hazard, runningOrder, nowMs: server.getNowMs() };
-  await uploadRuns(incident, [
-    { km: 11.4, velocityKmh: 40 },
-    { km: 20, velocityKmh: -35 },
-    { km: 3.1, velocityKmh: 25 },
-  ]);
-  return incident;
+  await uploadPositions(data.trains, nowMs);
+  return { ...data, hazard, runningOrder, nowMs };
 }

@@ -1,7 +1,7 @@
 // A step is `(page, data) => Promise`, where `data` is the result of a seed function.
 import { expect } from '@playwright/test';
 
-import { createRunReadings } from './screen-data.ts';
+import { createRecentReadings } from './screen-data.ts';
 
 /** The requests that open the app, as opposed to those of one screen. */
 const STARTUP_PATH = /^\/api\/(me|lines\/[^/]+(\/snapshot)?)$/;
@@ -13,6 +13,11 @@ function storeSession({ token, user }) {
     request.result
       .createObjectStore('items')
       .put(JSON.stringify(user), 'session:user');
+}
+
+/** `page.clock` would replace the `Date` class, which breaks time zone conversion. */
+function stubCurrentTime(startMs) {
+  Date.now = () => startMs + Math.round(performance.now());
 }
 
 function stubGeolocation(readings) {
@@ -35,6 +40,7 @@ export async function waitUntilLoaded(page) {
 export const openPath = (sessionName, path) => async (page, data) => {
   const { token, user } = data[sessionName];
   await page.addInitScript(storeSession, { token, user });
+  await page.addInitScript(stubCurrentTime, data.nowMs);
   await page.goto(
     data.serverUrl + path.replace(/{(\w+)}/g, (_match, name) => data[name].id)
   );
@@ -66,11 +72,9 @@ export const chooseCsvFile = (content) => async (page) => {
   });
 };
 
-/** Must precede `openPath`. */
-export const simulateRun = (run) => async (page, data) => {
-  await page.clock.setSystemTime(data.nowMs);
-  await page.addInitScript(stubGeolocation, createRunReadings(data, run));
-};
+/** Locates the device on train 57001. Must precede `openPath`. */
+export const simulateGps = (page, { schedule, nowMs }) =>
+  page.addInitScript(stubGeolocation, createRecentReadings(schedule, nowMs));
 
 export const failRequests = (page) =>
   page.route(

@@ -13,14 +13,13 @@ import {
   openSignIn,
   pressButton,
   pressControl,
-  simulateRun,
+  simulateGps,
   waitForText,
 } from './screen-steps.ts';
 
-const CLEAR_RUN = simulateRun({ km: 10.2, velocityKmh: 40 });
 const STATION_IMPORT = openPath('admin', '/admin/line/{line}/stations/import');
 const FILLED_REPORT = [
-  simulateRun({ km: 10, velocityKmh: 0 }),
+  simulateGps,
   openPath('inspector', '/report'),
   pressControl('radio', 'High'),
   fillField('Description', 'Rockfall from the cutting, fouling both tracks.'),
@@ -115,9 +114,9 @@ export const SCREEN_GROUPS = {
       'my-reports': [openPath('inspector', '/my-reports')],
       photo: [openPath('inspector', '/hazard/{hazard}'), pressButton('Photo 1')],
       account: [openPath('inspector', '/account')],
-      terminal: [CLEAR_RUN, openPath('driver', '/terminal')],
+      terminal: [simulateGps, openPath('driver', '/terminal')],
       'terminal-no-gps': [openPath('driver', '/terminal')],
-      'driver-orders': [CLEAR_RUN, openPath('driver', '/orders')],
+      'driver-orders': [simulateGps, openPath('driver', '/orders')],
     },
   },
   admin: {
@@ -150,7 +149,7 @@ export const SCREEN_GROUPS = {
       hazard: [openPath('dispatcher', '/hazard/{hazard}')],
       alarms: [openPath('dispatcher', '/alarms')],
       today: [openPath('crew', '/today')],
-      'order-popup': [simulateRun({ km: 7.9, velocityKmh: -25 }), openPath('driver', '/terminal'), waitForText('Confirm receipt')],
+      'order-popup': [simulateGps, openPath('driver', '/terminal'), waitForText('Confirm receipt')],
     },
   },
   error: {
@@ -175,8 +174,8 @@ export const SCREEN_GROUPS = {
       orders: [openPath('dispatcher', '/orders'), goOffline],
       today: [openPath('crew', '/today'), goOffline],
       report: QUEUED_REPORT,
-      unsent: [...QUEUED_REPORT, pressButton('Account'), pressButton('Unsent items')],
-      terminal: [CLEAR_RUN, openPath('driver', '/terminal'), goOffline],
+      unsent: [...QUEUED_REPORT, pressButton('Queued')],
+      terminal: [simulateGps, openPath('driver', '/terminal'), goOffline],
     },
   },
 };

@@ -25,7 +25,11 @@ export function testEachScreen(title, checkScreen) {
       let data;
       test.beforeAll(async () => {
         server = await startTestServer();
-        data = { ...(await group.seedData(server)), serverUrl: server.url };
+        data = {
+          ...(await group.seedData(server)),
+          serverUrl: server.url,
+          nowMs: server.getNowMs(),
+        };
       });
       test.afterAll(() => server.stop());
 

@@ -1,32 +1,59 @@
+import { sortBy } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
+
 export interface AxisLabel {
   readonly id: string;
   readonly centerPx: number;
   /** The extent along the axis, including any margin. */
   readonly sizePx: number;
+  /** The distance that `spreadLabels` has added to `centerPx`. */
+  readonly shiftPx?: number;
+}
+
+/** Returns the ids of the `labels`, most important first, that overlap no more important one. */
+export function arrangeLabels(
+  labels: readonly AxisLabel[]
+): ReadonlySet<string> {
+  const arranged: AxisLabel[] = [];
+  for (const label of labels) {
+    const hasRoom = arranged.every(
+      (other) =>
+        Math.abs(label.centerPx - other.centerPx) >=
+        (label.sizePx + other.sizePx) / 2
+    );
+    if (hasRoom) arranged.push(label);
+  }
+  return new Set(arranged.map(({ id }) => id));
+}
+
+interface SpreadOptions {
+  readonly sizePx: number;
+  /** The range of the centres. */
+  readonly minPx: number;
+  readonly maxPx: number;
 }
 
 /**
- * Arranges `labels`, most important first, so that none overlap. Each takes the
- * first of `shiftsPx` that is free. Returns the shift by label id; a label
- * without room is absent.
+ * Moves `labels` of one size apart and keeps their order along the axis, so that
+ * leader lines never cross. `labels` are most important first; the excess is omitted.
  */
-export function arrangeLabels(
+export function spreadLabels(
   labels: readonly AxisLabel[],
-  shiftsPx: readonly number[] = [0]
-): ReadonlyMap<string, number> {
-  const arranged: AxisLabel[] = [];
-  const shiftsById = new Map<string, number>();
-  for (const label of labels) {
-    const shiftPx = shiftsPx.find((candidatePx) =>
-      arranged.every(
-        (other) =>
-          Math.abs(label.centerPx + candidatePx - other.centerPx) >=
-          (label.sizePx + other.sizePx) / 2
-      )
-    );
-    if (shiftPx === undefined) continue;
-    arranged.push({ ...label, centerPx: label.centerPx + shiftPx });
-    shiftsById.set(label.id, shiftPx);
-  }
-  return shiftsById;
+  { sizePx, minPx, maxPx }: SpreadOptions
+): AxisLabel[] {
+  const maxCount = Math.max(0, Math.floor((maxPx - minPx) / sizePx) + 1);
+  const sortedLabels = sortBy(labels.slice(0, maxCount), ['centerPx']);
+  // Labels do not overlap if these offsets never decrease.
+  const offsetsPx = sortedLabels.map(
+    ({ centerPx }, index) => centerPx - index * sizePx
+  );
+  const maxOffsetPx = maxPx - (sortedLabels.length - 1) * sizePx;
+  return sortedLabels.map((label, index) => {
+    const offsetPx =
+      (Math.max(...offsetsPx.slice(0, index + 1)) +
+        Math.min(...offsetsPx.slice(index))) /
+      2;
+    const centerPx = clamp(offsetPx, minPx, maxOffsetPx) + index * sizePx;
+    return { ...label, centerPx, shiftPx: centerPx - label.centerPx };
+  });
 }

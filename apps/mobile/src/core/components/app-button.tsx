@@ -42,7 +42,7 @@ function getButtonColors(
       backgroundColor: tones.primary.solid,
       color: tones.primary.onSolid,
     },
-    secondary: { backgroundColor: tones.neutral.tint, color: colors.text },
+    secondary: { backgroundColor: colors.divider, color: colors.text },
     danger: {
       backgroundColor: tones.danger.solid,
       color: tones.danger.onSolid,
@@ -103,13 +103,16 @@ export function ButtonRow({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radii.lg, maxWidth: '100%' },
-  inRow: { flexGrow: 1 },
+  button: {
+    borderRadius: radii.lg,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+  },
+  inRow: { flexGrow: 1, paddingHorizontal: spacing.md },
   disabled: { opacity: opacities.disabled },
   content: {
     justifyContent: 'center',
     minHeight: sizes.control,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
   label: { textAlign: 'center' },

@@ -51,7 +51,7 @@ interface FilterChipsProps<Value> {
   readonly onChange: (value: Value) => void;
 }
 
-/** One horizontally scrolling row of exclusive filters. */
+/** One horizontally scrolling row of exclusive filters, which extends over the screen's padding. */
 export function FilterChips<Value>({
   label,
   options,
@@ -64,6 +64,7 @@ export function FilterChips<Value>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
     >
       <Row role="radiogroup" aria-label={label}>
         {options.map((option) => (
@@ -88,5 +89,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.xl,
   },
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  scrollerContent: { paddingHorizontal: spacing.lg },
 });

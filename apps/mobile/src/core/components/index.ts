@@ -1,4 +1,5 @@
 export * from './account-button';
+export * from './action-bar';
 export * from './app-button';
 export * from './app-dialog';
 export * from './app-modal';

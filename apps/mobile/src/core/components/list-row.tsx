@@ -15,7 +15,7 @@ interface ListRowProps extends PropsWithChildren {
   readonly subtitle?: string;
   readonly icon?: LucideIcon;
   readonly tone?: Tone;
-  /** A pill beside the title; it moves below a long title. */
+  /** A pill beside the title, instead of the chevron. It moves below a long title. */
   readonly status?: ReactNode;
   /** Replaces the chevron. A row that holds a button here takes no `onPress`. */
   readonly trailing?: ReactNode;
@@ -53,7 +53,7 @@ export function ListRow({
         {children}
       </Column>
       {trailing ??
-        (onPress && (
+        (onPress && !status && (
           <ChevronRight size={iconSizes.md} color={tones.neutral.text} />
         ))}
     </Row>

@@ -12,8 +12,7 @@ interface RoundButtonProps {
   readonly label: string;
   readonly onPress: () => void;
   readonly tone?: Tone;
-  /** Adds a shadow, for a button above a canvas. */
-  readonly isFloating?: boolean;
+  readonly isTransparent?: boolean;
   readonly isDisabled?: boolean;
 }
 
@@ -22,10 +21,10 @@ export function RoundButton({
   label,
   onPress,
   tone,
-  isFloating,
+  isTransparent,
   isDisabled,
 }: RoundButtonProps): ReactNode {
-  const { colors, tones, shadow } = useAppTheme();
+  const { colors, tones } = useAppTheme();
   return (
     <TouchableRipple
       borderless
@@ -35,8 +34,7 @@ export function RoundButton({
       onPress={() => onPress()}
       style={[
         styles.button,
-        { backgroundColor: colors.surface },
-        isFloating && { backgroundColor: colors.raised, boxShadow: shadow },
+        !isTransparent && { backgroundColor: colors.surface },
         tone && { backgroundColor: tones[tone].tint },
         isDisabled && styles.disabled,
       ]}

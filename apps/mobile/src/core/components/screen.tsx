@@ -10,7 +10,7 @@ import { ScreenKindContext } from '../navigation/screen-kind';
 import { sizes, spacing } from '../theme/theme';
 import { useAppTheme } from '../theme/use-app-theme';
 import { AccountButton } from './account-button';
-import { ButtonRow } from './app-button';
+import { ActionBar } from './action-bar';
 import { FormScrollView } from './form-scroll-view';
 import { Column } from './layout';
 import { Notice } from './notice';
@@ -90,12 +90,7 @@ export function Screen({
           <Column fill>{children}</Column>
         )}
         {footer || errorMessage ? (
-          <View style={styles.bar}>
-            {errorMessage ? (
-              <Notice tone="danger" message={errorMessage} />
-            ) : null}
-            <ButtonRow>{footer}</ButtonRow>
-          </View>
+          <ActionBar errorMessage={errorMessage}>{footer}</ActionBar>
         ) : null}
       </Column>
     </Column>

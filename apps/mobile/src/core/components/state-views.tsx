@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
   },
   text: { textAlign: 'center', maxWidth: sizes.sidePanelWidth },
 });

@@ -7,7 +7,7 @@ import { AppButton } from '../components/app-button';
 import { AppDialog } from '../components/app-dialog';
 import { AppText } from '../components/app-text';
 import { useDependencies } from '../dependencies/app-dependencies';
-import { sizes } from '../theme/theme';
+import { radii, sizes } from '../theme/theme';
 import { useScreenReaderMessage } from './use-screen-reader-message';
 
 const SNACKBAR_DURATION_MS = 5000;
@@ -56,7 +56,8 @@ export function FeedbackHost(): ReactNode {
             visible
             duration={SNACKBAR_DURATION_MS}
             onDismiss={dismissMessage}
-            wrapperStyle={styles.snackbar}
+            wrapperStyle={styles.snackbarWrapper}
+            style={styles.snackbar}
           >
             {message}
           </Snackbar>
@@ -67,7 +68,8 @@ export function FeedbackHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  snackbar: {
+  snackbar: { borderRadius: radii.lg },
+  snackbarWrapper: {
     bottom: SNACKBAR_BOTTOM_OFFSET,
     maxWidth: sizes.dialogWidth,
     alignSelf: 'center',

@@ -45,6 +45,7 @@ export function PickerButton({
         <FieldBox hasError={Boolean(texts.errorMessage)}>
           <AppText
             tone={valueText ? undefined : 'neutral'}
+            numberOfLines={2}
             style={styles.value}
           >
             {value}

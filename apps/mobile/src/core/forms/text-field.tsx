@@ -6,7 +6,7 @@ import {
   AppTextInput,
   type AppTextInputProps,
 } from '../components/app-text-input';
-import { sizes, spacing } from '../theme/theme';
+import { sizes, spacing, typography } from '../theme/theme';
 import {
   type BoundFieldProps,
   FieldBox,
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   multiline: {
     minHeight: 2.5 * sizes.touchTarget,
     paddingVertical: spacing.md,
+    lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
 });

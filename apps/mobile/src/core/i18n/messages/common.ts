@@ -64,13 +64,14 @@ export const commonMessages = {
   'direction.up': '▲ Up',
   'direction.down': '▼ Down',
 
-  'quantity.speed': '{value} km/h',
-  'quantity.metres': '{value} m',
-  'quantity.kilometres': '{value} km',
-  'quantity.seconds': '{seconds} s',
-  'quantity.minutes': '{minutes} min {seconds} s',
-  'quantity.hours': '{hours} h {minutes} min',
-  'quantity.people': '{count, plural, one {# person} other {# people}}',
+  'quantity.speed': '{value}\u00a0km/h',
+  'quantity.metres': '{value}\u00a0m',
+  'quantity.kilometres': '{value}\u00a0km',
+  'quantity.seconds': '{seconds}\u00a0s',
+  'quantity.minutes': '{minutes}\u00a0min {seconds}\u00a0s',
+  'quantity.hours': '{hours}\u00a0h {minutes}\u00a0min',
+  'quantity.people':
+    '{count, plural, one {#\u00a0person} other {#\u00a0people}}',
 
   'tab.diagram': 'Diagram',
   'tab.terminal': 'Terminal',

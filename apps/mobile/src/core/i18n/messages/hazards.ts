@@ -20,7 +20,7 @@ export const hazardsMessages = {
   'hazard.list.empty.unresolved':
     'Reports from inspectors appear here as they arrive.',
   'hazard.list.empty.closed': 'Hazards that you close stay on record here.',
-  'hazard.list.noSelection': 'Choose a hazard',
+  'hazard.list.noSelection': 'Select a hazard',
   'hazard.list.radioReport': 'Enter a radio report',
   'hazard.list.alarmHistory': 'Alarm history',
   'hazard.myReports.unavailable': 'Earlier reports not loaded',
@@ -39,7 +39,7 @@ export const hazardsMessages = {
   'hazard.report.send': 'Send report',
   'hazard.report.queued':
     'Report queued. It is sent as soon as there is a connection.',
-  'hazard.report.sent': 'Report sent.',
+  'hazard.report.sent': 'Report sent',
   'hazard.report.sentWithZone': 'Report sent. Zone {range} is active.',
   'hazard.report.photosNotSaved':
     'The report is saved, but {count, plural, one {# photo} other {# photos}} could not be stored on this device.',
@@ -49,7 +49,7 @@ export const hazardsMessages = {
     'Not sent. Trains have not been warned. Warn them by radio.',
 
   'hazard.gps.use': 'Use my position',
-  'hazard.gps.openSettings': 'Open settings',
+  'hazard.gps.openSettings': 'Open Settings',
   'hazard.gps.located': 'From GPS, accurate to {accuracyM} m',
   'hazard.gps.moved':
     'This chainage is from {time}. You are now at {chainage}.',

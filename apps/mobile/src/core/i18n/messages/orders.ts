@@ -150,7 +150,7 @@ export const ordersMessages = {
   'handover.starts': 'starts {time}',
   'handover.awaiting': 'Waiting for {codes}',
   'handover.until': 'until {time}',
-  'handover.zoneUnreviewed': 'Not reviewed',
+  'handover.zoneUnreviewed': 'New zone',
   'handover.workSite.overrun': 'Overrun',
   'handover.workSite.checked_in': 'Checked in',
   'handover.workSite.awaiting_check_in': 'Not checked in',

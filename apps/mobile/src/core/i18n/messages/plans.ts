@@ -4,7 +4,7 @@ export const plansMessages = {
   'plans.empty.unit': 'File a new plan, or choose another period or status.',
   'plans.empty.dispatcher':
     'Plans appear here as units submit them. Try another period or status.',
-  'plans.noSelection': 'Choose a plan',
+  'plans.noSelection': 'Select a plan',
   'plans.period': 'Period',
   'plans.period.upcoming': 'Upcoming',
   'plans.period.week': 'Week',
@@ -114,7 +114,7 @@ export const plansMessages = {
   'workSite.title': 'Work site',
   'workSite.phase.scheduled': 'Scheduled',
   'workSite.phase.awaiting_check_in': 'Not checked in',
-  'workSite.phase.checked_in': 'On the line',
+  'workSite.phase.checked_in': 'Checked in',
   'workSite.phase.overrun': 'Overrun',
   'workSite.phase.ended': 'Ended',
   'workSite.planned':

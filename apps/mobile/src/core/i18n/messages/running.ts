@@ -1,5 +1,5 @@
 export const runningMessages = {
-  'running.title': 'Running Plans',
+  'running.title': 'Running plans',
   'running.view': 'View',
   'running.view.trips': 'Trips',
   'running.view.diagram': 'Diagram',

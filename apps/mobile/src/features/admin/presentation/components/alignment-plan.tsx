@@ -4,6 +4,7 @@ import {
   measureDegreeLengths,
   type TableRow,
 } from '@railhead/domain';
+import { meanBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Circle, G, Polyline, Svg, Text } from 'react-native-svg';
@@ -17,6 +18,7 @@ const VIEW = { width: 330, height: 220 };
 const PLOT = { width: 240, height: 150 };
 const MAX_DRAWN_POINT_COUNT = 1000;
 const MARKER_RADIUS = 5;
+const LABEL_RADIUS = 36;
 const LABEL_OFFSETS = { above: -12, below: 21 };
 
 interface PlanPoint {
@@ -50,6 +52,16 @@ function projectPoints(points: readonly AlignmentPoint[]): PlanPoint[] {
   }));
 }
 
+/** Places the label of `end` on the side that the line does not occupy. */
+function getLabelOffset(end: PlanPoint, points: readonly PlanPoint[]): number {
+  const nearbyPoints = points.filter(
+    ({ x, y }) => Math.hypot(x - end.x, y - end.y) < LABEL_RADIUS
+  );
+  return meanBy(nearbyPoints, ({ y }) => y) < end.y
+    ? LABEL_OFFSETS.below
+    : LABEL_OFFSETS.above;
+}
+
 /** The alignment from above, which reveals swapped columns or a reversed direction. */
 export function AlignmentPlan({
   rows,
@@ -65,7 +77,6 @@ export function AlignmentPlan({
   );
   const [start, end] = [points.at(0), points.at(-1)];
   if (!start || !end) return null;
-  const upperEnd = start.y <= end.y ? start : end;
 
   return (
     <View
@@ -95,7 +106,7 @@ export function AlignmentPlan({
               strokeWidth={2.5}
             />
             <Text
-              y={LABEL_OFFSETS[point === upperEnd ? 'above' : 'below']}
+              y={getLabelOffset(point, points)}
               textAnchor="middle"
               fill={colors.text}
               fontFamily={typography.captionStrong.fontFamily}

@@ -25,7 +25,7 @@ export function TrainsScreen(): ReactNode {
       query={query}
       describeRecord={({ code, lineId, driverName }) => ({
         title: code,
-        subtitle: joinDetails(findRecordName(lines, lineId), driverName),
+        subtitle: joinDetails(driverName, findRecordName(lines, lineId)),
         warning: !driverName && formatMessage('admin.train.noDriver'),
       })}
       renderDetail={(id) => <EditTrainScreen id={id} />}

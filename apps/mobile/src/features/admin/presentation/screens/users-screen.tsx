@@ -34,7 +34,7 @@ export function UsersScreen(): ReactNode {
       findRecordName(units, user.unitId) ?? formatMessage(`role.${user.role}`),
       findRecordName(lines, user.lineId)
     );
-    return { title: user.name, subtitle: `${assignment}\n${user.email}` };
+    return { title: user.name, subtitle: `${user.email}\n${assignment}` };
   };
 
   return (

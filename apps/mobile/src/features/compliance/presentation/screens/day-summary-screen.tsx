@@ -38,7 +38,6 @@ function TrainSection({ summary, date }: TrainSectionProps): ReactNode {
     <>
       <ListRow
         icon={TrainFront}
-        tone="live"
         title={summary.trainCode}
         subtitle={joinDetails(
           formatMessage('trip.count', { count: summary.tripCount }),

@@ -1,5 +1,6 @@
 import type { ConstructionPlan } from '@railhead/contracts';
 import {
+  formatChainageRange,
   isCancellationUnacknowledged,
   type PlanStatus,
 } from '@railhead/domain';
@@ -8,18 +9,17 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText, Column, ListRow, Row, StatusPill } from '@/core/components';
+import { AppText, ListRow, StatusPill } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
 import { useLine } from '@/core/live-line/use-live-line';
 import { OutboxStatusPill } from '@/core/outbox/outbox-status-pill';
 import { useUser } from '@/core/session/use-user';
-import { spacing, type Tone } from '@/core/theme/theme';
+import type { Tone } from '@/core/theme/theme';
 
 import type { UnsentPlan } from '../../domain/unsent-plans';
-import { formatLimits } from '../format-period';
+import { formatPeriod } from '../format-period';
 
 const STATUS_TONES: Record<PlanStatus, Tone> = {
   draft: 'neutral',
@@ -42,6 +42,28 @@ export function PlanStatusPill({
   );
 }
 
+function PlanDetails({
+  plan,
+}: {
+  readonly plan: ConstructionPlan | UnsentPlan['input'];
+}): ReactNode {
+  const { timeZone } = useLine();
+  return (
+    <>
+      <AppText variant="detail" numberOfLines={2}>
+        {plan.content}
+      </AppText>
+      <AppText variant="detail" tone="neutral">
+        {joinDetails(
+          plan.type === 'weekly' && formatMessage('plan.type.weekly'),
+          formatPeriod(plan, timeZone),
+          formatMessage(`track.phrase.${plan.track}`)
+        )}
+      </AppText>
+    </>
+  );
+}
+
 interface PlanRowProps {
   readonly plan: ConstructionPlan;
   readonly isSelected?: boolean;
@@ -54,28 +76,22 @@ export function PlanRow({
   isSelected,
   onPress = () => router.push(`/plan/${plan.id}`),
 }: PlanRowProps): ReactNode {
-  const { timeZone } = useLine();
   const { role } = useUser();
   return (
     <ListRow
       icon={plan.type === 'weekly' ? CalendarRange : HardHat}
       tone={STATUS_TONES[plan.status]}
-      title={plan.content}
-      subtitle={formatLimits(plan, timeZone)}
+      title={formatChainageRange(plan)}
+      status={<PlanStatusPill status={plan.status} />}
       isSelected={isSelected}
       onPress={onPress}
     >
-      <Row style={styles.statusRow}>
-        <Column>
-          <PlanStatusPill status={plan.status} />
-        </Column>
-        <AppText variant="detail" tone="neutral" numberOfLines={2}>
-          {joinDetails(
-            plan.type === 'weekly' && formatMessage('plan.type.weekly'),
-            role === 'dispatcher' && plan.unitName
-          )}
+      <PlanDetails plan={plan} />
+      {role === 'dispatcher' && (
+        <AppText variant="detail" tone="neutral" numberOfLines={1}>
+          {plan.unitName}
         </AppText>
-      </Row>
+      )}
       {plan.status === 'rejected' && (
         <AppText variant="detail" tone="danger" numberOfLines={2}>
           {plan.rejectReason}
@@ -95,26 +111,19 @@ export function UnsentPlanRow({
 }: {
   readonly unsentPlan: UnsentPlan;
 }): ReactNode {
-  const { timeZone } = useLine();
   const tone = firstItem.status === 'rejected' ? 'danger' : 'warning';
   return (
     <ListRow
       icon={CloudUpload}
       tone={tone}
-      title={input.content}
-      subtitle={formatLimits(input, timeZone)}
+      title={formatChainageRange(input)}
+      status={<OutboxStatusPill status={firstItem.status} />}
       onPress={() => router.push(`/plan/edit?outboxItemId=${firstItem.id}`)}
     >
-      <Row style={styles.statusRow}>
-        <OutboxStatusPill status={firstItem.status} />
-      </Row>
+      <PlanDetails plan={input} />
       <AppText variant="detail" tone={tone}>
         {firstItem.errorMessage ?? formatMessage('plans.unsent.hint')}
       </AppText>
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  statusRow: { marginVertical: spacing.xxs },
-});

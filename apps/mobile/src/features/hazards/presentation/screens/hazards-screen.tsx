@@ -18,7 +18,6 @@ import {
   SplitView,
 } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
-import { useLine } from '@/core/live-line/use-live-line';
 import { spacing } from '@/core/theme/theme';
 
 import { HazardRow, QueuedHazardRows } from '../components/hazard-row';
@@ -29,7 +28,6 @@ import { HazardDetailScreen } from './hazard-detail-screen';
 const STATUS_FILTERS = ['unresolved', 'closed'] as const;
 
 function HazardList({ selectedId, openItem }: ListSelection): ReactNode {
-  const line = useLine();
   const [status, setStatus] =
     useState<(typeof STATUS_FILTERS)[number]>('unresolved');
   const query = useHazardList({ status });
@@ -44,7 +42,6 @@ function HazardList({ selectedId, openItem }: ListSelection): ReactNode {
     <Screen
       layout="list"
       title={formatMessage('tab.hazards')}
-      subtitle={line.name}
       headerActions={
         <RoundButton
           icon={Siren}

@@ -8,7 +8,6 @@ import { Divider } from 'react-native-paper';
 
 import { AppButton, EmptyState, PagedList, Screen } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
-import { useLine } from '@/core/live-line/use-live-line';
 import { useUser } from '@/core/session/use-user';
 
 import { HazardRow, QueuedHazardRows } from '../components/hazard-row';
@@ -42,7 +41,6 @@ function renderHazard(hazard: Hazard): ReactElement {
 }
 
 export function MyReportsScreen(): ReactNode {
-  const line = useLine();
   const query = useHazardList({ reporterId: useUser().id });
   const listedReports = query.data ?? [];
   const sentReports = differenceBy(
@@ -65,11 +63,7 @@ export function MyReportsScreen(): ReactNode {
   );
 
   return (
-    <Screen
-      layout="list"
-      title={formatMessage('tab.my-reports')}
-      subtitle={line.name}
-    >
+    <Screen layout="list" title={formatMessage('tab.my-reports')}>
       <PagedList
         query={query}
         header={unlistedRows}

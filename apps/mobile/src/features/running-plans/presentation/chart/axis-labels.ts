@@ -63,7 +63,7 @@ export function listStationLabels(
   const stations = [...line.stations].sort(
     (a, b) => Number(terminusIds.has(b.id)) - Number(terminusIds.has(a.id))
   );
-  const shiftsById = arrangeLabels(
+  const shownIds = arrangeLabels(
     stations.map(({ id, km }) => ({
       id,
       centerPx: toY(km),
@@ -71,6 +71,6 @@ export function listStationLabels(
     }))
   );
   return line.stations
-    .filter(({ id }) => shiftsById.has(id))
+    .filter(({ id }) => shownIds.has(id))
     .map(({ id, km, name }) => ({ id, value: km, text: name }));
 }

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { AppButton, Column, QueryView, Screen } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
-import { useLine } from '@/core/live-line/use-live-line';
 import { useApiQuery } from '@/core/queries/use-api-query';
 import { PlanContact } from '@/features/construction-plans/presentation/components/plan-contact';
 import { PlanHistory } from '@/features/construction-plans/presentation/components/plan-history';
@@ -18,7 +17,6 @@ import { useWorkSiteRepository } from '../work-site-repository-context';
 /** The dispatcher's view of a work site, with the entries for radio calls. */
 export function WorkSiteScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const line = useLine();
   const repository = useWorkSiteRepository();
   const planQuery = usePlanDetail(id);
   const siteQuery = useApiQuery({
@@ -31,7 +29,6 @@ export function WorkSiteScreen(): ReactNode {
   return (
     <Screen
       title={formatMessage('workSite.title')}
-      subtitle={line.name}
       footer={openSite && <ReportButtons workSite={openSite} />}
       onRefresh={() => Promise.all([siteQuery.refetch(), planQuery.refetch()])}
     >

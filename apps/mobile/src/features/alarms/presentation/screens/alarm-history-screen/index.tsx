@@ -10,7 +10,6 @@ import {
   Screen,
 } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
-import { useLine } from '@/core/live-line/use-live-line';
 import { usePagedQuery } from '@/core/queries/use-api-query';
 import { spacing } from '@/core/theme/theme';
 
@@ -19,7 +18,6 @@ import { AlarmRow } from './_alarm-row';
 
 export function AlarmHistoryScreen(): ReactNode {
   const repository = useAlarmRepository();
-  const line = useLine();
   const [kind, setKind] = useState<AlarmKind>();
   const query = usePagedQuery({
     queryKey: ['alarms', kind],
@@ -35,11 +33,7 @@ export function AlarmHistoryScreen(): ReactNode {
   ];
 
   return (
-    <Screen
-      layout="list"
-      title={formatMessage('alarmHistory.title')}
-      subtitle={line.name}
-    >
+    <Screen layout="list" title={formatMessage('alarmHistory.title')}>
       <PagedList
         query={query}
         header={

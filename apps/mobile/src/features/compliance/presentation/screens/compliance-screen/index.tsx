@@ -15,7 +15,6 @@ import {
 } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
-import { formatLocalDate } from '@/core/i18n/format-time';
 import { useLine } from '@/core/live-line/use-live-line';
 import { useDateParam } from '@/core/navigation/use-date-param';
 import { VersionList } from '@/features/running-plans/presentation/components/version-list';
@@ -112,14 +111,10 @@ export function ComplianceScreen(): ReactNode {
   return (
     <Screen
       title={formatMessage('compliance.title')}
-      subtitle={joinDetails(query.data?.trainCode, formatLocalDate(date))}
+      subtitle={query.data?.trainCode}
       onRefresh={query.refetch}
-      footer={
-        <Column fill>
-          <DateStepper date={date} onChange={setDate} />
-        </Column>
-      }
     >
+      <DateStepper date={date} onChange={setDate} />
       <QueryView query={query}>
         {(compliance) => <ComplianceReport compliance={compliance} />}
       </QueryView>

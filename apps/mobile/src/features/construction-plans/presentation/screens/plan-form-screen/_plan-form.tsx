@@ -34,7 +34,6 @@ export function PlanForm({
   input,
   rejectReason,
 }: PlanFormProps): ReactNode {
-  const line = useLine();
   const outbox = useOutbox();
   const connection = useConnection();
   const showMessage = useSnackbar();
@@ -62,7 +61,6 @@ export function PlanForm({
   return (
     <Screen
       title={formatMessage(isNew ? 'plans.new' : 'planForm.editTitle')}
-      subtitle={line.name}
       errorMessage={
         hasErrors
           ? (errors.root?.message ?? formatMessage('planForm.invalid'))

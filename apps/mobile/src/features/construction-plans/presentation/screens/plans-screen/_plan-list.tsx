@@ -48,7 +48,6 @@ export function PlanList({ selectedId, openItem }: ListSelection): ReactNode {
     <Screen
       layout="list"
       title={formatMessage('tab.plans')}
-      subtitle={line.name}
       footer={
         isUnit && (
           <AppButton

@@ -2,7 +2,11 @@ import type { WorkSite } from '@railhead/contracts';
 import { type ChainageRange, createRange } from '@railhead/domain';
 import { partition } from 'es-toolkit/array';
 
-import { arrangeLabels, type AxisLabel } from '@/core/chart/arrange-labels';
+import {
+  arrangeLabels,
+  type AxisLabel,
+  spreadLabels,
+} from '@/core/chart/arrange-labels';
 import { toPixel } from '@/core/chart/axis-window';
 import { createRequiredContext } from '@/core/dependencies/create-required-context';
 import type { LiveLine } from '@/core/live-line/line-replica';
@@ -16,8 +20,8 @@ import type { Lane, LiveDiagramLanes } from '../canvas/lanes';
 
 const VERTICAL_SIZE_PX = 48;
 const HORIZONTAL_SIZE_PX = 164;
-/** Candidate shifts in callout sizes. Fixed steps keep a callout still while its neighbour moves. */
-const SHIFT_STEPS = [0, 0.5, -0.5, 1, -1, 1.5, -1.5, 2, -2];
+/** The margin between two cards. A train that moves less than this renders no other callout. */
+const POSITION_STEP_PX = 4;
 
 type LiveDiagramScale = DiagramScale & { readonly lanes: LiveDiagramLanes };
 
@@ -36,21 +40,47 @@ export function getCalloutSizePx({ lanes }: DiagramScale): number {
   return lanes.isVertical ? VERTICAL_SIZE_PX : HORIZONTAL_SIZE_PX;
 }
 
+/** Spreads the callouts that are in the window over its height. */
+function spreadColumn(
+  labels: readonly AxisLabel[],
+  { pixels: { startPx: maxPx, endPx: minPx } }: DiagramScale
+): AxisLabel[] {
+  const sizePx = VERTICAL_SIZE_PX;
+  const [innerLabels, outerLabels] = partition(
+    labels,
+    ({ centerPx }) => centerPx > minPx - sizePx && centerPx < maxPx + sizePx
+  );
+  return [
+    ...spreadLabels(innerLabels, { sizePx, minPx, maxPx }),
+    ...outerLabels,
+  ];
+}
+
 /** In a column, callouts make room by shifting. In rows, they move up to the next row. */
 function assignSlots(
-  labels: readonly AxisLabel[],
-  { lanes }: LiveDiagramScale
+  anchoredLabels: readonly AxisLabel[],
+  scale: LiveDiagramScale
 ): ReadonlyMap<string, CalloutSlot> {
-  const shiftsPx = lanes.isVertical
-    ? SHIFT_STEPS.map((step) => step * VERTICAL_SIZE_PX)
-    : [0];
+  const labels = scale.lanes.isVertical
+    ? spreadColumn(anchoredLabels, scale)
+    : anchoredLabels;
   const slots = new Map<string, CalloutSlot>();
-  for (const lane of lanes.callouts) {
-    const remainingLabels = labels.filter(({ id }) => !slots.has(id));
-    for (const [id, shiftPx] of arrangeLabels(remainingLabels, shiftsPx))
-      slots.set(id, { lane, shiftPx });
+  for (const lane of scale.lanes.callouts) {
+    const shownIds = arrangeLabels(labels.filter(({ id }) => !slots.has(id)));
+    for (const { id, shiftPx = 0 } of labels) {
+      if (shownIds.has(id)) slots.set(id, { lane, shiftPx });
+    }
   }
   return slots;
+}
+
+function getCenterPx(scale: DiagramScale, range: ChainageRange): number {
+  const centerPx = toPixel(
+    getLabelKm(scale, range),
+    scale.window,
+    scale.pixels
+  );
+  return Math.round(centerPx / POSITION_STEP_PX) * POSITION_STEP_PX;
 }
 
 /** The layout is computed once for each `LiveLine`, however many callouts read it. */
@@ -85,7 +115,7 @@ export function createCalloutLayout(
       .map((range) => ({
         id: range.id,
         sizePx,
-        centerPx: toPixel(getLabelKm(scale, range), scale.window, scale.pixels),
+        centerPx: getCenterPx(scale, range),
       }));
     return assignSlots(labels, scale);
   }

@@ -73,13 +73,13 @@ export function LiveCanvas({
                   km={getLabelKm(scale, workSite)}
                   track={workSite.track}
                   tone="warning"
-                  title={joinDetails(
-                    formatMessage('diagram.workSite'),
+                  title={formatMessage('diagram.workSite')}
+                  detail={joinDetails(
                     formatMessage('quantity.people', {
                       count: workSite.headcount,
-                    })
+                    }),
+                    workSite.unitName
                   )}
-                  detail={workSite.unitName}
                   onPress={() => actions.openWorkSite(workSite)}
                 />
                 <OccupancyBand kind="workSite" occupancy={workSite} />

@@ -5,6 +5,8 @@ import BottomSheet, {
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
+  FadeInLeft,
+  FadeInRight,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
@@ -22,19 +24,30 @@ interface PanelProps extends PropsWithChildren {
   readonly layout: DiagramLayout;
   readonly search: ReactNode;
   readonly controls: ReactNode;
-  /** A change scrolls the content back to its top. */
-  readonly contentKey: string | undefined;
+  /** The record that `children` show, or undefined for the list. A change slides them in, scrolled to the top. */
+  readonly detailId: string | undefined;
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <BlurPanel style={[style, styles.sheetBackground]} />;
 }
 
+function SlidingContent({
+  isDetail,
+  children,
+}: PropsWithChildren<{ readonly isDetail: boolean }>): ReactNode {
+  return (
+    <Animated.View entering={isDetail ? FadeInRight : FadeInLeft}>
+      {children}
+    </Animated.View>
+  );
+}
+
 export function SheetPanel({
   layout,
   search,
   controls,
-  contentKey,
+  detailId,
   children,
 }: PanelProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -68,10 +81,12 @@ export function SheetPanel({
         accessibilityLabel={null}
       >
         <BottomSheetScrollView
-          key={contentKey}
+          key={detailId}
           contentContainerStyle={styles.sheetContent}
         >
-          {children}
+          <SlidingContent isDetail={detailId !== undefined}>
+            {children}
+          </SlidingContent>
         </BottomSheetScrollView>
       </BottomSheet>
       <View style={[styles.floatingSearch, { top: insets.top + spacing.sm }]}>
@@ -90,7 +105,7 @@ export function SidePanel({
   layout,
   search,
   controls,
-  contentKey,
+  detailId,
   children,
 }: PanelProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -112,11 +127,10 @@ export function SidePanel({
       >
         {search}
         <BlurPanel style={styles.sidePanel}>
-          <ScrollView
-            key={contentKey}
-            contentContainerStyle={styles.sideContent}
-          >
-            {children}
+          <ScrollView key={detailId} contentContainerStyle={styles.sideContent}>
+            <SlidingContent isDetail={detailId !== undefined}>
+              {children}
+            </SlidingContent>
           </ScrollView>
         </BlurPanel>
       </View>
@@ -125,7 +139,7 @@ export function SidePanel({
 }
 
 const styles = StyleSheet.create({
-  controls: { position: 'absolute', flexDirection: 'row', gap: spacing.sm },
+  controls: { position: 'absolute' },
   aboveSheet: { top: -sizes.touchTarget - spacing.sm, right: spacing.md },
   floatingSearch: { position: 'absolute', left: spacing.md, right: spacing.md },
   sheetBackground: { bottom: -radii.xl },

@@ -67,23 +67,22 @@ export function DiagramScreen(): ReactNode {
 
   const Panel = isLandscape ? SidePanel : SheetPanel;
   const controls = (
-    <>
+    <ZoomButtons onZoom={axis.zoomCenter}>
       {train && !isFollowing && (
         <RoundButton
-          isFloating
+          isTransparent
           icon={LocateFixed}
           label={formatMessage('diagram.followTrain')}
           onPress={() => setIsFollowing(true)}
         />
       )}
-      <ZoomButtons onZoom={axis.zoomCenter} />
       <RoundButton
-        isFloating
+        isTransparent
         icon={Maximize}
         label={formatMessage('diagram.fitLine')}
         onPress={showWholeLine}
       />
-    </>
+    </ZoomButtons>
   );
 
   return (
@@ -101,7 +100,7 @@ export function DiagramScreen(): ReactNode {
         layout={layout}
         search={<DiagramSearch onSelect={openSearchResult} />}
         controls={controls}
-        contentKey={train?.id}
+        detailId={train?.id}
       >
         {train ? (
           <TrainDetail

@@ -31,7 +31,7 @@ function ValueTile({
 }): ReactNode {
   return (
     <Card accessible style={styles.tile}>
-      <AppText variant="detail" tone="neutral">
+      <AppText variant="detail" tone="neutral" numberOfLines={2}>
         {label}
       </AppText>
       <AppText variant="title">

@@ -33,7 +33,7 @@ const APPEARANCES: Readonly<Record<string, RecordAppearance>> = {
   'plan.drafted': { icon: ClipboardList },
   'plan.edited': { icon: ClipboardList },
   'running-plan': { icon: ChartLine },
-  train: { icon: TrainFront, tone: 'live' },
+  train: { icon: TrainFront, tone: 'neutral' },
   work_site: { icon: HardHat, tone: 'warning', route: '/plan' },
   zone: { icon: ShieldAlert, tone: 'danger' },
 };

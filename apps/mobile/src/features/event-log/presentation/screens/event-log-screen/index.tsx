@@ -12,7 +12,7 @@ import {
 } from '@/core/components';
 import { SelectInput } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
-import { useLine, useLiveLine } from '@/core/live-line/use-live-line';
+import { useLiveLine } from '@/core/live-line/use-live-line';
 import { useCsvExport } from '@/core/printing/use-csv-export';
 import { usePagedQuery } from '@/core/queries/use-api-query';
 import { useLineDate } from '@/core/time/use-line-time';
@@ -21,7 +21,6 @@ import { useEventLogRepository } from '../../event-log-context';
 import { EventRow } from './_event-row';
 
 export function EventLogScreen(): ReactNode {
-  const line = useLine();
   const trains = useLiveLine((liveLine) => liveLine.trains);
   const repository = useEventLogRepository();
   const [date, setDate] = useState(useLineDate());
@@ -44,7 +43,6 @@ export function EventLogScreen(): ReactNode {
     <Screen
       layout="list"
       title={formatMessage('eventLog.title')}
-      subtitle={line.name}
       footer={
         <AppButton
           icon={Download}
@@ -58,13 +56,13 @@ export function EventLogScreen(): ReactNode {
         query={query}
         header={
           <Column gap="sm">
+            <DateStepper date={date} onChange={setDate} />
             <SelectInput
               label={formatMessage('eventLog.train')}
               options={trainOptions}
               value={trainId}
               onChange={setTrainId}
             />
-            <DateStepper date={date} onChange={setDate} />
           </Column>
         }
         renderItem={(entry) => <EventRow entry={entry} />}

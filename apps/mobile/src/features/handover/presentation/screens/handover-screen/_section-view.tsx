@@ -3,9 +3,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import HardHat from 'lucide-react-native/icons/hard-hat';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Siren from 'lucide-react-native/icons/siren';
 import TrainFront from 'lucide-react-native/icons/train-front';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 
@@ -22,7 +22,7 @@ import { formatItemCount, type HandoverSection } from '../../handover-sections';
 
 const ICONS: Record<HandoverSection['name'], LucideIcon> = {
   alarms: Siren,
-  zones: ShieldAlert,
+  zones: TriangleAlert,
   workSites: HardHat,
   orders: FileText,
   trains: TrainFront,

@@ -79,7 +79,6 @@ export function ReportForm({
       title={formatMessage(
         isRadioReport ? 'hazard.report.radioTitle' : 'hazard.report.title'
       )}
-      subtitle={line.name}
       errorMessage={formState.errors.root?.message}
       footer={
         <AppButton

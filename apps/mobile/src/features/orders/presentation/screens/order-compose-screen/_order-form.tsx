@@ -13,7 +13,6 @@ import {
   useDiscardGuard,
 } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
-import { useLine } from '@/core/live-line/use-live-line';
 import { useApiMutation } from '@/core/queries/use-api-mutation';
 
 import { formatRecipients } from '../../../domain/order-recipients';
@@ -33,7 +32,6 @@ export function OrderForm({
   initialValues,
   original,
 }: OrderFormProps): ReactNode {
-  const line = useLine();
   const { system } = useUserDependencies();
   const repository = useOrderRepository();
   // One id for every attempt, so that a retry after a lost response is not issued again.
@@ -69,7 +67,7 @@ export function OrderForm({
       subtitle={
         original
           ? formatMessage('orders.replaces', { number: original.number })
-          : line.name
+          : undefined
       }
       errorMessage={form.formState.errors.root?.message}
       footer={

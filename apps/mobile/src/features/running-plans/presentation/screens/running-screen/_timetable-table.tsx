@@ -19,7 +19,7 @@ import { listTimetableCells, type Timetable } from '../../../domain/timetable';
 import { formatCellTimes, formatEarlierStart } from '../../format-trip';
 import type { PlannedTrip } from '../../running-plan-queries';
 
-const CELL_HEIGHT_PX = 58;
+const CELL_HEIGHT_PX = 62;
 const TRIP_COLUMN_WIDTH_PX = 96;
 const STATION_COLUMN_WIDTH_PX = 112;
 const MAX_FONT_SCALE = 2;

@@ -10,6 +10,7 @@ import { useLine } from '@/core/live-line/use-live-line';
 import { PrintButton } from '@/core/printing/print-button';
 import { useCsvExport } from '@/core/printing/use-csv-export';
 import { spacing } from '@/core/theme/theme';
+import { useBreakpoint } from '@/core/theme/use-breakpoint';
 
 import { createTimetables } from '../../../domain/timetable';
 import { createTimetableDocument } from '../../printing/timetable-document';
@@ -28,6 +29,7 @@ interface TimetableViewProps {
 
 export function TimetableView({ date, trips }: TimetableViewProps): ReactNode {
   const line = useLine();
+  const { isLandscape } = useBreakpoint();
   const zones = useZoneOccupancies();
   const repository = useRunningPlanRepository();
   const [direction, setDirection] = useState<Direction>('up');
@@ -39,10 +41,26 @@ export function TimetableView({ date, trips }: TimetableViewProps): ReactNode {
     timetables.find((candidate) => candidate.direction === direction) ??
     timetables[0];
 
+  const directionChips = timetables.length > 1 && (
+    <FilterChips
+      label={formatMessage('timetable.direction')}
+      options={timetables.map((option) => ({
+        value: option.direction,
+        label: joinDetails(
+          formatMessage(`direction.${option.direction}`),
+          formatMessage('trip.count', { count: option.trips.length })
+        ),
+      }))}
+      value={direction}
+      onChange={setDirection}
+    />
+  );
+
   return (
     <ViewFrame
       actions={
         <>
+          {isLandscape && directionChips}
           <AppButton
             variant="secondary"
             icon={Download}
@@ -59,20 +77,7 @@ export function TimetableView({ date, trips }: TimetableViewProps): ReactNode {
       }
     >
       <Column fill gap="sm" style={styles.content}>
-        {timetables.length > 1 && (
-          <FilterChips
-            label={formatMessage('timetable.direction')}
-            options={timetables.map((option) => ({
-              value: option.direction,
-              label: joinDetails(
-                formatMessage(`direction.${option.direction}`),
-                formatMessage('trip.count', { count: option.trips.length })
-              ),
-            }))}
-            value={direction}
-            onChange={setDirection}
-          />
-        )}
+        {!isLandscape && directionChips}
         {timetable && (
           <TimetableTable key={timetable.direction} timetable={timetable} />
         )}

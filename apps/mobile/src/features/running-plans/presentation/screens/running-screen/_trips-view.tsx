@@ -57,7 +57,6 @@ function TripRow({ trip, date, status }: TripRowProps): ReactNode {
   return (
     <ListRow
       icon={TrainFront}
-      tone="live"
       title={joinDetails(plan.trainCode, formatTripTimes(trip))}
       subtitle={joinDetails(
         formatMessage(`direction.${trip.direction}`),
@@ -138,7 +137,6 @@ export function TripsView({
               <Divider />
               <ListRow
                 icon={ClipboardCheck}
-                tone="live"
                 title={formatMessage('compliance.summary')}
                 subtitle={formatMessage('compliance.summaryHint')}
                 onPress={() => router.push(`/day-summary?date=${date}`)}

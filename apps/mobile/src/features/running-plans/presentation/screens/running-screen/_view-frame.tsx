@@ -1,8 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { ButtonRow, Column } from '@/core/components';
-import { sizes, spacing } from '@/core/theme/theme';
+import { ActionBar, Column } from '@/core/components';
 
 /** One view of the screen, with its own actions at the bottom. */
 export function ViewFrame({
@@ -12,19 +10,7 @@ export function ViewFrame({
   return (
     <Column fill>
       <Column fill>{children}</Column>
-      <Column style={styles.actions}>
-        <ButtonRow>{actions}</ButtonRow>
-      </Column>
+      <ActionBar>{actions}</ActionBar>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-});

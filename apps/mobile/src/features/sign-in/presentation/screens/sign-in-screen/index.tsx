@@ -1,15 +1,9 @@
-import TrainFront from 'lucide-react-native/icons/train-front';
+import { Image } from 'expo-image';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import {
-  AppText,
-  Column,
-  FormScrollView,
-  IconBadge,
-  Notice,
-} from '@/core/components';
+import { AppText, Column, FormScrollView, Notice } from '@/core/components';
 import { useDependencies } from '@/core/dependencies/app-dependencies';
 import { formatMessage } from '@/core/i18n/format-message';
 import { sizes, spacing } from '@/core/theme/theme';
@@ -19,6 +13,7 @@ import type { SignInRepository } from '../../../domain/sign-in-repository';
 import { CodeStep } from './_code-step';
 import { EmailStep } from './_email-step';
 
+const LOGO_ASSET: number = require('../../../../../../assets/images/splash-icon.png');
 const LOGO_SIZE = 72;
 
 /** `children` are the other ways to sign in, shown below the email form. */
@@ -37,12 +32,7 @@ export function SignInScreen({
     <Column fill style={safeAreaPadding}>
       <FormScrollView contentContainerStyle={styles.content}>
         <Column gap="sm">
-          <IconBadge
-            isSolid
-            icon={TrainFront}
-            tone="primary"
-            size={LOGO_SIZE}
-          />
+          <Image source={LOGO_ASSET} alt="" style={styles.logo} />
           <AppText variant="headline" role="heading">
             {formatMessage('common.appName')}
           </AppText>
@@ -73,6 +63,7 @@ export function SignInScreen({
 }
 
 const styles = StyleSheet.create({
+  logo: { width: LOGO_SIZE, height: LOGO_SIZE },
   content: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -6,8 +6,9 @@ import {
   type TrainPosition,
 } from '@railhead/domain';
 import { chunk } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useLayoutSize } from '@/core/chart/use-layout-size';
 import { Column, Row } from '@/core/components';
@@ -16,7 +17,6 @@ import { formatSignedNumber } from '@/core/i18n/format-quantity';
 import { formatTime } from '@/core/i18n/format-time';
 import { useLine } from '@/core/live-line/use-live-line';
 import { spacing, typography } from '@/core/theme/theme';
-import { useBreakpoint } from '@/core/theme/use-breakpoint';
 import { useLineDate } from '@/core/time/use-line-time';
 
 import { useOwnPosition } from './_use-gps-state';
@@ -26,6 +26,9 @@ import { type TileContent, ValueTile } from './_value-tile';
 const CHARACTER_WIDTH_RATIO = 0.68;
 /** Leaves room for the longest direction on a short line. */
 const MIN_CHARACTER_COUNT = 7;
+/** Leaves room for a warning above two rows of tiles on a tablet. */
+const MAX_FONT_SIZE = 64;
+const MIN_TWO_ROW_HEIGHT_PX = 800;
 
 /** The largest size at which the longest chainage of `line` fits a tile. */
 function fitFontSize(line: Line, tileWidthPx: number): number {
@@ -34,9 +37,10 @@ function fitFontSize(line: Line, tileWidthPx: number): number {
     MIN_CHARACTER_COUNT,
     formatChainage(line.endKm).length
   );
-  return Math.max(
+  return clamp(
+    Math.floor(textWidthPx / (characterCount * CHARACTER_WIDTH_RATIO)),
     typography.body.fontSize,
-    Math.floor(textWidthPx / (characterCount * CHARACTER_WIDTH_RATIO))
+    MAX_FONT_SIZE
   );
 }
 
@@ -99,7 +103,12 @@ export function LiveValues(): ReactNode {
   const today = useLineDate();
   const { position, isCurrent } = useOwnPosition();
   const [{ width }, handleLayout] = useLayoutSize();
-  const columnCount = useBreakpoint().isLandscape ? 4 : 2;
+  const windowSize = useWindowDimensions();
+  const columnCount =
+    windowSize.width > windowSize.height &&
+    windowSize.height < MIN_TWO_ROW_HEIGHT_PX
+      ? 4
+      : 2;
   const fontSize = fitFontSize(
     line,
     (width + spacing.md) / columnCount - spacing.md

@@ -45,7 +45,7 @@ export function ValueTile({
       <AppText
         variant={isWide ? 'body' : 'detail'}
         tone="neutral"
-        numberOfLines={2}
+        numberOfLines={isCurrent ? 1 : 2}
       >
         {label}
       </AppText>
