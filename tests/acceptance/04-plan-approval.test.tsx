@@ -20,7 +20,7 @@ test('check 4: an approved daily plan gives the unit a numbered, sealed PDF', as
   await pressButton('New plan');
   await fillPlanForm();
   await pressButton('Submit');
-  await screen.findByRole('button', { name: /Replace sleepers.*Submitted/s });
+  await screen.findByRole('button', { name: /Submitted.*Replace sleepers/s });
   await screen.unmount();
 
   await launchApp(server, dispatcher, { location: '/plans' });
@@ -31,7 +31,7 @@ test('check 4: an approved daily plan gives the unit a numbered, sealed PDF', as
   await screen.unmount();
 
   const { adapters } = await launchApp(server, crew, { location: '/plans' });
-  await pressButton(/Replace sleepers.*Approved/s);
+  await pressButton(/Approved.*Replace sleepers/s);
   await pressButton('View order');
   await pressButton('Print / Save PDF');
   await pressButton(/^Save PDF/);

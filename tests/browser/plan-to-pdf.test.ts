@@ -86,7 +86,7 @@ test('a plan submitted and approved in a browser yields a sealed PDF', async ({
   await clickButton(dispatcherPage, 'Approve');
   await clickButton(dispatcherPage, 'Issue order');
 
-  await clickButton(unitPage, /Replace sleepers.*Approved/);
+  await clickButton(unitPage, /Approved.*Replace sleepers/);
   await clickButton(unitPage, 'View order');
   const pdf = await printOrder(unitPage);
   const [order] = (await crew.getJson('/orders')).items;

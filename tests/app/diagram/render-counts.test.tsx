@@ -46,6 +46,6 @@ test('a position update among 50 trains renders only that train', async () => {
   await terminals[0].sendFix(0.99);
   await screen.findAllByText('57000 · K0+990');
   expect(new Set(listRenderedTexts())).toEqual(
-    new Set(['57000 · K0+990', '▼ 36 km/h · +4‰'])
+    new Set(['57000 · K0+990', '▼ 36\u00a0km/h · +4‰'])
   );
 });

@@ -14,7 +14,7 @@ import {
   useDiscardGuard,
 } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
-import { useConnection, useLine } from '@/core/live-line/use-live-line';
+import { useConnection } from '@/core/live-line/use-live-line';
 import { navigateBack } from '@/core/navigation/navigate-back';
 import { useOutbox } from '@/core/outbox/use-outbox';
 
