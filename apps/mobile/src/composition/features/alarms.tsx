@@ -22,12 +22,13 @@ import {
   createAlertStore,
 } from '@/features/alarms/presentation/stores/alert-store';
 import {
-  AlarmRepositoryProvider,
-  AlertStoreProvider,
+  AlarmRepositoryContext,
+  AlertStoreContext,
 } from '@/features/alarms/presentation/use-alerts';
 import { useForegroundGuard } from '@/features/alarms/presentation/use-foreground-guard';
 import { useTerminalStore } from '@/features/terminal/presentation/use-terminal';
 
+import { createProvider } from '../create-provider';
 import type { FeatureWiring } from '../feature-wiring';
 
 function useMonitoredStore(
@@ -61,7 +62,7 @@ function DriverAlertsProvider({ children }: PropsWithChildren): ReactNode {
     () => terminalStore.subscribe(store.getState().refreshAlerts),
     [terminalStore, store]
   );
-  return <AlertStoreProvider value={store}>{children}</AlertStoreProvider>;
+  return <AlertStoreContext value={store}>{children}</AlertStoreContext>;
 }
 
 function CrewAlertsProvider({ children }: PropsWithChildren): ReactNode {
@@ -77,24 +78,25 @@ function CrewAlertsProvider({ children }: PropsWithChildren): ReactNode {
   }, [lineSynchronizer, socket, isCheckedIn]);
   useNotificationPermission(isCheckedIn);
   useForegroundGuard(isCheckedIn);
-  return <AlertStoreProvider value={store}>{children}</AlertStoreProvider>;
+  return <AlertStoreContext value={store}>{children}</AlertStoreContext>;
 }
 
 function DispatcherAlertsProvider({ children }: PropsWithChildren): ReactNode {
-  const { api } = useUserDependencies();
-  const [repository] = useState(() => new HttpAlarmRepository(api));
   const store = useMonitoredStore(createDispatcherAlertSource);
   useNotificationPermission(true);
-  return (
-    <AlarmRepositoryProvider value={repository}>
-      <AlertStoreProvider value={store}>{children}</AlertStoreProvider>
-    </AlarmRepositoryProvider>
-  );
+  return <AlertStoreContext value={store}>{children}</AlertStoreContext>;
 }
 
 export const alarmsWiring: readonly FeatureWiring[] = [
   { roles: ['driver'], Provider: DriverAlertsProvider, Banner: WarningBanner },
   { roles: ['unit'], Provider: CrewAlertsProvider, Banner: WarningBanner },
+  {
+    roles: ['dispatcher'],
+    Provider: createProvider(
+      AlarmRepositoryContext,
+      ({ api }) => new HttpAlarmRepository(api)
+    ),
+  },
   {
     roles: ['dispatcher'],
     Provider: DispatcherAlertsProvider,

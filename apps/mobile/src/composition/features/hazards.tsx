@@ -1,9 +1,4 @@
-import {
-  type PropsWithChildren,
-  type ReactNode,
-  useEffect,
-  useState,
-} from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
 import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { HttpHazardRepository } from '@/features/hazards/data/http-hazard-repository';
@@ -12,17 +7,8 @@ import { HazardsTabBadge } from '@/features/hazards/presentation/components/haza
 import { HazardRepositoryContext } from '@/features/hazards/presentation/hazard-repository-context';
 import { SentReportsProvider } from '@/features/hazards/presentation/stores/sent-reports';
 
+import { createProvider } from '../create-provider';
 import type { FeatureWiring } from '../feature-wiring';
-
-function HazardsProvider({ children }: PropsWithChildren): ReactNode {
-  const { api } = useUserDependencies();
-  const [repository] = useState(() => new HttpHazardRepository(api));
-  return (
-    <HazardRepositoryContext value={repository}>
-      <SentReportsProvider>{children}</SentReportsProvider>
-    </HazardRepositoryContext>
-  );
-}
 
 function ZoneDeliveryProvider({ children }: PropsWithChildren): ReactNode {
   const dependencies = useUserDependencies();
@@ -33,7 +19,14 @@ function ZoneDeliveryProvider({ children }: PropsWithChildren): ReactNode {
 export const hazardsWiring: readonly FeatureWiring[] = [
   {
     roles: ['dispatcher', 'inspector'],
-    Provider: HazardsProvider,
+    Provider: createProvider(
+      HazardRepositoryContext,
+      ({ api }) => new HttpHazardRepository(api)
+    ),
+  },
+  {
+    roles: ['dispatcher', 'inspector'],
+    Provider: SentReportsProvider,
     tabBadges: { hazards: HazardsTabBadge },
   },
   { roles: ['driver'], Provider: ZoneDeliveryProvider },

@@ -7,7 +7,7 @@ import {
 
 import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { HttpEventLogRepository } from '@/features/event-log/data/http-event-log-repository';
-import { EventLogRepositoryProvider } from '@/features/event-log/presentation/event-log-context';
+import { EventLogRepositoryContext } from '@/features/event-log/presentation/event-log-context';
 import { HttpOrderRepository } from '@/features/orders/data/http-order-repository';
 import { OrderCache } from '@/features/orders/data/order-cache';
 import { reportDeliveries } from '@/features/orders/data/report-deliveries';
@@ -15,16 +15,17 @@ import { announceOrders } from '@/features/orders/presentation/announce-orders';
 import { OrderPopup } from '@/features/orders/presentation/components/order-popup';
 import { OverdueOrderBadge } from '@/features/orders/presentation/components/overdue-order-badge';
 import {
-  OrderInboxProvider,
-  OrderRepositoryProvider,
+  OrderInboxContext,
+  OrderRepositoryContext,
 } from '@/features/orders/presentation/orders-context';
 import { OrderInbox } from '@/features/orders/presentation/stores/order-inbox';
 
+import { createProvider } from '../create-provider';
 import type { FeatureWiring } from '../feature-wiring';
 
-function OrdersProvider({ children }: PropsWithChildren): ReactNode {
-  const { api, fileStorage, lineSynchronizer, user } = useUserDependencies();
-  const [repository] = useState(() => {
+const OrdersProvider = createProvider(
+  OrderRepositoryContext,
+  ({ api, fileStorage, lineSynchronizer, user }) => {
     const keyPrefix = [
       'orders',
       user.id,
@@ -36,13 +37,8 @@ function OrdersProvider({ children }: PropsWithChildren): ReactNode {
       cache: new OrderCache(fileStorage, keyPrefix),
       getServerNowMs: () => lineSynchronizer.getServerNowMs(),
     });
-  });
-  return (
-    <OrderRepositoryProvider value={repository}>
-      {children}
-    </OrderRepositoryProvider>
-  );
-}
+  }
+);
 
 function TerminalOrdersProvider({ children }: PropsWithChildren): ReactNode {
   const {
@@ -72,17 +68,7 @@ function TerminalOrdersProvider({ children }: PropsWithChildren): ReactNode {
     () => reportDeliveries({ socket, lineSynchronizer }),
     [socket, lineSynchronizer]
   );
-  return <OrderInboxProvider value={inbox}>{children}</OrderInboxProvider>;
-}
-
-function EventLogProvider({ children }: PropsWithChildren): ReactNode {
-  const { api } = useUserDependencies();
-  const [repository] = useState(() => new HttpEventLogRepository(api));
-  return (
-    <EventLogRepositoryProvider value={repository}>
-      {children}
-    </EventLogRepositoryProvider>
-  );
+  return <OrderInboxContext value={inbox}>{children}</OrderInboxContext>;
 }
 
 export const ordersWiring: readonly FeatureWiring[] = [
@@ -90,7 +76,10 @@ export const ordersWiring: readonly FeatureWiring[] = [
   { roles: ['driver'], Provider: TerminalOrdersProvider, Overlay: OrderPopup },
   {
     roles: ['dispatcher'],
-    Provider: EventLogProvider,
+    Provider: createProvider(
+      EventLogRepositoryContext,
+      ({ api }) => new HttpEventLogRepository(api)
+    ),
     tabBadges: { orders: OverdueOrderBadge },
   },
 ];

@@ -1,6 +1,7 @@
 export * from './checkbox-field';
 export * from './date-time-field';
 export * from './field-frame';
+export * from './form-error';
 export * from './number-field';
 export * from './segmented-field';
 export * from './select-field';

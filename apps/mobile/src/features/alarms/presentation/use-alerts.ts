@@ -7,11 +7,11 @@ import type { AlarmRepository } from '../domain/alarm-repository';
 import type { Alert } from '../domain/alert';
 import type { AlertStore } from './stores/alert-store';
 
-export const [AlarmRepositoryProvider, useAlarmRepository] =
-  createRequiredContext<AlarmRepository>('AlarmRepositoryProvider');
+export const [AlarmRepositoryContext, useAlarmRepository] =
+  createRequiredContext<AlarmRepository>('AlarmRepositoryContext');
 
-export const [AlertStoreProvider, useAlertStore] =
-  createRequiredContext<StoreApi<AlertStore>>('AlertStoreProvider');
+export const [AlertStoreContext, useAlertStore] =
+  createRequiredContext<StoreApi<AlertStore>>('AlertStoreContext');
 
 export function useAlerts(): readonly Alert[] {
   return useStore(useAlertStore(), ({ alerts }) => alerts);

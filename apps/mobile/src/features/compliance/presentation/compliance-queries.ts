@@ -15,8 +15,8 @@ const COMPLIANCE_REFRESH_INTERVAL_MS = MS_PER_MINUTE / 2;
 /** Live positions extend a trajectory; a reload only adds late uploads. */
 const TRAJECTORY_REFRESH_INTERVAL_MS = 5 * MS_PER_MINUTE;
 
-export const [ComplianceRepositoryProvider, useComplianceRepository] =
-  createRequiredContext<ComplianceRepository>('ComplianceRepositoryProvider');
+export const [ComplianceRepositoryContext, useComplianceRepository] =
+  createRequiredContext<ComplianceRepository>('ComplianceRepositoryContext');
 
 export function useCompliance(query: ComplianceQuery): ApiQuery<Compliance> {
   const repository = useComplianceRepository();

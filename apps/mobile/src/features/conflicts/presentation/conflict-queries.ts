@@ -10,8 +10,8 @@ import {
 
 import type { ConflictRepository } from '../domain/conflict-repository';
 
-export const [ConflictRepositoryProvider, useConflictRepository] =
-  createRequiredContext<ConflictRepository>('ConflictRepositoryProvider');
+export const [ConflictRepositoryContext, useConflictRepository] =
+  createRequiredContext<ConflictRepository>('ConflictRepositoryContext');
 
 /** The changes that can create or clear a planned conflict. */
 export const CONFLICT_EVENTS = [

@@ -2,5 +2,5 @@ import { createRequiredContext } from '@/core/dependencies/create-required-conte
 
 import type { EventLogRepository } from '../domain/event-log-repository';
 
-export const [EventLogRepositoryProvider, useEventLogRepository] =
-  createRequiredContext<EventLogRepository>('EventLogRepositoryProvider');
+export const [EventLogRepositoryContext, useEventLogRepository] =
+  createRequiredContext<EventLogRepository>('EventLogRepositoryContext');

@@ -3,9 +3,9 @@ import { createRequiredContext } from '@/core/dependencies/create-required-conte
 import type { OrderRepository } from '../domain/order-repository';
 import type { OrderInbox } from './stores/order-inbox';
 
-export const [OrderRepositoryProvider, useOrderRepository] =
-  createRequiredContext<OrderRepository>('OrderRepositoryProvider');
+export const [OrderRepositoryContext, useOrderRepository] =
+  createRequiredContext<OrderRepository>('OrderRepositoryContext');
 
 /** Provided for drivers only. */
-export const [OrderInboxProvider, useOrderInbox] =
-  createRequiredContext<OrderInbox>('OrderInboxProvider');
+export const [OrderInboxContext, useOrderInbox] =
+  createRequiredContext<OrderInbox>('OrderInboxContext');

@@ -17,8 +17,8 @@ import type {
   RunningPlanRepository,
 } from '../domain/running-plan-repository';
 
-export const [RunningPlanRepositoryProvider, useRunningPlanRepository] =
-  createRequiredContext<RunningPlanRepository>('RunningPlanRepositoryProvider');
+export const [RunningPlanRepositoryContext, useRunningPlanRepository] =
+  createRequiredContext<RunningPlanRepository>('RunningPlanRepositoryContext');
 
 export type PlannedTrip = Trip<RunningPlan>;
 

@@ -57,7 +57,7 @@ export function HazardStatePill({
 }
 
 function ReportRow({ report, ...rowProps }: ReportRowProps): ReactNode {
-  const formatTime = useTimeFormatter();
+  const formatLineTime = useTimeFormatter();
   const unsentPhotos = useOutboxItems(PHOTO_ITEM_KIND).filter(
     (item) => item.recordId === report.id
   );
@@ -74,7 +74,7 @@ function ReportRow({ report, ...rowProps }: ReportRowProps): ReactNode {
         {joinDetails(
           formatMessage(`hazard.risk.phrase.${report.risk}`),
           formatMessage(`track.phrase.${report.track}`),
-          report.createdAt && formatTime(report.createdAt, 'dateTime')
+          report.createdAt && formatLineTime(report.createdAt, 'dateTime')
         )}
       </AppText>
       {unsentPhotos.length > 0 && (

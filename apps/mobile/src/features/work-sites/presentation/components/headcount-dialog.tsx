@@ -26,13 +26,13 @@ export type ReportKind = 'checkIn' | 'recount' | 'lineClear';
 interface HeadcountDialogProps {
   readonly workSite: WorkSite;
   readonly kind: ReportKind;
-  readonly onClose: () => void;
+  readonly onDismiss: () => void;
 }
 
 export function HeadcountDialog({
   workSite,
   kind,
-  onClose,
+  onDismiss,
 }: HeadcountDialogProps): ReactNode {
   const repository = useWorkSiteRepository();
   const { haptics, user } = useUserDependencies();
@@ -62,7 +62,7 @@ export function HeadcountDialog({
     onSuccess: () => {
       haptics.playPattern('confirm');
       showMessage(formatMessage(`workSite.${kind}.done`));
-      onClose();
+      onDismiss();
     },
     onError: (error) => showFormError(form, error),
   });
@@ -75,7 +75,7 @@ export function HeadcountDialog({
     <AppDialog
       title={formatMessage(`workSite.${kind}`)}
       hasUnsavedInput={form.formState.isDirty}
-      onDismiss={onClose}
+      onDismiss={onDismiss}
       action={
         <AppButton
           label={formatMessage(`workSite.${kind}.confirm`)}

@@ -42,7 +42,7 @@ export function ReportButtons({
         <HeadcountDialog
           workSite={workSite}
           kind={reportKind}
-          onClose={() => setReportKind(null)}
+          onDismiss={() => setReportKind(null)}
         />
       )}
     </>

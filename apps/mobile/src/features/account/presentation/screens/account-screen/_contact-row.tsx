@@ -51,7 +51,7 @@ export function ContactRow(): ReactNode {
           schema={contactFormSchema}
           defaultValues={{ contactPhone: query.data?.contactPhone ?? '' }}
           saveValues={(contact) => repository.saveContact(contact)}
-          onClose={() => setIsEditing(false)}
+          onDismiss={() => setIsEditing(false)}
         />
       )}
     </>

@@ -3,9 +3,9 @@ import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import type { z } from 'zod';
 
-import { AppButton, AppDialog, Notice } from '@/core/components';
+import { AppButton, AppDialog } from '@/core/components';
 import type { AppResult } from '@/core/errors/app-error';
-import { showFormError, TextField, useAppForm } from '@/core/forms';
+import { FormError, showFormError, TextField, useAppForm } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useApiMutation } from '@/core/queries/use-api-mutation';
 
@@ -20,7 +20,7 @@ interface FieldDialogProps<Input extends FieldValues, Output> extends Pick<
   readonly schema: z.ZodType<Output, Input>;
   readonly defaultValues: DefaultValues<Input>;
   readonly saveValues: (values: Output) => AppResult<unknown>;
-  readonly onClose: () => void;
+  readonly onDismiss: () => void;
 }
 
 /** A dialog that edits and saves one text field. */
@@ -32,22 +32,21 @@ export function FieldDialog<
   schema,
   defaultValues,
   saveValues,
-  onClose,
+  onDismiss,
   ...fieldProps
 }: FieldDialogProps<Input, Output>): ReactNode {
   const form = useAppForm(schema, defaultValues);
   const update = useApiMutation({
     sendWrite: saveValues,
-    onSuccess: onClose,
+    onSuccess: onDismiss,
     onError: (error) => showFormError(form, error),
   });
   const submitForm = form.handleSubmit((values) => update.mutate(values));
-  const errorMessage = form.formState.errors.root?.message;
 
   return (
     <AppDialog
       title={title}
-      onDismiss={onClose}
+      onDismiss={onDismiss}
       action={
         <AppButton
           label={formatMessage('common.save')}
@@ -63,7 +62,7 @@ export function FieldDialog<
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <FormError control={form.control} />
     </AppDialog>
   );
 }

@@ -63,7 +63,7 @@ export function ProfileCard(): ReactNode {
           saveValues={(profile) =>
             repository.updateProfile(profile).map(refreshUser)
           }
-          onClose={() => setIsEditing(false)}
+          onDismiss={() => setIsEditing(false)}
         />
       )}
     </Card>

@@ -2,9 +2,9 @@ import { approvePlanSchema, type ConstructionPlan } from '@railhead/contracts';
 import { generateConstructionOrderText } from '@railhead/domain';
 import type { ReactNode } from 'react';
 
-import { AppButton, AppDialog, Notice } from '@/core/components';
+import { AppButton, AppDialog } from '@/core/components';
 import { useSnackbar } from '@/core/feedback/use-feedback';
-import { showFormError, TextField, useAppForm } from '@/core/forms';
+import { FormError, showFormError, TextField, useAppForm } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLine } from '@/core/live-line/use-live-line';
 
@@ -14,12 +14,12 @@ const ORDER_TEXT_LINE_COUNT = 10;
 
 interface ApproveDialogProps {
   readonly plan: ConstructionPlan;
-  readonly onClose: () => void;
+  readonly onDismiss: () => void;
 }
 
 export function ApproveDialog({
   plan,
-  onClose,
+  onDismiss,
 }: ApproveDialogProps): ReactNode {
   const showMessage = useSnackbar();
   const form = useAppForm(approvePlanSchema.unwrap(), {
@@ -28,20 +28,19 @@ export function ApproveDialog({
   const decision = usePlanDecision({
     onSuccess: () => {
       showMessage(formatMessage('plan.approve.done'));
-      onClose();
+      onDismiss();
     },
     onError: (error) => showFormError(form, error),
   });
   const approvePlan = form.handleSubmit((body) =>
     decision.mutate({ planId: plan.id, action: 'approve', body })
   );
-  const errorMessage = form.formState.errors.root?.message;
 
   return (
     <AppDialog
       title={formatMessage('plan.approve.title')}
       hasUnsavedInput={form.formState.isDirty}
-      onDismiss={onClose}
+      onDismiss={onDismiss}
       action={
         <AppButton
           label={formatMessage('plan.approve.confirm')}
@@ -50,7 +49,7 @@ export function ApproveDialog({
         />
       }
     >
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <FormError control={form.control} />
       <TextField
         multiline
         numberOfLines={ORDER_TEXT_LINE_COUNT}

@@ -34,14 +34,14 @@ function ReviewActions({ plan }: ActionsProps): ReactNode {
         onPress={() => setDialog('approve')}
       />
       {dialog === 'approve' && (
-        <ApproveDialog plan={plan} onClose={closeDialog} />
+        <ApproveDialog plan={plan} onDismiss={closeDialog} />
       )}
       {dialog === 'reject' && (
         <ReasonDialog
           planId={plan.id}
           action="reject"
           message={formatMessage('plan.reject.message')}
-          onClose={closeDialog}
+          onDismiss={closeDialog}
         />
       )}
     </>

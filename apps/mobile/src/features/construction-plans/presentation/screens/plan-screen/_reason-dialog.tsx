@@ -5,8 +5,8 @@ import {
 } from '@railhead/contracts';
 import type { ReactNode } from 'react';
 
-import { AppButton, AppDialog, AppText, Notice } from '@/core/components';
-import { showFormError, TextField, useAppForm } from '@/core/forms';
+import { AppButton, AppDialog, AppText } from '@/core/components';
+import { FormError, showFormError, TextField, useAppForm } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 
 import { usePlanDecision } from '../../use-plans';
@@ -17,26 +17,25 @@ interface ReasonDialogProps {
   readonly planId: string;
   readonly action: keyof typeof SCHEMAS;
   readonly message: string;
-  readonly onClose: () => void;
+  readonly onDismiss: () => void;
 }
 
 export function ReasonDialog({
   planId,
   action,
   message,
-  onClose,
+  onDismiss,
 }: ReasonDialogProps): ReactNode {
   const form = useAppForm<CancelPlan, CancelPlan>(SCHEMAS[action], {
     reason: '',
   });
   const decision = usePlanDecision({
-    onSuccess: onClose,
+    onSuccess: onDismiss,
     onError: (error) => showFormError(form, error),
   });
   const sendDecision = form.handleSubmit((body) =>
     decision.mutate({ planId, action, body })
   );
-  const errorMessage = form.formState.errors.root?.message;
 
   return (
     <AppDialog
@@ -45,7 +44,7 @@ export function ReasonDialog({
         action === 'cancel' ? formatMessage('plan.cancel.dismiss') : undefined
       }
       hasUnsavedInput={form.formState.isDirty}
-      onDismiss={onClose}
+      onDismiss={onDismiss}
       action={
         <AppButton
           variant="danger"
@@ -55,7 +54,7 @@ export function ReasonDialog({
         />
       }
     >
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <FormError control={form.control} />
       <AppText tone="neutral">{message}</AppText>
       <TextField
         multiline

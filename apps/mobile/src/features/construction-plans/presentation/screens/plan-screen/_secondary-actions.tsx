@@ -102,7 +102,7 @@ function CancelAction({ plan }: ActionsProps): ReactNode {
               ? 'plan.cancel.approvedMessage'
               : 'plan.cancel.message'
           )}
-          onClose={() => setIsDialogOpen(false)}
+          onDismiss={() => setIsDialogOpen(false)}
         />
       )}
     </>

@@ -85,7 +85,7 @@ export function DispatcherActions({
       {driverUserId !== null && <CallDriverRow userId={driverUserId} />}
       <TakeOffLineButton train={train} />
       {isEditing && (
-        <SettingsDialog train={train} onClose={() => setIsEditing(false)} />
+        <SettingsDialog train={train} onDismiss={() => setIsEditing(false)} />
       )}
     </Column>
   );

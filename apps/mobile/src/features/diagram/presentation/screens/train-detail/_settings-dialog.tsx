@@ -6,8 +6,9 @@ import {
 import { DIRECTIONS } from '@railhead/domain';
 import type { ReactNode } from 'react';
 
-import { AppButton, AppDialog, Notice } from '@/core/components';
+import { AppButton, AppDialog } from '@/core/components';
 import {
+  FormError,
   NumberField,
   SegmentedField,
   showFormError,
@@ -21,25 +22,24 @@ import { useTrainRepository } from '../../train-repository-context';
 
 export function SettingsDialog({
   train,
-  onClose,
+  onDismiss,
 }: {
   readonly train: Train;
-  readonly onClose: () => void;
+  readonly onDismiss: () => void;
 }): ReactNode {
   const repository = useTrainRepository();
   const form = useAppForm(trainSettingsSchema, train);
   const update = useApiMutation({
     sendWrite: (settings: TrainSettings) =>
       repository.updateSettings(train.id, settings),
-    onSuccess: onClose,
+    onSuccess: onDismiss,
     onError: (error) => showFormError(form, error),
   });
-  const errorMessage = form.formState.errors.root?.message;
 
   return (
     <AppDialog
       title={formatMessage('train.settings')}
-      onDismiss={onClose}
+      onDismiss={onDismiss}
       action={
         <AppButton
           label={formatMessage('common.save')}
@@ -64,7 +64,7 @@ export function SettingsDialog({
           label: formatMessage(`direction.${value}`),
         }))}
       />
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <FormError control={form.control} />
     </AppDialog>
   );
 }

@@ -79,9 +79,9 @@ export function HazardHistory({
 }: {
   readonly hazard: Hazard;
 }): ReactNode {
-  const formatTime = useTimeFormatter();
+  const formatLineTime = useTimeFormatter();
   const steps = listHistorySteps(hazard).flatMap(({ occurredAt, ...step }) =>
-    occurredAt ? { ...step, time: formatTime(occurredAt, 'dateTime') } : []
+    occurredAt ? { ...step, time: formatLineTime(occurredAt, 'dateTime') } : []
   );
   return (
     <Section title={formatMessage('hazard.history.title')}>

@@ -2,8 +2,13 @@ import type { Hazard } from '@railhead/contracts';
 import { type ChainageRange, formatChainage } from '@railhead/domain';
 import type { ReactNode } from 'react';
 
-import { AppButton, AppDialog, AppText, Notice } from '@/core/components';
-import { ChainageField, showFormError, useAppForm } from '@/core/forms';
+import { AppButton, AppDialog, AppText } from '@/core/components';
+import {
+  ChainageField,
+  FormError,
+  showFormError,
+  useAppForm,
+} from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLine } from '@/core/live-line/use-live-line';
 import { useApiMutation } from '@/core/queries/use-api-mutation';
@@ -27,7 +32,6 @@ export function ZoneBoundsDialog({
     fromKm,
     toKm,
   });
-  const rootMessage = form.formState.errors.root?.message;
   const mutation = useApiMutation({
     sendWrite: (bounds: ChainageRange, key) =>
       repository.confirmZone(hazard.id, bounds, key),
@@ -62,7 +66,7 @@ export function ZoneBoundsDialog({
         name="toKm"
         label={formatMessage('hazard.zone.to')}
       />
-      {rootMessage ? <Notice tone="danger" message={rootMessage} /> : null}
+      <FormError control={form.control} />
     </AppDialog>
   );
 }

@@ -38,7 +38,7 @@ interface GpsChainageFieldProps {
 }
 
 function useGpsHint({ gps, origin }: GpsStatusProps): string | undefined {
-  const formatTime = useTimeFormatter();
+  const formatLineTime = useTimeFormatter();
   const fix = origin === 'typed' ? null : origin;
   const isAged = useTimedValue(
     (nowMs) => fix && nowMs - Date.parse(fix.time) >= MS_PER_MINUTE
@@ -46,7 +46,7 @@ function useGpsHint({ gps, origin }: GpsStatusProps): string | undefined {
   if (fix) {
     return formatMessage(isAged ? 'hazard.gps.aged' : 'hazard.gps.located', {
       accuracyM: fix.accuracyM,
-      time: formatTime(fix.time, 'time'),
+      time: formatLineTime(fix.time, 'time'),
     });
   }
   if (origin === 'typed' || gps.status !== 'waiting') return undefined;
@@ -55,7 +55,7 @@ function useGpsHint({ gps, origin }: GpsStatusProps): string | undefined {
 
 function GpsNotice({ gps, origin }: GpsStatusProps): ReactNode {
   const { openSettings } = useDependencies().system;
-  const formatTime = useTimeFormatter();
+  const formatLineTime = useTimeFormatter();
 
   if (gps.status === 'refused') {
     return (
@@ -79,7 +79,7 @@ function GpsNotice({ gps, origin }: GpsStatusProps): ReactNode {
   if (Math.abs(measureOffsetM(origin.km, gps.fix.km)) <= MOVED_DISTANCE_M)
     return null;
   const message = formatMessage('hazard.gps.moved', {
-    time: formatTime(origin.time, 'time'),
+    time: formatLineTime(origin.time, 'time'),
     chainage: formatChainage(gps.fix.km),
   });
   return <Notice tone="warning" message={message} />;

@@ -75,7 +75,7 @@ function ItemActions({ item }: UnsentItemProps): ReactNode {
 }
 
 export function UnsentItemRow({ item }: UnsentItemProps): ReactNode {
-  const formatTime = useTimeFormatter();
+  const formatLineTime = useTimeFormatter();
   const dependency = useOutboxItems().find((other) =>
     dependsOnItem(item, other)
   );
@@ -87,7 +87,7 @@ export function UnsentItemRow({ item }: UnsentItemProps): ReactNode {
         icon={isRejected ? CloudAlert : CloudUpload}
         tone={isRejected ? 'danger' : 'warning'}
         title={item.title}
-        subtitle={formatTime(item.queuedAt, 'dateTime')}
+        subtitle={formatLineTime(item.queuedAt, 'dateTime')}
         status={<OutboxStatusPill status={item.status} />}
       >
         {dependency && (

@@ -3,9 +3,10 @@ import { shiftSchedule } from '@railhead/domain';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 
-import { AppButton, AppDialog, Notice } from '@/core/components';
+import { AppButton, AppDialog } from '@/core/components';
 import { useSnackbar } from '@/core/feedback/use-feedback';
 import {
+  FormError,
   NumberField,
   SegmentedField,
   showFormError,
@@ -54,7 +55,6 @@ export function ShiftDialog({ plan, onDismiss }: ShiftDialogProps): ReactNode {
       ...shiftSchedule(basePlan, sign === 'later' ? minutes : -minutes),
     })
   );
-  const errorMessage = form.formState.errors.root?.message;
 
   return (
     <AppDialog
@@ -84,7 +84,7 @@ export function ShiftDialog({ plan, onDismiss }: ShiftDialogProps): ReactNode {
         keyboardType="number-pad"
         selectTextOnFocus
       />
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <FormError control={form.control} />
     </AppDialog>
   );
 }

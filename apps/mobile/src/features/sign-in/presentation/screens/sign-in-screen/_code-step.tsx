@@ -1,11 +1,11 @@
 import { type CreateSession, createSessionSchema } from '@railhead/contracts';
 import type { ReactNode } from 'react';
 
-import { AppButton, ButtonRow, Column, Notice } from '@/core/components';
+import { AppButton, ButtonRow, Column } from '@/core/components';
 import { useDependencies } from '@/core/dependencies/app-dependencies';
 import { ApiError, NetworkError } from '@/core/errors/app-error';
 import { useSnackbar } from '@/core/feedback/use-feedback';
-import { TextField, useAppForm } from '@/core/forms';
+import { FormError, TextField, useAppForm } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useApiMutation } from '@/core/queries/use-api-mutation';
 
@@ -45,7 +45,6 @@ export function CodeStep({
     },
   });
   const submitForm = form.handleSubmit((input) => sessionRequest.mutate(input));
-  const errorMessage = form.formState.errors.root?.message;
 
   return (
     <Column gap="lg">
@@ -59,7 +58,7 @@ export function CodeStep({
         autoFocus
         onSubmitEditing={() => submitForm()}
       />
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <FormError control={form.control} />
       <AppButton
         label={formatMessage(
           sessionRequest.error instanceof NetworkError

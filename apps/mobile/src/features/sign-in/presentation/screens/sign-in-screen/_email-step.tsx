@@ -1,9 +1,9 @@
 import { type RequestCode, requestCodeSchema } from '@railhead/contracts';
 import type { ReactNode } from 'react';
 
-import { AppButton, Column, Notice } from '@/core/components';
+import { AppButton, Column } from '@/core/components';
 import { NetworkError } from '@/core/errors/app-error';
-import { showFormError, TextField, useAppForm } from '@/core/forms';
+import { FormError, showFormError, TextField, useAppForm } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useApiMutation } from '@/core/queries/use-api-mutation';
 
@@ -27,7 +27,6 @@ export function EmailStep({
     onError: (error) => showFormError(form, error),
   });
   const submitForm = form.handleSubmit((input) => codeRequest.mutate(input));
-  const errorMessage = form.formState.errors.root?.message;
 
   return (
     <Column gap="lg">
@@ -43,7 +42,7 @@ export function EmailStep({
         enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <FormError control={form.control} />
       <AppButton
         label={formatMessage(
           codeRequest.error instanceof NetworkError

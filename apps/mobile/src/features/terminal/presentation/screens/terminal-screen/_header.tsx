@@ -72,7 +72,7 @@ function LineClock(): ReactNode {
 
 function SoundTestButton(): ReactNode {
   const { announcer } = useUserDependencies();
-  const showSnackbar = useSnackbar();
+  const showMessage = useSnackbar();
 
   function playSoundTest(): void {
     announcer.addAnnouncement({
@@ -80,7 +80,7 @@ function SoundTestButton(): ReactNode {
       kind: 'order',
       speechText: formatMessage('terminal.soundTestSpeech'),
     });
-    showSnackbar(formatMessage('terminal.soundTestHint'));
+    showMessage(formatMessage('terminal.soundTestHint'));
   }
 
   return (

@@ -1,6 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 
-import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { HttpPlanRepository } from '@/features/construction-plans/data/http-plan-repository';
 import { CancellationAlert } from '@/features/construction-plans/presentation/components/cancellation-alert';
 import { PendingPlansBadge } from '@/features/construction-plans/presentation/components/pending-plans-badge';
@@ -9,24 +8,30 @@ import { useSentPlanFeedback } from '@/features/construction-plans/presentation/
 import { HttpWorkSiteRepository } from '@/features/work-sites/data/http-work-site-repository';
 import { WorkSiteRepositoryContext } from '@/features/work-sites/presentation/work-site-repository-context';
 
+import { createProvider } from '../create-provider';
 import type { FeatureWiring } from '../feature-wiring';
 
-function PlansProvider({ children }: PropsWithChildren): ReactNode {
-  const { api } = useUserDependencies();
-  const [planRepository] = useState(() => new HttpPlanRepository(api));
-  const [workSiteRepository] = useState(() => new HttpWorkSiteRepository(api));
+function SentPlanFeedback({ children }: PropsWithChildren): ReactNode {
   useSentPlanFeedback();
-  return (
-    <PlanRepositoryContext value={planRepository}>
-      <WorkSiteRepositoryContext value={workSiteRepository}>
-        {children}
-      </WorkSiteRepositoryContext>
-    </PlanRepositoryContext>
-  );
+  return children;
 }
 
 export const plansWiring: readonly FeatureWiring[] = [
-  { roles: ['dispatcher', 'unit'], Provider: PlansProvider },
+  {
+    roles: ['dispatcher', 'unit'],
+    Provider: createProvider(
+      PlanRepositoryContext,
+      ({ api }) => new HttpPlanRepository(api)
+    ),
+  },
+  {
+    roles: ['dispatcher', 'unit'],
+    Provider: createProvider(
+      WorkSiteRepositoryContext,
+      ({ api }) => new HttpWorkSiteRepository(api)
+    ),
+  },
+  { roles: ['dispatcher', 'unit'], Provider: SentPlanFeedback },
   { roles: ['dispatcher'], tabBadges: { plans: PendingPlansBadge } },
   { roles: ['unit'], Banner: CancellationAlert },
 ];
