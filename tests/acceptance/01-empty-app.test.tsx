@@ -1,23 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../support/app/launch-app.tsx';
+import { setUpTestServer } from '../support/app/set-up-test-server.ts';
+import { signInWithCode } from '../support/app/sign-in-actions.ts';
 import { enterText, pressButton } from '../support/app/user-actions.ts';
-import { startTestServer } from '../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-
-async function signInAsAdmin() {
-  const { email } = server.admin.user;
-  await enterText('Email address', email);
-  await pressButton('Email me a code');
-  await screen.findByLabelText('6-digit code');
-  await enterText('6-digit code', await server.readSignInCode(email));
-  await pressButton('Sign in');
-}
+const server = setUpTestServer();
 
 async function addStation(name, chainage) {
   await pressButton('Add row');
@@ -29,7 +17,7 @@ async function addStation(name, chainage) {
 
 test('check 1: an administrator creates the first line and sees its diagram', async () => {
   await launchApp(server, null);
-  await signInAsAdmin();
+  await signInWithCode(server, server.admin.user.email);
   expect(
     await screen.findByText('No lines yet — create one')
   ).toBeOnTheScreen();

@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../support/app/launch-app.tsx';
+import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import { createTestLine } from '../support/test-line.ts';
-import { startTestServer } from '../support/test-server.ts';
 import { connectTestTerminal } from '../support/test-terminal.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 test('check 3: a train in a tunnel greys out with its last known time and no speed', async () => {
   const { line, dispatcher } = await createTestLine(server);

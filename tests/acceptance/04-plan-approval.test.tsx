@@ -2,17 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../support/app/launch-app.tsx';
 import { fillPlanForm } from '../support/app/plan-actions.ts';
+import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import { pressButton } from '../support/app/user-actions.ts';
 import { uploadTestSeal } from '../support/test-orders.ts';
 import { createTestLineWithCrew } from '../support/test-plans.ts';
-import { startTestServer } from '../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-  await uploadTestSeal(server);
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
+beforeAll(() => uploadTestSeal(server));
 
 test('check 4: an approved daily plan gives the unit a numbered, sealed PDF', async () => {
   const { crew, dispatcher } = await createTestLineWithCrew(server);

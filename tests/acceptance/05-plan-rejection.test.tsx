@@ -1,18 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../support/app/launch-app.tsx';
+import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import { enterText, pressButton } from '../support/app/user-actions.ts';
 import {
   createTestLineWithCrew,
   submitTestPlan,
 } from '../support/test-plans.ts';
-import { startTestServer } from '../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function openRejectDialog() {
   const { crew, dispatcher } = await createTestLineWithCrew(server);

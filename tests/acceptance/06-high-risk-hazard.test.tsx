@@ -1,21 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  emitGpsReading,
-  sendReport,
-  waitForHazards,
-} from '../support/app/hazard-actions.ts';
+import { emitGpsReading } from '../support/app/emit-gps-reading.ts';
+import { sendReport, waitForHazards } from '../support/app/hazard-actions.ts';
 import { launchApp } from '../support/app/launch-app.tsx';
+import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import { pressControl } from '../support/app/user-actions.ts';
 import { createInspectedLine } from '../support/test-hazard.ts';
 import { createTestTrain } from '../support/test-line.ts';
-import { startTestServer } from '../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function expectRedZone() {
   expect(

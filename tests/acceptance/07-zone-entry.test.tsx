@@ -2,16 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../support/app/launch-app.tsx';
 import { launchDriverApp } from '../support/app/launch-driver-app.ts';
+import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import { listOpenAlarms, sendRun } from '../support/test-alarms.ts';
 import { reportTestHazard } from '../support/test-hazard.ts';
 import { createTestLine, createTestTrain } from '../support/test-line.ts';
-import { startTestServer } from '../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 test('check 7: a train gets a banner within 2 km of a zone, and its entry alarms both sides', async () => {
   const { line, dispatcher } = await createTestLine(server);

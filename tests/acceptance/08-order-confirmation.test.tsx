@@ -6,21 +6,17 @@ import {
   findOrderPopup,
   waitForReceipt,
 } from '../support/app/order-actions.ts';
+import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import {
   enterText,
   pressButton,
   pressControl,
 } from '../support/app/user-actions.ts';
 import { createOrderScenario } from '../support/test-orders.ts';
-import { startTestServer } from '../support/test-server.ts';
 
 const ORDER_TEXT = 'Do not exceed 25 km/h at K12+350.';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 test('check 8: the terminal pops up and speaks an order, and Order Status shows its confirmation', async () => {
   const { dispatcher, driver } = await createOrderScenario(server);

@@ -1,16 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../support/app/launch-app.tsx';
+import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import { createOrderScenario, issueTestOrder } from '../support/test-orders.ts';
-import { startTestServer } from '../support/test-server.ts';
 
 const TWO_MINUTES_MS = 120_000;
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 test('check 9: the dispatcher is alerted to an order that is unconfirmed for 2 minutes', async () => {
   const scenario = await createOrderScenario(server);

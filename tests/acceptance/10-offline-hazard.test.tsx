@@ -1,20 +1,13 @@
 import { MS_PER_MINUTE } from '@railhead/domain';
 import { screen } from '@testing-library/react-native';
 
-import {
-  emitGpsReading,
-  sendReport,
-  waitForHazards,
-} from '../support/app/hazard-actions.ts';
+import { emitGpsReading } from '../support/app/emit-gps-reading.ts';
+import { sendReport, waitForHazards } from '../support/app/hazard-actions.ts';
 import { launchApp } from '../support/app/launch-app.tsx';
+import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import { createInspectedLine } from '../support/test-hazard.ts';
-import { startTestServer } from '../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 test('check 10: a hazard filed offline reaches the dispatcher once, with its original time', async () => {
   const { line, dispatcher, inspector } = await createInspectedLine(server);

@@ -1,19 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../support/app/launch-app.tsx';
+import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import { prefillTrip } from '../support/app/trip-actions.ts';
 import { pressButton, pressControl } from '../support/app/user-actions.ts';
-import { startTestServer } from '../support/test-server.ts';
 import {
   createTestLineWithTrain,
   uploadTestFixes,
 } from '../support/test-trips.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 test('check 11: a generated plan has a diagram and a timetable, and a late stop is one deviation', async () => {
   const context = await createTestLineWithTrain(server);

@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../support/app/launch-app.tsx';
+import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import { chooseStation, prefillTrip } from '../support/app/trip-actions.ts';
 import { pressButton } from '../support/app/user-actions.ts';
-import { startTestServer } from '../support/test-server.ts';
 import { createTestLineWithTrain } from '../support/test-trips.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 test('check 12: generating stops that are out of order names the row', async () => {
   const { dispatcher } = await createTestLineWithTrain(server);

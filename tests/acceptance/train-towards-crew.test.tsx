@@ -2,18 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../support/app/launch-app.tsx';
 import { launchDriverApp } from '../support/app/launch-driver-app.ts';
+import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import { openTestWorkSite, sendRun } from '../support/test-alarms.ts';
-import { createTestTrain } from '../support/test-line.ts';
+import { createTestTrain, getSnapshot } from '../support/test-line.ts';
 import { uploadTestSeal } from '../support/test-orders.ts';
 import { createTestLineWithCrew } from '../support/test-plans.ts';
-import { startTestServer } from '../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-  await uploadTestSeal(server);
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
+beforeAll(() => uploadTestSeal(server));
 
 test('a train that nears a crew shows a warning to its driver, the crew and the dispatcher', async () => {
   const { line, dispatcher, crew } = await createTestLineWithCrew(server);
@@ -25,9 +21,7 @@ test('a train that nears a crew shows a warning to its driver, the crew and the 
   expect(screen.getByText('Work site ahead')).toBeOnTheScreen();
   expect(screen.getByText('1.5 km')).toBeOnTheScreen();
   await waitFor(async () => {
-    const { positions } = await dispatcher.getJson(
-      `/lines/${line.id}/snapshot`
-    );
+    const { positions } = await getSnapshot(dispatcher);
     expect(positions[0].km).toBeCloseTo(10.495);
   });
   await screen.unmount();

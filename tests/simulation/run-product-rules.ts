@@ -8,6 +8,7 @@ import {
   listCrewThreats,
   listDriverWarnings,
   resolveLineOccupancy,
+  toIsoInstant,
 } from '@railhead/domain';
 
 import { STEP_COUNT, WARM_UP_STEP_COUNT } from './scenarios.ts';
@@ -71,7 +72,7 @@ function describeAlarm({ kind, trainId, otherTrainId, zoneId, workSiteId }) {
 }
 
 function applyStepFixes(records, trackingStates, step) {
-  const time = new Date(step * 1000).toISOString();
+  const time = toIsoInstant(step * 1000);
   return records.trains
     .filter(({ fixesM }) => fixesM[step] !== null)
     .map(({ id, fixesM }) => {

@@ -1,9 +1,9 @@
-import { applyFix, resolveLineOccupancy } from '@railhead/domain';
+import { applyFix, resolveLineOccupancy, toIsoInstant } from '@railhead/domain';
 
 import { TEST_START_MS } from './fake-clock.ts';
 
 export function getInstant(seconds) {
-  return new Date(TEST_START_MS + seconds * 1000).toISOString();
+  return toIsoInstant(TEST_START_MS + seconds * 1000);
 }
 
 export function createZone(overrides = {}) {

@@ -3,6 +3,8 @@ import { generateKeyPairSync, hash, randomBytes, sign } from 'node:crypto';
 
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 
+import { createUniqueEmail } from './test-line.ts';
+
 const USER_PRESENT_FLAG = 0x01;
 const USER_VERIFIED_FLAG = 0x04;
 const CREDENTIAL_INCLUDED_FLAG = 0x40;
@@ -103,4 +105,12 @@ export async function registerPasskey(session, authenticator) {
     name: authenticator.getDeviceName(),
     attestation: await authenticator.createCredential(options),
   });
+}
+
+/** Signs in a new user, and registers a passkey for it. */
+export async function createPasskeyOwner(server) {
+  const owner = await server.signIn(createUniqueEmail());
+  const authenticator = createSoftwareAuthenticator();
+  const { data: passkey } = await registerPasskey(owner, authenticator);
+  return { owner, authenticator, passkey };
 }

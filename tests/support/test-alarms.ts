@@ -1,3 +1,4 @@
+import { getSnapshot } from './test-line.ts';
 import { issueTestOrder } from './test-orders.ts';
 import { approveTestPlan, toLineInstant } from './test-plans.ts';
 
@@ -29,6 +30,5 @@ export async function sendRun(terminal, km, velocityKmh) {
 
 /** The unacknowledged alarms that `session` sees. */
 export async function listOpenAlarms(session) {
-  return (await session.getJson(`/lines/${session.user.lineId}/snapshot`))
-    .alarms;
+  return (await getSnapshot(session)).alarms;
 }

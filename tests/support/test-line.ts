@@ -4,6 +4,7 @@ import type {
   CreateLine,
   CreateUser,
   Line,
+  Snapshot,
   Train,
   Unit,
 } from '@railhead/contracts';
@@ -12,6 +13,7 @@ import {
   generateAlignment,
   locateChainage,
 } from '@railhead/dev-support/generated-alignment';
+import { toIsoInstant } from '@railhead/domain';
 
 const EXTENT = { startKm: 0, endKm: 30 };
 
@@ -112,7 +114,12 @@ export async function createTestTrain(
 export function createFixReading(line: Line, km: number, timeMs: number) {
   return {
     ...locateChainage(line.alignment, km),
-    time: new Date(timeMs).toISOString(),
+    time: toIsoInstant(timeMs),
     accuracyM: 2,
   };
+}
+
+/** The live state of the line of `session`, as its role sees it. */
+export function getSnapshot(session: ApiSession) {
+  return session.getJson<Snapshot>(`/lines/${session.user.lineId}/snapshot`);
 }

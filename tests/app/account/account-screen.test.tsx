@@ -1,20 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { enterText, pressButton } from '../../support/app/user-actions.ts';
 import { createTestLine, createTestUser } from '../../support/test-line.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
 const PHONE = '+44 7700 900123';
 const NO_PHONE_TEXT = 'Add a number for urgent calls';
 
-let server;
+const server = setUpTestServer();
 let line;
 beforeAll(async () => {
-  server = await startTestServer();
   ({ line } = await createTestLine(server));
 });
-afterAll(() => server.stop());
 
 async function openAccount({ role = 'inspector', contactPhone = null } = {}) {
   const session = await createTestUser(server, { role, lineId: line.id });

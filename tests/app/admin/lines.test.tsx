@@ -2,20 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestFile } from '../../support/app/fake-files.ts';
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import {
   enterText,
   pressButton,
   pressControl,
 } from '../../support/app/user-actions.ts';
 import { createTestLine } from '../../support/test-line.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import { pressAndConfirm } from './press-and-confirm.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function openLine(subpath) {
   const { line } = await createTestLine(server);

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestFile } from '../../support/app/fake-files.ts';
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import {
   enterText,
   pressButton,
@@ -9,16 +10,13 @@ import {
 } from '../../support/app/user-actions.ts';
 import { createTestLine, createTestUser } from '../../support/test-line.ts';
 import { TEST_SEAL_PNG } from '../../support/test-orders.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import { pressAndConfirm } from './press-and-confirm.ts';
 
-let server;
+const server = setUpTestServer();
 let line;
 beforeAll(async () => {
-  server = await startTestServer();
   ({ line } = await createTestLine(server));
 });
-afterAll(() => server.stop());
 
 function openTab(location) {
   return launchApp(server, server.admin, { location });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressButton } from '../../support/app/user-actions.ts';
 import { listOpenAlarms, sendRun } from '../../support/test-alarms.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
@@ -9,14 +10,9 @@ import {
   createOrderScenario,
   issueTestOrder,
 } from '../../support/test-orders.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import { connectTestTerminal } from '../../support/test-terminal.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 /** Launches the dispatcher's app after the trains with `trainCodes` entered a confirmed zone. */
 async function launchWithEntries(trainCodes, location = '/hazards') {

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { launchDriverApp } from '../../support/app/launch-driver-app.ts';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressButton, pressControl } from '../../support/app/user-actions.ts';
 import {
   issueEntryOrder,
@@ -17,20 +18,15 @@ import {
   uploadTestSeal,
 } from '../../support/test-orders.ts';
 import { createTestLineWithCrew } from '../../support/test-plans.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import { connectTestTerminal } from '../../support/test-terminal.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-  await uploadTestSeal(server);
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
+beforeAll(() => uploadTestSeal(server));
 
 const ENTRY_SPEECH = 'Stop. Protection zone entered. Call the dispatcher.';
 
 /** A terminal on a line with the zone 9.8-10.2, unless `hazardKm` moves it. */
-async function launchTerminal({ hazardKm = 10, lineOverrides } = {}) {
+async function launchNearZone({ hazardKm = 10, lineOverrides } = {}) {
   const scenario = await createOrderScenario(server, lineOverrides);
   await reportTestHazard(scenario.dispatcher, { km: hazardKm });
   const app = await launchDriverApp(server, scenario);
@@ -42,7 +38,7 @@ function countEntrySpeeches({ speech }) {
 }
 
 test('the countdown is spoken at 2 km and 1 km, and not at each fix', async () => {
-  const terminal = await launchTerminal();
+  const terminal = await launchNearZone();
   await sendRun(terminal, 7.7, 60);
   for (const km of [7.85, 8.35, 8.8995]) {
     await terminal.advanceTime(2000);
@@ -55,7 +51,7 @@ test('the countdown is spoken at 2 km and 1 km, and not at each fix', async () =
 });
 
 test('a zone deep in a tunnel shows before the portal', async () => {
-  const terminal = await launchTerminal({
+  const terminal = await launchNearZone({
     hazardKm: 25,
     lineOverrides: { tunnels: [{ fromKm: 20, toKm: 28 }] },
   });
@@ -64,14 +60,14 @@ test('a zone deep in a tunnel shows before the portal', async () => {
 });
 
 test('the banner shows on another tab', async () => {
-  const terminal = await launchTerminal();
+  const terminal = await launchNearZone();
   await pressControl('tab', 'Diagram');
   await sendRun(terminal, 9, 40);
   expect(screen.getByText('Protection zone ahead')).toBeOnTheScreen();
 });
 
 test('an entry in the background vibrates and posts a notification', async () => {
-  const terminal = await launchTerminal();
+  const terminal = await launchNearZone();
   await act(() => terminal.system.emitForeground(false));
   await terminal.sendFix(10);
   expect(terminal.haptics.playedPatterns).toEqual(['alarm']);
@@ -81,7 +77,7 @@ test('an entry in the background vibrates and posts a notification', async () =>
 });
 
 test('an alarm repeats until the driver acknowledges it', async () => {
-  const terminal = await launchTerminal();
+  const terminal = await launchNearZone();
   await terminal.sendFix(10);
   await terminal.advanceTime(15_000);
   await pressButton('Acknowledge');
@@ -90,14 +86,14 @@ test('an alarm repeats until the driver acknowledges it', async () => {
 });
 
 test('an acknowledged alarm stays on the screen while the train is inside', async () => {
-  const terminal = await launchTerminal();
+  const terminal = await launchNearZone();
   await terminal.sendFix(10);
   await pressButton('Acknowledge');
   expect(screen.getByText('Protection zone entered')).toBeOnTheScreen();
 });
 
 test('a jump across the zone alarms until it is acknowledged', async () => {
-  const terminal = await launchTerminal();
+  const terminal = await launchNearZone();
   await terminal.sendFix(9.7, -20);
   await terminal.sendFix(10.3);
   expect(screen.getByText('Protection zone entered')).toBeOnTheScreen();
@@ -106,7 +102,7 @@ test('a jump across the zone alarms until it is acknowledged', async () => {
 });
 
 test('an alarm interrupts the speech of an order', async () => {
-  const terminal = await launchTerminal();
+  const terminal = await launchNearZone();
   const { speech } = terminal;
   speech.speakText = (text) => new Promise(() => speech.spokenTexts.push(text));
   await issueTestOrder(terminal);
@@ -117,7 +113,7 @@ test('an alarm interrupts the speech of an order', async () => {
 });
 
 test('an offline entry alarms at once, and reaches the dispatcher as one alarm', async () => {
-  const terminal = await launchTerminal();
+  const terminal = await launchNearZone();
   await terminal.goOffline();
   await screen.findByText(/Offline — orders may be delayed/);
   for (const km of [9.7, 9.85, 9.7, 9.6]) {
@@ -133,7 +129,7 @@ test('an offline entry alarms at once, and reaches the dispatcher as one alarm',
 });
 
 test('a train ahead raises an alarm', async () => {
-  const terminal = await launchTerminal({ hazardKm: 25 });
+  const terminal = await launchNearZone({ hazardKm: 25 });
   await sendRun(terminal, 5, 40);
   await sendRun(
     await connectTestTerminal(server, terminal.line, '57003'),

@@ -2,8 +2,8 @@ import { MS_PER_HOUR } from '@railhead/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressButton } from '../../support/app/user-actions.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import {
   createTestLineWithTrain,
   createTestTrip,
@@ -13,10 +13,9 @@ import {
 /** The clock stands at 01:00 on this date in Shanghai, which is 17:00 the day before in UTC. */
 const LINE_DATE = '2027-01-09';
 
-let server;
+const server = setUpTestServer();
 let context;
 beforeAll(async () => {
-  server = await startTestServer();
   await server.advanceTime(16 * MS_PER_HOUR);
   context = await createTestLineWithTrain(server);
   const rows = [
@@ -31,7 +30,6 @@ beforeAll(async () => {
     LINE_DATE
   );
 });
-afterAll(() => server.stop());
 
 function openCompliance() {
   return launchApp(server, context.dispatcher, {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { prefillTrip } from '../../support/app/trip-actions.ts';
 import { pressButton } from '../../support/app/user-actions.ts';
 import { createTestCrew } from '../../support/test-line.ts';
@@ -10,18 +11,13 @@ import {
   submitTestPlan,
   toLineInstant,
 } from '../../support/test-plans.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import {
   createTestLineWithTrain,
   createTestTrip,
 } from '../../support/test-trips.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-  await uploadTestSeal(server);
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
+beforeAll(() => uploadTestSeal(server));
 
 let context;
 beforeEach(async () => {

@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
-import { fillPlanForm, pickDateTime } from '../../support/app/plan-actions.ts';
+import { fillPlanForm } from '../../support/app/plan-actions.ts';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import {
   enterText,
+  pickDateTime,
   pressButton,
   pressControl,
 } from '../../support/app/user-actions.ts';
@@ -13,13 +15,8 @@ import {
   toLineInstant,
   WEEKLY_PLAN_FIELDS,
 } from '../../support/test-plans.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function listPlans(crew) {
   return (await crew.getJson('/plans', { type: 'daily' })).items;

@@ -1,6 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import {
   enterText,
   pressButton,
@@ -14,14 +15,9 @@ import {
   submitTestPlan,
   toLineInstant,
 } from '../../support/test-plans.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-  await uploadTestSeal(server);
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
+beforeAll(() => uploadTestSeal(server));
 
 test("a submitted plan appears live in the dispatcher's list and badge", async () => {
   const { crew, dispatcher } = await createTestLineWithCrew(server);

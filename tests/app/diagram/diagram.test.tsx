@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import {
   enterText,
   pressButton,
@@ -8,14 +9,9 @@ import {
 } from '../../support/app/user-actions.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
 import { createTestLine } from '../../support/test-line.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import { connectTestTerminal } from '../../support/test-terminal.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function openDiagram() {
   const { line, dispatcher } = await createTestLine(server);

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { AppText } from '@/core/components/app-text';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { createTestLine } from '../../support/test-line.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import { connectTestTerminal } from '../../support/test-terminal.ts';
 
 // Every part of the diagram shows text, so the rendered texts identify what rendered.
@@ -12,12 +12,11 @@ jest.mock('@/core/components/app-text', () => ({
   AppText: jest.fn(jest.requireActual('@/core/components/app-text').AppText),
 }));
 
-let server;
+const server = setUpTestServer();
 let dispatcher;
 const terminals = [];
 
 beforeAll(async () => {
-  server = await startTestServer();
   const testLine = await createTestLine(server, { tunnels: [] });
   dispatcher = testLine.dispatcher;
   for (let index = 0; index < 50; index++) {
@@ -27,7 +26,6 @@ beforeAll(async () => {
     await terminals[index].sendFix(1 + index * 0.5, -1);
   }
 });
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   await launchApp(server, dispatcher, { location: '/diagram' });

@@ -1,27 +1,25 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressButton, pressControl } from '../../support/app/user-actions.ts';
 import { createTestTrain } from '../../support/test-line.ts';
 import {
   createOrderScenario,
   issueTestOrder,
 } from '../../support/test-orders.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
 const FIRST_SUMMARY = 'Issued order 20270108-001 to 57001';
 const SECOND_SUMMARY = 'Issued order 20270108-002 to 57003';
 
-let server;
+const server = setUpTestServer();
 let scenario;
 beforeAll(async () => {
-  server = await startTestServer();
   scenario = await createOrderScenario(server);
   const { train } = await createTestTrain(server, scenario.line, '57003');
   await issueTestOrder(scenario);
   await issueTestOrder({ ...scenario, train });
 });
-afterAll(() => server.stop());
 
 async function openEventLog() {
   const app = await launchApp(server, scenario.dispatcher, {

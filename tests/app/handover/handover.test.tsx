@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
-import { printScreen } from '../../support/app/order-actions.ts';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
+import { printScreen } from '../../support/app/user-actions.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
 import { createFixReading, createTestCrew } from '../../support/test-line.ts';
 import {
@@ -10,14 +11,12 @@ import {
   uploadTestSeal,
 } from '../../support/test-orders.ts';
 import { approveTestPlan, submitTestPlan } from '../../support/test-plans.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
-let server;
+const server = setUpTestServer();
 let scenario;
 
 // One of each kind of record, and a second work site that has not started.
 beforeAll(async () => {
-  server = await startTestServer();
   await uploadTestSeal(server);
   scenario = await createOrderScenario(server);
   const { line, dispatcher, driver, train } = scenario;
@@ -34,7 +33,6 @@ beforeAll(async () => {
   await issueTestOrder(scenario);
   await server.advanceTime(61_000);
 });
-afterAll(() => server.stop());
 
 async function openHandover() {
   const app = await launchApp(server, scenario.dispatcher, {

@@ -11,6 +11,7 @@ import {
   waitForHazards,
 } from '../../support/app/hazard-actions.ts';
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import {
   enterText,
   pressButton,
@@ -21,14 +22,9 @@ import {
   createPhotoImage,
   reportTestHazard,
 } from '../../support/test-hazard.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import { connectTestTerminal } from '../../support/test-terminal.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 let line, dispatcher, inspector;
 beforeEach(async () => {

@@ -1,3 +1,4 @@
+import { toIsoInstant } from '@railhead/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestFile } from '../../support/app/fake-files.ts';
@@ -6,19 +7,16 @@ import {
   waitForHazards,
 } from '../../support/app/hazard-actions.ts';
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
+import { signInWithCode } from '../../support/app/sign-in-actions.ts';
 import { enterText, pressButton } from '../../support/app/user-actions.ts';
 import {
   createInspectedLine,
   createPhotoImage,
 } from '../../support/test-hazard.ts';
-import { createTestUser } from '../../support/test-line.ts';
-import { startTestServer } from '../../support/test-server.ts';
+import { createTestUser, getSnapshot } from '../../support/test-line.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 let line, dispatcher, inspector, app;
 beforeEach(async () => {
@@ -68,16 +66,8 @@ async function signOut() {
   await pressButton('Yes, sign out');
 }
 
-async function signIn({ email }) {
-  await enterText('Email address', email);
-  await pressButton('Email me a code');
-  await screen.findByLabelText('6-digit code');
-  await enterText('6-digit code', await server.readSignInCode(email));
-  await pressButton('Sign in');
-}
-
 test('a lost response gives one hazard and one zone, with the original time', async () => {
-  const createdAt = new Date(server.getNowMs()).toISOString();
+  const createdAt = toIsoInstant(server.getNowMs());
   app.link.dropResponses();
   await sendReport({ chainage: '10' });
   await waitForHazards(dispatcher, 1);
@@ -88,9 +78,7 @@ test('a lost response gives one hazard and one zone, with the original time', as
 
   await waitForStoredItemCount(0);
   expect(await waitForHazards(dispatcher, 1)).toMatchObject([{ createdAt }]);
-  expect(
-    (await dispatcher.getJson(`/lines/${line.id}/snapshot`)).zones
-  ).toHaveLength(1);
+  expect((await getSnapshot(dispatcher)).zones).toHaveLength(1);
 });
 
 test('when photo 3 of 5 fails, the zone exists and the photo is retried', async () => {
@@ -145,7 +133,7 @@ describe('a report that the server refuses', () => {
   });
 
   test('can be edited, and is then sent with its photo and original time', async () => {
-    const createdAt = new Date(server.getNowMs()).toISOString();
+    const createdAt = toIsoInstant(server.getNowMs());
     await app.advanceTime(60_000);
     await pressButton('Edit');
     await enterText('Chainage', '25');
@@ -177,11 +165,11 @@ test("another user on the device neither sends nor loses the first user's report
   await signOut();
   await app.goOnline();
 
-  await signIn(colleague.user);
+  await signInWithCode(server, colleague.user.email);
   await sendReport({ chainage: '2' });
   await screen.findByText(/^Report sent/);
   await signOut();
-  await signIn(inspector.user);
+  await signInWithCode(server, inspector.user.email);
 
   expect(await waitForHazards(dispatcher, 2)).toMatchObject([
     { km: 2, reporterId: colleague.user.id },

@@ -1,26 +1,22 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { emitGpsReading } from '../../support/app/emit-gps-reading.ts';
 import { createTestFile } from '../../support/app/fake-files.ts';
 import {
-  emitGpsReading,
   fillReport,
   sendReport,
   waitForHazards,
 } from '../../support/app/hazard-actions.ts';
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import {
   enterText,
   pressButton,
   pressControl,
 } from '../../support/app/user-actions.ts';
 import { createInspectedLine } from '../../support/test-hazard.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 let line, dispatcher, inspector;
 beforeEach(async () => {

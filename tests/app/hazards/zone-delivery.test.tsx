@@ -1,15 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
 import { createTestLine, createTestTrain } from '../../support/test-line.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 let line, dispatcher, driver;
 beforeEach(async () => {
@@ -18,7 +14,7 @@ beforeEach(async () => {
 });
 
 /** Opens a screen other than the terminal: deliveries must not depend on the screen. */
-async function launchDriverApp() {
+async function openDriverDiagram() {
   const app = await launchApp(server, driver, { location: '/diagram' });
   await screen.findByText('Live');
   return app;
@@ -35,12 +31,12 @@ function waitForUnwarnedCount(hazard, expectedCount) {
 
 test('a terminal reports a zone that existed before it started', async () => {
   const hazard = await reportTestHazard(dispatcher);
-  await launchDriverApp();
+  await openDriverDiagram();
   await waitForUnwarnedCount(hazard, 0);
 });
 
 test('a terminal reports the new bounds of a zone', async () => {
-  await launchDriverApp();
+  await openDriverDiagram();
   const hazard = await reportTestHazard(dispatcher);
   await waitForUnwarnedCount(hazard, 0);
   await dispatcher.postJson(`/hazards/${hazard.id}/confirm-zone`, { toKm: 11 });
@@ -48,7 +44,7 @@ test('a terminal reports the new bounds of a zone', async () => {
 });
 
 test('an offline terminal reports a zone after it reconnects', async () => {
-  const app = await launchDriverApp();
+  const app = await openDriverDiagram();
   app.goOffline();
   const hazard = await reportTestHazard(dispatcher);
   await waitForUnwarnedCount(hazard, 1);
@@ -57,7 +53,7 @@ test('an offline terminal reports a zone after it reconnects', async () => {
 });
 
 test('a terminal does not report a zone that it could not store', async () => {
-  const app = await launchDriverApp();
+  const app = await openDriverDiagram();
   app.adapters.fileStorage.writeItem = () =>
     Promise.reject(new Error('Disk full'));
   const hazard = await reportTestHazard(dispatcher, { km: 10 });

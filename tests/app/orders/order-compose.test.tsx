@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import {
   enterText,
   pressButton,
@@ -15,18 +16,13 @@ import {
   uploadTestSeal,
 } from '../../support/test-orders.ts';
 import { approveTestPlan } from '../../support/test-plans.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
-let server;
+const server = setUpTestServer();
 let scenario;
-beforeAll(async () => {
-  server = await startTestServer();
-  await uploadTestSeal(server);
-});
+beforeAll(() => uploadTestSeal(server));
 beforeEach(async () => {
   scenario = await createOrderScenario(server);
 });
-afterAll(() => server.stop());
 
 function openScreen(location) {
   return launchApp(server, scenario.dispatcher, { location });

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { renderSVG } from 'uqr';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
-import { printScreen } from '../../support/app/order-actions.ts';
-import { pressButton } from '../../support/app/user-actions.ts';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
+import { pressButton, printScreen } from '../../support/app/user-actions.ts';
 import {
   createOrderScenario,
   issueTestOrder,
@@ -13,15 +13,12 @@ import {
   approveTestPlan,
   createTestLineWithCrew,
 } from '../../support/test-plans.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
-let server;
+const server = setUpTestServer();
 let seal;
 beforeAll(async () => {
-  server = await startTestServer();
   seal = await uploadTestSeal(server);
 });
-afterAll(() => server.stop());
 
 async function openConstructionOrder() {
   const scenario = await createTestLineWithCrew(server);

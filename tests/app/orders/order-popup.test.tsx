@@ -1,6 +1,7 @@
 import { toIsoInstant } from '@railhead/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { emitGpsReading } from '../../support/app/emit-gps-reading.ts';
 import { launchApp } from '../../support/app/launch-app.tsx';
 import {
   confirmOrderPopup,
@@ -8,23 +9,18 @@ import {
   readReceipt,
   waitForReceipt,
 } from '../../support/app/order-actions.ts';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressButton } from '../../support/app/user-actions.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
-import { createFixReading } from '../../support/test-line.ts';
 import {
   confirmTestOrder,
   createOrderScenario,
   issueTestOrder,
 } from '../../support/test-orders.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
 const TWO_MINUTES_MS = 120_000;
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 /** A terminal on its Orders tab, with one delivered order in the pop-up. */
 async function launchWithOrder() {
@@ -39,13 +35,6 @@ async function launchWithOrder() {
     order,
     spokenTexts: app.adapters.speech.spokenTexts,
   };
-}
-
-async function positionTrain({ adapters: { locationSource } }, line, km) {
-  await waitFor(() => expect(locationSource.watchers.size).toBe(1));
-  await act(() =>
-    locationSource.emitReading(createFixReading(line, km, server.getNowMs()))
-  );
 }
 
 async function restartOffline(app) {
@@ -218,7 +207,7 @@ test('a past order is readable after an offline restart', async () => {
 test('a zone alarm interrupts the speech of an order', async () => {
   const { app, dispatcher, line } = await launchWithOrder();
   const { speech } = app.adapters;
-  await positionTrain(app, line, 10);
+  await emitGpsReading(app, line, 10);
   speech.speakText = jest.fn(() => new Promise(() => {}));
   await pressButton('Read again');
 
@@ -233,7 +222,7 @@ test('a zone alarm interrupts the speech of an order', async () => {
 
 test('a zone alarm is exposed to screen readers above an order', async () => {
   const { app, dispatcher, line } = await launchWithOrder();
-  await positionTrain(app, line, 10);
+  await emitGpsReading(app, line, 10);
   await reportTestHazard(dispatcher, { km: 10 });
   expect(await screen.findByText(/protection zone/i)).toBeVisible();
 });

@@ -1,21 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
-import { enterText, pressButton } from '../../support/app/user-actions.ts';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
+import { signInWithCode } from '../../support/app/sign-in-actions.ts';
+import { pressButton } from '../../support/app/user-actions.ts';
 import {
+  createPasskeyOwner,
   createSoftwareAuthenticator,
-  registerPasskey,
 } from '../../support/software-authenticator.ts';
 import { createUniqueEmail } from '../../support/test-line.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
 const OFFER_TITLE = 'Sign in faster next time';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 function launchWithAuthenticator(authenticator, session = null, location) {
   return launchApp(server, session, {
@@ -26,24 +23,9 @@ function launchWithAuthenticator(authenticator, session = null, location) {
   });
 }
 
-async function createPasskeyOwner() {
-  const owner = await server.signIn(createUniqueEmail());
-  const authenticator = createSoftwareAuthenticator();
-  await registerPasskey(owner, authenticator);
-  return { owner, authenticator };
-}
-
-async function signInWithCode(email) {
-  await enterText('Email address', email);
-  await pressButton('Email me a code');
-  await screen.findByLabelText('6-digit code');
-  await enterText('6-digit code', await server.readSignInCode(email));
-  await pressButton('Sign in');
-}
-
 test('the offer after a first code sign-in adds a passkey', async () => {
   await launchWithAuthenticator(createSoftwareAuthenticator());
-  await signInWithCode(createUniqueEmail());
+  await signInWithCode(server, createUniqueEmail());
 
   await pressButton('Add a passkey');
 
@@ -53,11 +35,11 @@ test('the offer after a first code sign-in adds a passkey', async () => {
 test('a declined offer is not repeated at the next code sign-in', async () => {
   const email = createUniqueEmail();
   await launchWithAuthenticator(createSoftwareAuthenticator());
-  await signInWithCode(email);
+  await signInWithCode(server, email);
   await pressButton('Not now');
   await pressButton('Sign out');
 
-  await signInWithCode(email);
+  await signInWithCode(server, email);
 
   await pressButton('Account');
   await screen.findByText('Add a number for urgent calls');
@@ -65,7 +47,7 @@ test('a declined offer is not repeated at the next code sign-in', async () => {
 });
 
 test('a passkey signs in without an email address', async () => {
-  const { authenticator } = await createPasskeyOwner();
+  const { authenticator } = await createPasskeyOwner(server);
   await launchWithAuthenticator(authenticator);
 
   await pressButton('Sign in with a passkey');
@@ -99,7 +81,7 @@ test('a device without passkey support has no passkey button', async () => {
 });
 
 test('a removed passkey leaves the account screen', async () => {
-  const { owner, authenticator } = await createPasskeyOwner();
+  const { owner, authenticator } = await createPasskeyOwner(server);
   await launchWithAuthenticator(authenticator, owner, '/account');
 
   await pressButton('Remove passkey Test phone');

@@ -1,19 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
-import { pressButton } from '../../support/app/user-actions.ts';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
+import { pressButton, printScreen } from '../../support/app/user-actions.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import {
   createTestLineWithTrain,
   createTestTrip,
 } from '../../support/test-trips.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 let context;
 beforeEach(async () => {
@@ -28,19 +24,10 @@ beforeEach(async () => {
   ]);
 });
 
-async function openView(view) {
-  const { adapters } = await launchApp(server, context.dispatcher, {
+function openView(view) {
+  return launchApp(server, context.dispatcher, {
     location: `/running?view=${view}`,
   });
-  return adapters.documentExporter;
-}
-
-async function printView(view) {
-  const { printedDocuments } = await openView(view);
-  await pressButton('Print / Save PDF');
-  await pressButton('Print');
-  await waitFor(() => expect(printedDocuments).toHaveLength(1));
-  return printedDocuments[0].html;
 }
 
 test('the timetable shows +1 after midnight', async () => {
@@ -56,10 +43,10 @@ test('the open timetable marks a section once a zone blocks it', async () => {
 });
 
 test('the timetable exports as a CSV file', async () => {
-  const { savedCsvFiles } = await openView('timetable');
+  const { adapters } = await openView('timetable');
   await pressButton('CSV');
   await waitFor(() =>
-    expect(savedCsvFiles).toEqual([
+    expect(adapters.documentExporter.savedCsvFiles).toEqual([
       {
         name: 'timetable-2027-01-08.csv',
         text: expect.stringContaining('23:50'),
@@ -71,10 +58,12 @@ test('the timetable exports as a CSV file', async () => {
 test.each(['timetable', 'diagram'])(
   'the printed %s keeps a station name as text',
   async (view) => {
-    expect(await printView(view)).toContain('&lt;b&gt;Depot');
+    expect(await printScreen(await openView(view))).toContain('&lt;b&gt;Depot');
   }
 );
 
 test('the printed diagram has a page for each six hours that a trip runs in', async () => {
-  expect((await printView('diagram')).match(/<svg/g)).toHaveLength(2);
+  expect(
+    (await printScreen(await openView('diagram'))).match(/<svg/g)
+  ).toHaveLength(2);
 });

@@ -1,24 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
-import { pickTime, prefillTrip } from '../../support/app/trip-actions.ts';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
+import { prefillTrip } from '../../support/app/trip-actions.ts';
 import {
   enterText,
+  pickDateTime,
   pressButton,
   pressControl,
 } from '../../support/app/user-actions.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import {
   createTestLineWithTrain,
   createTestTrip,
   TRIP_DATE,
 } from '../../support/test-trips.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 let context;
 beforeEach(async () => {
@@ -45,7 +42,7 @@ async function listStops(date = TRIP_DATE) {
 test('"Next day" corrects a time that is earlier than the one before it', async () => {
   await launchApp(server, context.dispatcher, { location: '/trip/new' });
   await prefillTrip('23:20');
-  await pickTime('Arrival: 23:51', '00:20');
+  await pickDateTime('Arrival: 23:51', '00:20');
   await pressButton('Generate');
   await pressControl('checkbox', 'Next day');
   await generateTrip();
@@ -58,7 +55,7 @@ test('"Next day" corrects a time that is earlier than the one before it', async 
 test('an edit replaces the times of the trip', async () => {
   await openTrip();
   await pressButton('Edit');
-  await pickTime('Arrival: 08:50', '08:55');
+  await pickDateTime('Arrival: 08:50', '08:55');
   await generateTrip();
   expect((await listStops()).map((stop) => stop.arr)).toEqual([
     null,

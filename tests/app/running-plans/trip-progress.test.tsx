@@ -1,18 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
-import { startTestServer } from '../../support/test-server.ts';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import {
   createTestLineWithTrain,
   createTestTrip,
   uploadTestFixes,
 } from '../../support/test-trips.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 let context;
 beforeEach(async () => {

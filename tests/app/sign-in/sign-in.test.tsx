@@ -1,32 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
-import { enterText, pressButton } from '../../support/app/user-actions.ts';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
+import { requestCode, submitCode } from '../../support/app/sign-in-actions.ts';
+import { pressButton } from '../../support/app/user-actions.ts';
 import { createUniqueEmail } from '../../support/test-line.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-
-async function requestCode(email) {
-  await enterText('Email address', email);
-  await pressButton('Email me a code');
-}
-
-async function submitCode(readCode) {
-  await screen.findByLabelText('6-digit code');
-  await enterText('6-digit code', await readCode());
-  await pressButton('Sign in');
-}
+const server = setUpTestServer();
 
 test('a new user who signs in by code awaits assignment', async () => {
   const email = createUniqueEmail();
   await launchApp(server, null);
   await requestCode(email);
-  await submitCode(() => server.readSignInCode(email));
+  await submitCode(server, email);
   expect(await screen.findByText('Awaiting assignment')).toBeOnTheScreen();
 });
 
@@ -36,7 +22,7 @@ test('an expired code is refused with a message', async () => {
   await requestCode(email);
   await screen.findByLabelText('6-digit code');
   await app.advanceTime(600_000);
-  await submitCode(() => server.readSignInCode(email));
+  await submitCode(server, email);
   expect(await screen.findByText(/no longer valid/)).toBeOnTheScreen();
 });
 

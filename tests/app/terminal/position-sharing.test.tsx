@@ -2,17 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { FixBuffer } from '@/features/terminal/domain/fix-buffer';
 
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { createFixReading } from '../../support/test-line.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import { launchTerminal } from './launch-terminal.ts';
 
 const EIGHT_HOURS_SECONDS = 8 * 3600;
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 function waitForServerPosition(terminal, km) {
   return waitFor(async () =>

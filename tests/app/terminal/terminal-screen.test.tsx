@@ -1,14 +1,11 @@
+import { toIsoInstant } from '@railhead/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressButton } from '../../support/app/user-actions.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import { launchTerminal } from './launch-terminal.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 /** Reports two locations 9 s apart; 100 m between them is 40 km/h. */
 async function driveTrain(terminal, fromKm, toKm) {
@@ -119,7 +116,7 @@ test('a device clock more than 60 s off is reported', async () => {
 test('a reading that the server rejects as future is reported', async () => {
   const terminal = await launchTerminal(server);
   await terminal.emitReading(5, {
-    time: new Date(server.getNowMs() + 61_000).toISOString(),
+    time: toIsoInstant(server.getNowMs() + 61_000),
   });
   expect(screen.getByText('This device’s clock is wrong')).toBeOnTheScreen();
 });

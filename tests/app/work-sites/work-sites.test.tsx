@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { enterText, pressButton } from '../../support/app/user-actions.ts';
 import { createTestCrew } from '../../support/test-line.ts';
 import { uploadTestSeal } from '../../support/test-orders.ts';
@@ -9,14 +10,9 @@ import {
   createTestLineWithCrew,
   toLineInstant,
 } from '../../support/test-plans.ts';
-import { startTestServer } from '../../support/test-server.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-  await uploadTestSeal(server);
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
+beforeAll(() => uploadTestSeal(server));
 
 async function createWorkSite({ checkedInHeadcount } = {}) {
   const testLine = await createTestLineWithCrew(server);

@@ -16,6 +16,7 @@ import {
   createTestCrew,
   createTestTrain,
   createTestUser,
+  getSnapshot,
 } from '../../support/test-line.ts';
 import { issueTestOrder } from '../../support/test-orders.ts';
 import { approveTestPlan, submitTestPlan } from '../../support/test-plans.ts';
@@ -62,7 +63,7 @@ export async function createRecords(server, { line, train, sessions }) {
 
   const fix = createFixReading(line, hazard.km, server.getNowMs());
   await driver.postJson('/fixes', { trainId: train.id, fixes: [fix] });
-  const { alarms } = await dispatcher.getJson(`/lines/${line.id}/snapshot`);
+  const { alarms } = await getSnapshot(dispatcher);
   const { verificationUrl } = await dispatcher.getJson(
     `/orders/${order.id}/document`
   );

@@ -1,5 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 
+import { getSnapshot } from '../../support/test-line.ts';
 import { uploadTestSeal } from '../../support/test-orders.ts';
 import { createPlanInput } from '../../support/test-plans.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -12,7 +13,7 @@ afterAll(() => server.stop());
 await uploadTestSeal(server);
 
 const staffedLine = await createStaffedLine(server);
-const { line, sessions } = staffedLine;
+const { sessions } = staffedLine;
 const { dispatcher, driver, unit: crew, inspector } = sessions;
 
 const events = [];
@@ -72,7 +73,7 @@ test('socket events hold no contact data', async () => {
 });
 
 test('the snapshot holds no contact data', async () => {
-  expectNoContactData(await dispatcher.getJson(`/lines/${line.id}/snapshot`));
+  expectNoContactData(await getSnapshot(dispatcher));
 });
 
 test('audit rows hold no contact data', async () => {

@@ -1,3 +1,4 @@
+import { toIsoInstant } from '@railhead/domain';
 import { afterAll, expect, test } from 'vitest';
 
 import { recordEvents } from '../../support/record-events.ts';
@@ -53,7 +54,7 @@ test('the history stores who acknowledged an alarm and when', async () => {
     {
       acknowledgedBy: dispatcher.user.id,
       acknowledgedByName: 'Test dispatcher',
-      acknowledgedAt: new Date(server.getNowMs()).toISOString(),
+      acknowledgedAt: toIsoInstant(server.getNowMs()),
     },
   ]);
 });

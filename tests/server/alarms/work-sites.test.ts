@@ -1,3 +1,4 @@
+import { toIsoInstant } from '@railhead/domain';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import {
@@ -25,7 +26,7 @@ afterAll(() => server.stop());
 await uploadTestSeal(server);
 
 function getInstantIn(durationMs) {
-  return new Date(server.getNowMs() + durationMs).toISOString();
+  return toIsoInstant(server.getNowMs() + durationMs);
 }
 
 async function createCrewLine() {

@@ -2,6 +2,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 import { listOpenAlarms } from '../../support/test-alarms.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
+import { getSnapshot } from '../../support/test-line.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createZonedLine } from './zoned-line.ts';
 
@@ -128,9 +129,8 @@ test('a lifted zone raises no alarm', async () => {
 });
 
 test('fixes that change no alarm leave the revision unchanged', async () => {
-  const { line, dispatcher, terminal } = await createZonedLine(server);
-  const getRevision = async () =>
-    (await dispatcher.getJson(`/lines/${line.id}/snapshot`)).revision;
+  const { dispatcher, terminal } = await createZonedLine(server);
+  const getRevision = async () => (await getSnapshot(dispatcher)).revision;
   await terminal.sendFix(10);
   const revision = await getRevision();
   await terminal.sendFix(10.01, 1);

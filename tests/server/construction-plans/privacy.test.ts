@@ -1,7 +1,11 @@
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { recordEvents } from '../../support/record-events.ts';
-import { createTestCrew, createTestLine } from '../../support/test-line.ts';
+import {
+  createTestCrew,
+  createTestLine,
+  getSnapshot,
+} from '../../support/test-line.ts';
 import { uploadTestSeal } from '../../support/test-orders.ts';
 import {
   approveTestPlan,
@@ -36,9 +40,7 @@ test("a unit's snapshot omits the work sites of other units", async () => {
   const testLine = await createTestLineWithCrew(server);
   await approveTestPlan(testLine);
   const otherCrew = await createTestCrew(server, testLine.line);
-  const snapshot = await otherCrew.getJson(
-    `/lines/${testLine.line.id}/snapshot`
-  );
+  const snapshot = await getSnapshot(otherCrew);
   expect(snapshot.workSites).toEqual([]);
 });
 

@@ -1,3 +1,4 @@
+import { toIsoInstant } from '@railhead/domain';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
 import { recordEvents } from '../../support/record-events.ts';
@@ -78,7 +79,7 @@ test('a report retains the time at which it was made', async () => {
   const createdAt = '2027-01-07T22:15:00.000Z';
   expect(await reportTestHazard(inspector, { createdAt })).toMatchObject({
     createdAt,
-    receivedAt: new Date(server.getNowMs()).toISOString(),
+    receivedAt: toIsoInstant(server.getNowMs()),
   });
 });
 

@@ -6,6 +6,7 @@ import {
   createFixReading,
   createTestCrew,
   createTestTrain,
+  getSnapshot,
 } from '../../support/test-line.ts';
 import {
   confirmTestOrder,
@@ -67,9 +68,7 @@ describe('a correction of a running order', () => {
     const scenario = await createOrderScenario(server);
     const original = await issueTestOrder(scenario);
     const { id } = await correctOrder(scenario, original.id);
-    const snapshot = await scenario.driver.getJson(
-      `/lines/${scenario.line.id}/snapshot`
-    );
+    const snapshot = await getSnapshot(scenario.driver);
     expect(snapshot.orders).toMatchObject([{ id }]);
   });
 
@@ -128,9 +127,7 @@ describe('an entry authorisation', () => {
   }
 
   async function readAuthorisedTrainIds({ dispatcher, line }) {
-    const { workSites } = await dispatcher.getJson(
-      `/lines/${line.id}/snapshot`
-    );
+    const { workSites } = await getSnapshot(dispatcher);
     return workSites[0].authorisedTrainIds;
   }
 

@@ -1,6 +1,8 @@
+import { toIsoInstant } from '@railhead/domain';
 import { afterAll, expect, test } from 'vitest';
 
 import {
+  createPasskeyOwner,
   createSoftwareAuthenticator,
   registerPasskey,
 } from '../../support/software-authenticator.ts';
@@ -14,46 +16,39 @@ function createUser() {
   return server.signIn(createUniqueEmail());
 }
 
-async function createUserWithPasskey() {
-  const user = await createUser();
-  const authenticator = createSoftwareAuthenticator();
-  const { data: passkey } = await registerPasskey(user, authenticator);
-  return { user, authenticator, passkey };
-}
-
-async function listPasskeys(user) {
-  return (await user.getJson('/me/passkeys')).items;
+async function listPasskeys(owner) {
+  return (await owner.getJson('/me/passkeys')).items;
 }
 
 test('a new passkey is listed without its key', async () => {
-  const { user, passkey } = await createUserWithPasskey();
+  const { owner, passkey } = await createPasskeyOwner(server);
 
-  expect(await listPasskeys(user)).toEqual([
+  expect(await listPasskeys(owner)).toEqual([
     {
       id: passkey.id,
       name: 'Test phone',
-      createdAt: new Date(server.getNowMs()).toISOString(),
+      createdAt: toIsoInstant(server.getNowMs()),
       lastUsedAt: null,
     },
   ]);
 });
 
 test('the list omits the passkeys of other users', async () => {
-  await createUserWithPasskey();
+  await createPasskeyOwner(server);
 
   expect(await listPasskeys(await createUser())).toEqual([]);
 });
 
 test('a removed passkey leaves the list', async () => {
-  const { user, passkey } = await createUserWithPasskey();
+  const { owner, passkey } = await createPasskeyOwner(server);
 
-  await user.http.delete(`/me/passkeys/${passkey.id}`);
+  await owner.http.delete(`/me/passkeys/${passkey.id}`);
 
-  expect(await listPasskeys(user)).toEqual([]);
+  expect(await listPasskeys(owner)).toEqual([]);
 });
 
 test('a user cannot remove the passkey of another user', async () => {
-  const { passkey } = await createUserWithPasskey();
+  const { passkey } = await createPasskeyOwner(server);
 
   const response = await server.admin.http.delete(`/me/passkeys/${passkey.id}`);
 
@@ -61,15 +56,15 @@ test('a user cannot remove the passkey of another user', async () => {
 });
 
 test('the options exclude the credentials that the user already has', async () => {
-  const { user } = await createUserWithPasskey();
+  const { owner } = await createPasskeyOwner(server);
 
-  const options = await user.postJson('/me/passkeys/options');
+  const options = await owner.postJson('/me/passkeys/options');
 
   expect(options.excludeCredentials).toHaveLength(1);
 });
 
 test('a credential cannot be registered for a second user', async () => {
-  const { authenticator } = await createUserWithPasskey();
+  const { authenticator } = await createPasskeyOwner(server);
 
   const response = await registerPasskey(await createUser(), authenticator);
 
@@ -77,10 +72,10 @@ test('a credential cannot be registered for a second user', async () => {
 });
 
 test('a challenge that was issued to another user is refused', async () => {
-  const user = await createUser();
+  const owner = await createUser();
   const options = await server.admin.postJson('/me/passkeys/options');
 
-  const response = await user.http.post('/me/passkeys', {
+  const response = await owner.http.post('/me/passkeys', {
     name: 'Phone',
     attestation: await createSoftwareAuthenticator().createCredential(options),
   });
@@ -113,12 +108,12 @@ test('an attestation that cannot be decoded is refused', async () => {
 });
 
 test('a user has at most 20 passkeys', async () => {
-  const user = await createUser();
+  const owner = await createUser();
   for (let index = 0; index < 20; index++) {
-    await registerPasskey(user, createSoftwareAuthenticator());
+    await registerPasskey(owner, createSoftwareAuthenticator());
   }
 
-  const response = await user.http.post('/me/passkeys/options');
+  const response = await owner.http.post('/me/passkeys/options');
 
   expect(response.data.code).toBe('too_many_passkeys');
 });

@@ -2,8 +2,8 @@ import { MS_PER_MINUTE } from '@railhead/domain';
 import { afterAll, expect, test } from 'vitest';
 
 import {
+  createPasskeyOwner,
   createSoftwareAuthenticator,
-  registerPasskey,
 } from '../../support/software-authenticator.ts';
 import { createUniqueEmail } from '../../support/test-line.ts';
 import { startTestServer } from '../../support/test-server.ts';
@@ -17,13 +17,6 @@ const server = await startTestServer({
   ANDROID_CERTIFICATE_FINGERPRINTS: FINGERPRINT,
 });
 afterAll(() => server.stop());
-
-async function createPasskeyOwner() {
-  const owner = await server.signIn(createUniqueEmail());
-  const authenticator = createSoftwareAuthenticator();
-  const response = await registerPasskey(owner, authenticator);
-  return { owner, authenticator, passkeyId: response.data.id };
-}
 
 async function createAssertion(authenticator) {
   const { data: options } = await server.http.post('/auth/passkeys/options');
@@ -39,7 +32,7 @@ async function signInWith(authenticator) {
 }
 
 test('a passkey signs its owner in', async () => {
-  const { owner, authenticator } = await createPasskeyOwner();
+  const { owner, authenticator } = await createPasskeyOwner(server);
 
   const response = await signInWith(authenticator);
 
@@ -50,7 +43,7 @@ test('a passkey signs its owner in', async () => {
 });
 
 test('a sign-in records when the passkey was used', async () => {
-  const { owner, authenticator } = await createPasskeyOwner();
+  const { owner, authenticator } = await createPasskeyOwner(server);
 
   await signInWith(authenticator);
 
@@ -59,7 +52,7 @@ test('a sign-in records when the passkey was used', async () => {
 });
 
 test('concurrent copies of an assertion create one session', async () => {
-  const { authenticator } = await createPasskeyOwner();
+  const { authenticator } = await createPasskeyOwner(server);
   const assertion = await createAssertion(authenticator);
 
   const responses = await Promise.all(
@@ -70,7 +63,7 @@ test('concurrent copies of an assertion create one session', async () => {
 });
 
 test('a challenge expires after 5 minutes', async () => {
-  const { authenticator } = await createPasskeyOwner();
+  const { authenticator } = await createPasskeyOwner(server);
   const assertion = await createAssertion(authenticator);
 
   await server.advanceTime(5 * MS_PER_MINUTE);
@@ -79,7 +72,7 @@ test('a challenge expires after 5 minutes', async () => {
 });
 
 test('a signature by another key is refused', async () => {
-  const { authenticator } = await createPasskeyOwner();
+  const { authenticator } = await createPasskeyOwner(server);
   const assertion = await createAssertion(authenticator);
   const { response } = await createAssertion(createSoftwareAuthenticator());
 
@@ -89,35 +82,35 @@ test('a signature by another key is refused', async () => {
 });
 
 test('an assertion without user verification is refused', async () => {
-  const { authenticator } = await createPasskeyOwner();
+  const { authenticator } = await createPasskeyOwner(server);
   authenticator.verifiesUser = false;
 
   expect((await signInWith(authenticator)).data.code).toBe('passkey_refused');
 });
 
 test('an assertion from another origin is refused', async () => {
-  const { authenticator } = await createPasskeyOwner();
+  const { authenticator } = await createPasskeyOwner(server);
   authenticator.origin = 'https://other.example';
 
   expect((await signInWith(authenticator)).data.code).toBe('passkey_refused');
 });
 
 test('an assertion from the configured Android app is accepted', async () => {
-  const { authenticator } = await createPasskeyOwner();
+  const { authenticator } = await createPasskeyOwner(server);
   authenticator.origin = ANDROID_ORIGIN;
 
   expect((await signInWith(authenticator)).status).toBe(201);
 });
 
 test('a removed passkey cannot sign in', async () => {
-  const { owner, authenticator, passkeyId } = await createPasskeyOwner();
-  await owner.http.delete(`/me/passkeys/${passkeyId}`);
+  const { owner, authenticator, passkey } = await createPasskeyOwner(server);
+  await owner.http.delete(`/me/passkeys/${passkey.id}`);
 
   expect((await signInWith(authenticator)).data.code).toBe('passkey_unknown');
 });
 
 test('a deactivated user cannot sign in with a passkey', async () => {
-  const { owner, authenticator } = await createPasskeyOwner();
+  const { owner, authenticator } = await createPasskeyOwner(server);
   await server.admin.patchJson(`/users/${owner.user.id}`, { active: false });
 
   const response = await signInWith(authenticator);
@@ -126,7 +119,7 @@ test('a deactivated user cannot sign in with a passkey', async () => {
 });
 
 test('a change of email address removes the passkeys', async () => {
-  const { owner, authenticator } = await createPasskeyOwner();
+  const { owner, authenticator } = await createPasskeyOwner(server);
   await server.admin.patchJson(`/users/${owner.user.id}`, {
     email: createUniqueEmail(),
   });

@@ -2,16 +2,16 @@ import { afterAll, expect, test } from 'vitest';
 
 import { recordEvents } from '../../support/record-events.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
-import { createTestCrew, createTestLine } from '../../support/test-line.ts';
+import {
+  createTestCrew,
+  createTestLine,
+  getSnapshot,
+} from '../../support/test-line.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { connectTestTerminal } from '../../support/test-terminal.ts';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
-
-function getSnapshot(session) {
-  return session.getJson(`/lines/${session.user.lineId}/snapshot`);
-}
 
 test('a snapshot has the revision of the newest event', async () => {
   const { dispatcher } = await createTestLine(server);

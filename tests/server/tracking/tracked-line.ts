@@ -1,4 +1,4 @@
-import { createTestLine } from '../../support/test-line.ts';
+import { createTestLine, getSnapshot } from '../../support/test-line.ts';
 import { connectTestTerminal } from '../../support/test-terminal.ts';
 
 /** A line with a dispatcher and one connected terminal. */
@@ -8,6 +8,6 @@ export async function createTrackedLine(server) {
     line,
     dispatcher,
     terminal: await connectTestTerminal(server, line),
-    readSnapshot: () => dispatcher.getJson(`/lines/${line.id}/snapshot`),
+    readSnapshot: () => getSnapshot(dispatcher),
   };
 }

@@ -2,7 +2,11 @@ import { MS_PER_DAY, MS_PER_HOUR, toIsoInstant } from '@railhead/domain';
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { recordEvents } from '../../support/record-events.ts';
-import { createTestCrew, createTestTrain } from '../../support/test-line.ts';
+import {
+  createTestCrew,
+  createTestTrain,
+  getSnapshot,
+} from '../../support/test-line.ts';
 import { confirmTestOrder, uploadTestSeal } from '../../support/test-orders.ts';
 import {
   approveTestPlan,
@@ -24,7 +28,7 @@ function createNextHourRange() {
 /** Approves a plan that starts in one hour, on a new line. */
 async function createWorkSite(overrides) {
   const testLine = await createTestLineWithCrew(server);
-  const { line, crew, dispatcher } = testLine;
+  const { crew, dispatcher } = testLine;
   const { id } = await approveTestPlan(testLine, {
     ...createNextHourRange(),
     ...overrides,
@@ -39,8 +43,7 @@ async function createWorkSite(overrides) {
     cancelPlan: () => dispatcher.postJson(`/plans/${id}/cancel`),
     acknowledgeCancellation: () =>
       crew.postJson(`/plans/${id}/acknowledge-cancellation`),
-    listOpenSites: async () =>
-      (await dispatcher.getJson(`/lines/${line.id}/snapshot`)).workSites,
+    listOpenSites: async () => (await getSnapshot(dispatcher)).workSites,
   };
 }
 

@@ -1,18 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFixReading } from '../test-line.ts';
 import { enterText, pressButton, pressControl } from './user-actions.ts';
-
-/** Gives the report form a GPS reading at `km`, once it watches the location. */
-export async function emitGpsReading({ adapters }, line, km, overrides = {}) {
-  const { locationSource, clock } = adapters;
-  await waitFor(() => expect(locationSource.watchers.size).toBe(1));
-  const reading = {
-    ...createFixReading(line, km, clock.getNowMs()),
-    ...overrides,
-  };
-  await act(() => locationSource.emitReading(reading));
-}
 
 /** Without `chainage`, the field retains the value from the GPS. */
 export async function fillReport({

@@ -25,12 +25,3 @@ export function waitForReceipt(dispatcher, order, expected) {
     expect(await readReceipt(dispatcher, order)).toMatchObject(expected)
   );
 }
-
-/** Returns the HTML that the current screen hands to the print dialog. */
-export async function printScreen({ adapters }) {
-  await pressButton('Print / Save PDF');
-  await pressButton('Print');
-  const { printedDocuments } = adapters.documentExporter;
-  await waitFor(() => expect(printedDocuments).toHaveLength(1));
-  return printedDocuments[0].html;
-}

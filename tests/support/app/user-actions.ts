@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** Waits until the control is shown and enabled, then presses it. */
 export async function pressControl(role, name) {
@@ -13,4 +13,19 @@ export function pressButton(name) {
 
 export async function enterText(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Opens a date or time picker with the button `name` and confirms `value`. */
+export async function pickDateTime(name, value) {
+  await pressButton(name);
+  await fireEvent.changeText(screen.getByTestId('date-time-picker'), value);
+}
+
+/** Returns the HTML that the current screen hands to the print dialog. */
+export async function printScreen({ adapters }) {
+  await pressButton('Print / Save PDF');
+  await pressButton('Print');
+  const { printedDocuments } = adapters.documentExporter;
+  await waitFor(() => expect(printedDocuments).toHaveLength(1));
+  return printedDocuments[0].html;
 }

@@ -1,3 +1,5 @@
+import { toIsoInstant } from '@railhead/domain';
+
 import { extendTrajectories } from './extend-trajectories';
 
 const RECORDED_POINT = { timeMs: 10_000, km: 1, estimated: false };
@@ -7,9 +9,7 @@ const RECORDED = [
 
 function appendPosition(recorded, timeMs) {
   const [{ trajectory }] = extendTrajectories(recorded, {
-    positions: [
-      { trainId: 'train', km: 2, lastKnownAt: new Date(timeMs).toISOString() },
-    ],
+    positions: [{ trainId: 'train', km: 2, lastKnownAt: toIsoInstant(timeMs) }],
     trains: [{ id: 'train', code: '57001' }],
     tunnels: [],
   });
