@@ -61,7 +61,7 @@ function cutLinkAtUpload(uploadNumber) {
 }
 
 async function signOut() {
-  await pressButton('Account');
+  await pressButton(/^Account/);
   await pressButton('Sign out');
   await pressButton('Yes, sign out');
 }

@@ -41,7 +41,7 @@ test('a declined offer is not repeated at the next code sign-in', async () => {
 
   await signInWithCode(server, email);
 
-  await pressButton('Account');
+  await pressButton(/^Account/);
   await screen.findByText('Add a number for urgent calls');
   expect(screen.queryByText(OFFER_TITLE)).not.toBeOnTheScreen();
 });

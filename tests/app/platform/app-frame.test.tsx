@@ -23,7 +23,7 @@ beforeEach(async () => {
 afterAll(() => server.stop());
 
 async function openNameDialog() {
-  await pressButton('Account');
+  await pressButton(/^Account/);
   await pressButton('Change your name');
   return screen.findByLabelText('Name');
 }

@@ -44,7 +44,7 @@ test('the open timetable marks a section once a zone blocks it', async () => {
 
 test('the timetable exports as a CSV file', async () => {
   const { adapters } = await openView('timetable');
-  await pressButton('CSV');
+  await pressButton('Export CSV');
   await waitFor(() =>
     expect(adapters.documentExporter.savedCsvFiles).toEqual([
       {

@@ -60,6 +60,9 @@ export const fillField = (name, text) => (page) =>
 export const waitForText = (text) => (page) =>
   page.getByText(text).first().waitFor();
 
+export const scrollToText = (text) => (page) =>
+  page.getByText(text).scrollIntoViewIfNeeded();
+
 export const chooseCsvFile = (content) => async (page) => {
   const pendingChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose file' }).click();

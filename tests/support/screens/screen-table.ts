@@ -13,6 +13,7 @@ import {
   openSignIn,
   pressButton,
   pressControl,
+  scrollToText,
   simulateGps,
   waitForText,
 } from './screen-steps.ts';
@@ -31,7 +32,7 @@ const QUEUED_REPORT = [
   waitForText('Trains have not been warned'),
 ];
 
-/** Each group has one server and its data. A screen is the steps that reach it, which change nothing on the server. */
+/** Each group has one server and its data. A screen is the steps that reach it. */
 // prettier-ignore
 export const SCREEN_GROUPS = {
   install: {
@@ -71,8 +72,11 @@ export const SCREEN_GROUPS = {
     screens: {
       diagram: [openPath('dispatcher', '/diagram')],
       train: [openPath('dispatcher', '/diagram?trainId={train}')],
+      'diagram-search': [openPath('dispatcher', '/diagram'), fillField('Train, station or chainage', 'ill')],
+      'diagram-after-back': [openPath('dispatcher', '/diagram'), pressButton('Account'), pressButton('Back')],
       plans: [openPath('dispatcher', '/plans')],
       'plan-review': [openPath('dispatcher', '/plan/{submittedPlan}')],
+      'plan-review-end': [openPath('dispatcher', '/plan/{submittedPlan}'), scrollToText('Sent for approval')],
       'plan-approval': [openPath('dispatcher', '/plan/{submittedPlan}'), pressButton(/^Approve$/)],
       'work-site': [openPath('dispatcher', '/work-site/{approvedPlan}')],
       orders: [openPath('dispatcher', '/orders')],
@@ -132,6 +136,7 @@ export const SCREEN_GROUPS = {
       'import-invalid': [STATION_IMPORT, chooseCsvFile('name,km\n东货场,east\nSummit,92'), waitForText('Correct the file')],
       users: [openPath('admin', '/users')],
       'user-form': [openPath('admin', '/admin/user/new')],
+      'role-picker': [openPath('admin', '/admin/user/new'), pressButton(/^Role/)],
       units: [openPath('admin', '/units')],
       'unit-form': [openPath('admin', '/admin/unit/new')],
       trains: [openPath('admin', '/trains')],

@@ -25,18 +25,21 @@ function getInitials(name: string): string {
 
 export function AccountButton(): ReactNode {
   const styles = useStyles();
-  const { name } = useUser();
+  const initials = getInitials(useUser().name);
   return (
     <TouchableRipple
       borderless
       role="button"
-      aria-label={formatMessage('common.account')}
+      aria-label={formatMessage('common.labelledValue', {
+        label: formatMessage('common.account'),
+        value: initials,
+      })}
       onPress={() => router.push('/account')}
       style={styles.button}
     >
       <Avatar.Text
         size={AVATAR_SIZE}
-        label={getInitials(name)}
+        label={initials}
         maxFontSizeMultiplier={1}
         style={styles.avatar}
         labelStyle={styles.initials}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { iconSizes, radii, sizes, spacing, type Tone } from '../theme/theme';
@@ -35,18 +35,23 @@ export function ListRow({
   children,
 }: ListRowProps): ReactNode {
   const { colors, tones } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const content = (
     <Row gap="md" style={styles.content}>
       {icon && <IconBadge icon={icon} tone={tone} />}
       <Column fill gap="xxs">
         <Row wrap gap="xs" style={styles.titleRow}>
-          <AppText variant="strong" numberOfLines={2}>
+          <AppText variant="strong" numberOfLines={Math.ceil(2 * fontScale)}>
             {title}
           </AppText>
           {status}
         </Row>
         {subtitle ? (
-          <AppText variant="detail" tone="neutral" numberOfLines={3}>
+          <AppText
+            variant="detail"
+            tone="neutral"
+            numberOfLines={Math.ceil(3 * fontScale)}
+          >
             {subtitle}
           </AppText>
         ) : null}

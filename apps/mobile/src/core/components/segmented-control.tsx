@@ -66,12 +66,14 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles(({ colors }) => ({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: spacing.xxs,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    paddingHorizontal: spacing.sm,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     borderRadius: radii.lg - spacing.xxs,

@@ -8,7 +8,7 @@ export const runningMessages = {
   'running.emptyMessage':
     'Add a trip to generate the diagram and timetable of this day.',
   'running.copyDay': 'Copy day',
-  'running.exportCsv': 'CSV',
+  'running.exportCsv': 'Export CSV',
 
   'trip.new': 'New trip',
   'trip.edit': 'Edit trip',

@@ -46,7 +46,7 @@ export function HazardPhoto({
         </>
       )}
       <Image
-        alt=""
+        accessibilityLabel=""
         source={source}
         contentFit={isThumbnail ? 'cover' : 'contain'}
         allowDownscaling={false}

@@ -50,6 +50,7 @@ function GutterLabel({
         variant={isVertical ? 'captionStrong' : 'caption'}
         tone={isVertical ? undefined : 'neutral'}
         numberOfLines={1}
+        ellipsizeMode="middle"
         allowFontScaling={false}
         style={styles.text}
       >

@@ -77,20 +77,17 @@ export function Callout(props: CalloutProps): ReactNode {
         <Pressable
           role="button"
           onPress={onPress}
-          hitSlop={spacing.xxs}
-          style={({ pressed }) => [
-            styles.card,
-            isSelected && styles.selected,
-            pressed && styles.pressed,
-          ]}
+          style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         >
-          <CanvasText
-            variant="captionStrong"
-            tone={tone === 'live' ? undefined : tone}
-          >
-            {title}
-          </CanvasText>
-          <CanvasText tone="neutral">{detail}</CanvasText>
+          <View style={[styles.card, isSelected && styles.selected]}>
+            <CanvasText
+              variant="captionStrong"
+              tone={tone === 'live' ? undefined : tone}
+            >
+              {title}
+            </CanvasText>
+            <CanvasText tone="neutral">{detail}</CanvasText>
+          </View>
         </Pressable>
       </PointAnchor>
     </>
@@ -99,11 +96,10 @@ export function Callout(props: CalloutProps): ReactNode {
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   anchor: { zIndex: 1 },
+  button: { flex: 1, maxWidth: 200, padding: spacing.xxs },
   card: {
     flex: 1,
     justifyContent: 'center',
-    maxWidth: 200,
-    margin: spacing.xxs,
     paddingHorizontal: spacing.sm - 1,
     borderRadius: radii.md,
     borderWidth: 1,

@@ -2,7 +2,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   FadeInLeft,
@@ -51,6 +51,8 @@ export function SheetPanel({
   children,
 }: PanelProps): ReactNode {
   const insets = useSafeAreaInsets();
+  // In a browser, a covered screen has no height, which collapses the sheet.
+  const [hasHeight, setHasHeight] = useState(true);
   const sheetTop = useSharedValue(0);
   const controlsStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: sheetTop.get() }],
@@ -60,10 +62,14 @@ export function SheetPanel({
     <>
       <Animated.View
         style={[styles.controls, styles.aboveSheet, controlsStyle]}
+        onLayout={({ nativeEvent }) =>
+          setHasHeight(nativeEvent.layout.height > 0)
+        }
       >
         {controls}
       </Animated.View>
       <BottomSheet
+        key={String(hasHeight)}
         index={1}
         snapPoints={[
           COLLAPSED_SHEET_HEIGHT,

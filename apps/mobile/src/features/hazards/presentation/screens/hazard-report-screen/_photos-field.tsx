@@ -52,7 +52,11 @@ function PickedPhoto({ uri, number, onRemove }: PickedPhotoProps): ReactNode {
       label={formatMessage('hazard.photos.remove', { number })}
       onPress={confirmRemoval}
     >
-      <Image alt="" source={uri} style={StyleSheet.absoluteFill} />
+      <Image
+        accessibilityLabel=""
+        source={uri}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={styles.removeBadge}>
         <IconBadge isSolid icon={X} tone="neutral" size={iconSizes.md} />
       </View>

@@ -22,6 +22,7 @@ import type { PlannedTrip } from '../../running-plan-queries';
 const CELL_HEIGHT_PX = 62;
 const TRIP_COLUMN_WIDTH_PX = 96;
 const STATION_COLUMN_WIDTH_PX = 112;
+const MAX_STATION_COLUMN_WIDTH_PX = 164;
 const MAX_FONT_SCALE = 2;
 
 interface ColumnProps {
@@ -91,6 +92,13 @@ export function TimetableTable({
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const width = TRIP_COLUMN_WIDTH_PX * fontScale;
   const height = CELL_HEIGHT_PX * fontScale;
+  const stationCellSize = {
+    height,
+    width: Math.min(
+      STATION_COLUMN_WIDTH_PX * fontScale,
+      MAX_STATION_COLUMN_WIDTH_PX
+    ),
+  };
   const columnProps = { timetable, cellSize: { width, height } };
   const listProps = {
     horizontal: true,
@@ -107,7 +115,7 @@ export function TimetableTable({
   return (
     <View style={styles.table}>
       <View style={[styles.row, styles.heading]}>
-        <View style={[styles.cell, styles.stationCell, { height }]}>
+        <View style={[styles.cell, styles.stationCell, stationCellSize]}>
           <AppText variant="label">
             {formatMessage(`direction.${timetable.direction}`)}
           </AppText>
@@ -127,7 +135,7 @@ export function TimetableTable({
           {timetable.stations.map(({ stationId, stationName, km }) => (
             <View
               key={stationId}
-              style={[styles.cell, styles.stationCell, { height }]}
+              style={[styles.cell, styles.stationCell, stationCellSize]}
             >
               <AppText variant="label" numberOfLines={2}>
                 {stationName}
@@ -172,7 +180,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: colors.divider,
   },
   stationCell: {
-    width: STATION_COLUMN_WIDTH_PX,
     paddingHorizontal: spacing.md,
   },
   timeCell: { alignItems: 'center' },

@@ -1,5 +1,4 @@
 import type { Direction } from '@railhead/domain';
-import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -63,7 +62,6 @@ export function TimetableView({ date, trips }: TimetableViewProps): ReactNode {
           {isLandscape && directionChips}
           <AppButton
             variant="secondary"
-            icon={Download}
             label={formatMessage('running.exportCsv')}
             isLoading={isExporting}
             onPress={exportCsv}

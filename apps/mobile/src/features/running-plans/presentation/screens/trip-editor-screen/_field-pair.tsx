@@ -1,20 +1,26 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '@/core/components';
 
-/** Two fields side by side, in halves of the width. */
+const MIN_FIELD_WIDTH_PX = 120;
+
+/** Two fields in halves of the width, or stacked when the text is large. */
 export function FieldPair({
   children: [left, right],
 }: {
   readonly children: readonly [ReactNode, ReactNode];
 }): ReactNode {
+  const flexBasis = MIN_FIELD_WIDTH_PX * useWindowDimensions().fontScale;
   return (
-    <Row style={styles.row}>
-      <Column fill>{left}</Column>
-      <Column fill>{right}</Column>
+    <Row wrap style={styles.row}>
+      <Column style={[styles.field, { flexBasis }]}>{left}</Column>
+      <Column style={[styles.field, { flexBasis }]}>{right}</Column>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  field: { flexGrow: 1, flexShrink: 1 },
+});

@@ -32,7 +32,11 @@ export function SignInScreen({
     <Column fill style={safeAreaPadding}>
       <FormScrollView contentContainerStyle={styles.content}>
         <Column gap="sm">
-          <Image source={LOGO_ASSET} alt="" style={styles.logo} />
+          <Image
+            source={LOGO_ASSET}
+            accessibilityLabel=""
+            style={styles.logo}
+          />
           <AppText variant="headline" role="heading">
             {formatMessage('common.appName')}
           </AppText>
