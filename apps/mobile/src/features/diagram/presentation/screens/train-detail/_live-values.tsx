@@ -1,7 +1,7 @@
 import { formatChainage } from '@railhead/domain';
 import { upperFirst } from 'es-toolkit/string';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText, Card, Column, Notice, Row } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
@@ -22,6 +22,8 @@ import {
   useTrackedTrain,
 } from '../../use-tracked-train';
 
+const MIN_TILE_WIDTH_PX = 140;
+
 function ValueTile({
   label,
   value,
@@ -29,8 +31,9 @@ function ValueTile({
   readonly label: string;
   readonly value: string | null;
 }): ReactNode {
+  const flexBasis = MIN_TILE_WIDTH_PX * useWindowDimensions().fontScale;
   return (
-    <Card accessible style={styles.tile}>
+    <Card accessible style={[styles.tile, { flexBasis }]}>
       <AppText variant="detail" tone="neutral" numberOfLines={2}>
         {label}
       </AppText>
@@ -117,7 +120,7 @@ const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    flexBasis: '45%',
+    flexShrink: 1,
     gap: 0,
     justifyContent: 'space-between',
     padding: spacing.md,
