@@ -50,6 +50,8 @@ function PrimaryAlert({
             role="alert"
             tone={tone}
             variant={isWide ? 'headline' : 'title'}
+            // Scaled, the title and the value would break words in portrait.
+            allowFontScaling={isLandscape}
           >
             {title}
           </AlertText>
@@ -59,6 +61,7 @@ function PrimaryAlert({
           <AlertText
             tone={tone}
             variant={isWide ? 'display' : 'headline'}
+            allowFontScaling={isLandscape}
             style={styles.value}
           >
             {value}

@@ -46,6 +46,7 @@ export function ValueTile({
         variant={isWide ? 'body' : 'detail'}
         tone="neutral"
         numberOfLines={isCurrent ? 1 : 2}
+        maxFontSizeMultiplier={1.3}
       >
         {label}
       </AppText>
