@@ -1,4 +1,8 @@
-import mobilePackage from './apps/mobile/package.json' with { type: 'json' };
+import { readFileSync } from 'node:fs';
+
+const mobilePackage = JSON.parse(
+  readFileSync('apps/mobile/package.json', 'utf8')
+);
 
 /** Tests and the dev entry must load the app's own copies of these, so they do not declare them. */
 const appDependencies = Object.keys(mobilePackage.dependencies);
