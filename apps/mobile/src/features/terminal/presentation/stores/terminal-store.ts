@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/core/adapters/system';
 
-import { startFormerTrainUploads } from '../../domain/former-train-uploads';
 import type { FixRepository } from '../../domain/fix-repository';
+import { startFormerTrainUploads } from '../../domain/former-train-uploads';
 import {
   type SharingDependencies,
   SharingSession,
