@@ -101,6 +101,28 @@ describe('a train that entered offline and backed out', () => {
     expect(await listOpenAlarms(dispatcher)).toHaveLength(1);
   });
 
+  test('raises the alarm although the zone has been shortened since', async () => {
+    const { dispatcher, terminal, hazard } = await createZonedLine(server);
+    const readings = await recordOutage(terminal, CHAINAGES_KM);
+    await dispatcher.postJson(`/hazards/${hazard.id}/confirm-zone`, {
+      fromKm: 9.95,
+    });
+    await reconnectTerminal(terminal, readings);
+    expect(await listOpenAlarms(dispatcher)).toHaveLength(1);
+  });
+
+  test('raises no alarm for a zone extended after it left', async () => {
+    const { dispatcher, terminal, hazard } = await createZonedLine(server, {
+      km: 11,
+    });
+    const readings = await recordOutage(terminal, CHAINAGES_KM);
+    await dispatcher.postJson(`/hazards/${hazard.id}/confirm-zone`, {
+      fromKm: 9.8,
+    });
+    await reconnectTerminal(terminal, readings);
+    expect(await listOpenAlarms(dispatcher)).toEqual([]);
+  });
+
   test('raises no alarm for a zone created after it left', async () => {
     const { dispatcher, terminal } = await createZonedLine(server, { km: 25 });
     const readings = await recordOutage(terminal, CHAINAGES_KM);

@@ -15,10 +15,16 @@ export interface BacklogFix {
   readonly km: number;
 }
 
+interface ReplacedBounds extends ChainageRange {
+  readonly replacedAt: string;
+}
+
 /** An area with the period in which it was, or still is, protected. */
 export interface TimedArea extends ProtectedArea {
   readonly startAt: string;
   readonly endAt: string | null;
+  /** The earlier bounds of a resized zone, oldest first. */
+  readonly replacedBounds?: readonly ReplacedBounds[];
 }
 
 /** A run of fixes in which a train was not clear of an area. */
@@ -53,9 +59,16 @@ function joinVisits(earlier: AreaVisit, later: AreaVisit): AreaVisit {
   return { ...earlier, occurrence, hasEntry, endAt: later.endAt };
 }
 
+function resolveAreaAt(area: TimedArea, instant: string): TimedArea {
+  const bounds = area.replacedBounds?.find(
+    ({ replacedAt }) => instant < replacedAt
+  );
+  return bounds ? { ...area, fromKm: bounds.fromKm, toKm: bounds.toKm } : area;
+}
+
 function listVisitsOfArea(
   trajectory: readonly TrainOccupancy[],
-  area: TimedArea,
+  currentArea: TimedArea,
   tunnels: readonly ChainageRange[]
 ): AreaVisit[] {
   const visits: AreaVisit[] = [];
@@ -64,9 +77,10 @@ function listVisitsOfArea(
     const previous = trajectory[index - 1] ?? train;
     const startAt = previous.position.time;
     const endAt = train.position.time;
-    if (endAt < area.startAt) continue;
-    if (area.endAt !== null && startAt >= area.endAt) break;
+    if (endAt < currentArea.startAt) continue;
+    if (currentArea.endAt !== null && startAt >= currentArea.endAt) break;
 
+    const area = resolveAreaAt(currentArea, endAt);
     const hasEntry = hasEnteredArea(train, area, previous);
     const isClear = isClearOfArea(train, area, tunnels);
     if (wasClear && isClear && !hasEntry) continue;

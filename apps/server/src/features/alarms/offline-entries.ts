@@ -9,6 +9,7 @@ import {
   type TimedArea,
 } from '@railhead/domain';
 import {
+  Any,
   IsNull,
   LessThanOrEqual,
   MoreThan,
@@ -18,7 +19,10 @@ import {
 
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
 import { listWorkSitesEndedAfter } from '../work-sites/work-site-queries.ts';
-import { ProtectionZoneEntity } from '../zones/zone.entities.ts';
+import {
+  ProtectionZoneEntity,
+  ReplacedZoneBoundsEntity,
+} from '../zones/zone.entities.ts';
 import { AlarmEntity } from './alarm.entity.ts';
 import type { AlarmRecords } from './alarm-summary.ts';
 import { raiseAlarm } from './alarm-writes.ts';
@@ -53,15 +57,20 @@ function getActivationTime({ checkedInAt, startAt }: WorkSite): string {
   return checkedInAt !== null && checkedInAt < startAt ? checkedInAt : startAt;
 }
 
-function listTimedAreas(
-  { zones, workSites }: AlarmRecords,
-  nowMs: number
-): TimedArea[] {
+async function listTimedAreas(
+  { manager, nowMs }: LineTransaction,
+  { zones, workSites }: AlarmRecords
+): Promise<TimedArea[]> {
+  const replacedBounds = await manager.find(ReplacedZoneBoundsEntity, {
+    where: { zoneId: Any(zones.map(({ id }) => id)) },
+    order: { version: 'ASC' },
+  });
   const areas = [
     ...zones.map((zone) => ({
       ...createZoneArea(zone),
       startAt: zone.createdAt,
       endAt: zone.liftedAt,
+      replacedBounds: replacedBounds.filter(({ zoneId }) => zoneId === zone.id),
     })),
     ...workSites.map((workSite) => ({
       ...createWorkSiteArea(workSite, nowMs),
@@ -141,7 +150,7 @@ export async function raiseOfflineEntries(
   );
   const visits = listAreaVisits(
     { train, fixes, tunnels: records.tunnels },
-    listTimedAreas(records, transaction.nowMs)
+    await listTimedAreas(transaction, records)
   );
   for (const visit of visits) await recordVisit(transaction, visit, records);
   return visits;

@@ -9,7 +9,10 @@ import {
 
 import { getLineRoom } from '../../core/realtime/rooms.ts';
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
-import { ProtectionZoneEntity } from './zone.entities.ts';
+import {
+  ProtectionZoneEntity,
+  ReplacedZoneBoundsEntity,
+} from './zone.entities.ts';
 
 function publishZone(transaction: LineTransaction, zone: ProtectionZone): void {
   transaction.publishEvent([getLineRoom(zone.lineId)], 'zone:changed', {
@@ -69,6 +72,13 @@ export async function resizeZone(
   zone: ProtectionZone,
   bounds: ChainageRange
 ): Promise<void> {
+  await transaction.manager.insert(ReplacedZoneBoundsEntity, {
+    zoneId: zone.id,
+    version: zone.version,
+    fromKm: zone.fromKm,
+    toKm: zone.toKm,
+    replacedAt: transaction.now,
+  });
   await updateZone(transaction, zone, {
     ...bounds,
     version: zone.version + 1,

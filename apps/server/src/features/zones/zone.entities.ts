@@ -19,6 +19,16 @@ export class ProtectionZoneEntity implements ProtectionZone {
   @InstantColumn({ nullable: true }) liftedAt: string | null;
 }
 
+/** The bounds that a zone had until a dispatcher changed them. */
+@Entity('replaced_zone_bounds')
+export class ReplacedZoneBoundsEntity {
+  @PrimaryColumn('uuid') zoneId: string;
+  @PrimaryColumn('integer') version: number;
+  @ChainageColumn('from_mm') fromKm: number;
+  @ChainageColumn('to_mm') toKm: number;
+  @InstantColumn() replacedAt: string;
+}
+
 /** A session identifies a terminal: another device of the driver has its own cache. */
 @Entity('zone_delivery')
 export class ZoneDeliveryEntity {

@@ -1,13 +1,21 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 
-import { ProtectionZoneEntity, ZoneDeliveryEntity } from './zone.entities.ts';
+import {
+  ProtectionZoneEntity,
+  ReplacedZoneBoundsEntity,
+  ZoneDeliveryEntity,
+} from './zone.entities.ts';
 import { ZoneDeliveriesService } from './zone-deliveries.service.ts';
 import { ZonesGateway } from './zones.gateway.ts';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([ProtectionZoneEntity, ZoneDeliveryEntity]),
+    TypeOrmModule.forFeature([
+      ProtectionZoneEntity,
+      ReplacedZoneBoundsEntity,
+      ZoneDeliveryEntity,
+    ]),
   ],
   providers: [ZoneDeliveriesService, ZonesGateway],
   exports: [ZoneDeliveriesService],
