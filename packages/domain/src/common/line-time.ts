@@ -50,6 +50,11 @@ export function addLocalDays(date: string, dayCount: number): string {
   return lightFormat(addDays(parseISO(date), dayCount), LOCAL_DATE_PATTERN);
 }
 
+/** The signed number of days between two `YYYY-MM-DD` dates. */
+export function countLocalDays(fromDate: string, toDate: string): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / MS_PER_DAY;
+}
+
 /**
  * Epoch milliseconds of `time` (`HH:mm[:ss]`) on `date` in `timeZone`. A time that
  * a clock change repeats resolves to its first occurrence.

@@ -7,6 +7,7 @@ import {
   type TripPlan,
   type TripStop,
 } from '../running-plans/index.ts';
+import { measureAheadM } from '../tracking/index.ts';
 import { STATION_RADIUS_M } from './station-visits.ts';
 import { DEVIATION_THRESHOLD_MS } from './stop-compliance.ts';
 import { MAX_EARLY_RUNNING_MS, MAX_LATE_RUNNING_MS } from './visit-matching.ts';
@@ -24,12 +25,6 @@ export interface TripProgress<Plan extends TripPlan = TripPlan> {
   readonly delayMs: number | null;
 }
 
-/** Positive once a train at `km` is past `stop` in the direction of `trip`. */
-function measureAdvanceM(trip: Trip, stop: TripStop, km: number): number {
-  const offsetM = measureOffsetM(stop.km, km);
-  return trip.direction === 'up' ? offsetM : -offsetM;
-}
-
 function isAtStop(stop: TripStop, km: number): boolean {
   return Math.abs(measureOffsetM(stop.km, km)) <= STATION_RADIUS_M;
 }
@@ -43,7 +38,7 @@ function measureRunningProgress<Plan extends TripPlan>(
   if (direction !== null && direction !== trip.direction) return null;
   if (isAtStop(trip.origin, km)) return null;
   const nextIndex = trip.stops.findIndex(
-    (stop) => measureAdvanceM(trip, stop, km) < -STATION_RADIUS_M
+    (stop) => measureAheadM(stop.km, km, trip.direction) < -STATION_RADIUS_M
   );
   const nextStop = trip.stops[nextIndex];
   const lastStop = trip.stops[nextIndex - 1];
@@ -66,7 +61,11 @@ function isTripOver(
 ): boolean {
   if (nowMs > trip.destination.depMs + DEVIATION_THRESHOLD_MS) return true;
   if (!position || nowMs < trip.origin.depMs) return false;
-  const advanceM = measureAdvanceM(trip, trip.destination, position.km);
+  const advanceM = measureAheadM(
+    trip.destination.km,
+    position.km,
+    trip.direction
+  );
   return advanceM >= -STATION_RADIUS_M;
 }
 

@@ -12,6 +12,7 @@ import {
   type TimedOccupancy,
   type Trip,
 } from '../running-plans/index.ts';
+import { reverseDirection } from '../tracking/index.ts';
 import type { ConflictPoint } from './trip-encounters.ts';
 
 /** When `trip` reaches `km` (`arrMs`) or moves on from it (`depMs`). */
@@ -40,7 +41,7 @@ export function findOccupancyCrossing(
   // The chainages of the locomotive at which any part of the train is inside.
   const range = extendByWagons(occupancy, {
     lengthM: plan.lengthM,
-    wagonSide: plan.wagonSide === 'up' ? 'down' : 'up',
+    wagonSide: reverseDirection(plan.wagonSide),
   });
   if (!intersectsRange(range, createRange(origin.km, destination.km)))
     return null;

@@ -57,7 +57,7 @@ function intersectSections(
   };
 }
 
-function describeOverlap(trip: Trip, other: Trip): TripEncounter {
+function createOverlapEncounter(trip: Trip, other: Trip): TripEncounter {
   const timeMs = Math.max(trip.origin.depMs, other.origin.depMs);
   return {
     type: 'overlap',
@@ -77,7 +77,7 @@ export function findTripEncounters(trip: Trip, other: Trip): TripEncounter[] {
     return [];
   }
   if (trip.plan.trainId === other.plan.trainId) {
-    return [describeOverlap(trip, other)];
+    return [createOverlapEncounter(trip, other)];
   }
 
   // Both lists are in time order, so one merge pass visits each concurrent pair.

@@ -12,7 +12,7 @@ export function toTimeWindow({ startAt, endAt }: TimeRange): TimeWindow {
 }
 
 /** The smallest window that contains each of `windows`. */
-export function mergeTimeWindows(windows: readonly TimeWindow[]): TimeWindow {
+export function joinTimeWindows(windows: readonly TimeWindow[]): TimeWindow {
   return {
     startMs: Math.min(...windows.map(({ startMs }) => startMs)),
     endMs: Math.max(...windows.map(({ endMs }) => endMs)),

@@ -15,7 +15,7 @@ import { createCrewAlertSource } from '@/features/alarms/presentation/alerts/cre
 import { createDispatcherAlertSource } from '@/features/alarms/presentation/alerts/dispatcher-alert-source';
 import { createDriverAlertSource } from '@/features/alarms/presentation/alerts/driver-alert-source';
 import { AlarmBadge } from '@/features/alarms/presentation/components/alarm-badge';
-import { AlertOverlay } from '@/features/alarms/presentation/components/alert-overlay';
+import { DispatcherBanner } from '@/features/alarms/presentation/components/dispatcher-banner';
 import { WarningBanner } from '@/features/alarms/presentation/components/warning-banner';
 import {
   type AlertStore,
@@ -100,7 +100,7 @@ export const alarmsWiring: readonly FeatureWiring[] = [
   {
     roles: ['dispatcher'],
     Provider: DispatcherAlertsProvider,
-    Banner: AlertOverlay,
+    Banner: DispatcherBanner,
     tabBadges: { diagram: AlarmBadge },
   },
 ];

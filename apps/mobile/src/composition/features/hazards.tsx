@@ -3,7 +3,7 @@ import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { HttpHazardRepository } from '@/features/hazards/data/http-hazard-repository';
 import { reportZoneDeliveries } from '@/features/hazards/data/report-zone-deliveries';
-import { HazardsTabBadge } from '@/features/hazards/presentation/components/hazards-tab-badge';
+import { HazardBadge } from '@/features/hazards/presentation/components/hazard-badge';
 import { HazardRepositoryContext } from '@/features/hazards/presentation/hazard-repository-context';
 import { SentReportsProvider } from '@/features/hazards/presentation/stores/sent-reports';
 
@@ -27,7 +27,7 @@ export const hazardsWiring: readonly FeatureWiring[] = [
   {
     roles: ['dispatcher', 'inspector'],
     Provider: SentReportsProvider,
-    tabBadges: { hazards: HazardsTabBadge },
+    tabBadges: { hazards: HazardBadge },
   },
   { roles: ['driver'], Provider: ZoneDeliveryProvider },
 ];

@@ -9,7 +9,7 @@ import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { ServerFixRepository } from '@/features/terminal/data/server-fix-repository';
 import { createTerminalStore } from '@/features/terminal/presentation/stores/terminal-store';
 import {
-  TerminalStoreProvider,
+  TerminalStoreContext,
   useOwnTrain,
 } from '@/features/terminal/presentation/use-terminal';
 
@@ -32,9 +32,7 @@ function TerminalProvider({ children }: PropsWithChildren): ReactNode {
     [store, trainId]
   );
 
-  return (
-    <TerminalStoreProvider value={store}>{children}</TerminalStoreProvider>
-  );
+  return <TerminalStoreContext value={store}>{children}</TerminalStoreContext>;
 }
 
 export const terminalWiring: readonly FeatureWiring[] = [

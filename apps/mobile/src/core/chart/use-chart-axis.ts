@@ -16,8 +16,8 @@ import {
   type PixelRange,
 } from './axis-window';
 
-/** A gesture renders again only after an end of the window has moved by this share of its span. */
-const RENDER_THRESHOLD = 0.25;
+/** A gesture renders again only after an end of the window has moved by this fraction of its span. */
+const RENDER_THRESHOLD_RATIO = 0.25;
 const TRANSITION = { duration: 250, easing: Easing.out(Easing.cubic) };
 
 interface ChartAxisOptions extends AxisLimits {
@@ -60,7 +60,7 @@ export function useChartAxis({
       Math.abs(next.start - rendered.start),
       Math.abs(next.end - rendered.end)
     );
-    if (distance < getSpan(rendered) * RENDER_THRESHOLD) return;
+    if (distance < getSpan(rendered) * RENDER_THRESHOLD_RATIO) return;
     renderedWindow.set(next);
     scheduleOnRN(setWindow, next);
   };

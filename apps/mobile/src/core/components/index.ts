@@ -22,6 +22,7 @@ export * from './query-view';
 export * from './round-button';
 export * from './screen';
 export * from './screen-header';
+export * from './screen-loader';
 export * from './search-field';
 export * from './section';
 export * from './segmented-control';

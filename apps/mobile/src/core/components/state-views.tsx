@@ -11,7 +11,7 @@ import { AppButton } from './app-button';
 import { AppText } from './app-text';
 import { IconBadge } from './icon-badge';
 
-const ILLUSTRATION_SIZE = 72;
+const ILLUSTRATION_SIZE_PX = 72;
 
 interface EmptyStateProps extends PropsWithChildren {
   readonly icon: LucideIcon;
@@ -30,7 +30,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
-      <IconBadge icon={icon} tone={tone} size={ILLUSTRATION_SIZE} />
+      <IconBadge icon={icon} tone={tone} size={ILLUSTRATION_SIZE_PX} />
       <AppText variant="title" style={styles.text}>
         {title}
       </AppText>

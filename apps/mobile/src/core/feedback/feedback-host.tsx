@@ -12,7 +12,7 @@ import { useScreenReaderMessage } from './use-screen-reader-message';
 
 const SNACKBAR_DURATION_MS = 5000;
 /** Clears the tab bar and a screen's bottom action. */
-const SNACKBAR_BOTTOM_OFFSET = 140;
+const SNACKBAR_BOTTOM_OFFSET_PX = 140;
 
 function ConfirmationDialog(): ReactNode {
   const { request, dismissRequest } = useStore(
@@ -70,7 +70,7 @@ export function FeedbackHost(): ReactNode {
 const styles = StyleSheet.create({
   snackbar: { borderRadius: radii.lg },
   snackbarWrapper: {
-    bottom: SNACKBAR_BOTTOM_OFFSET,
+    bottom: SNACKBAR_BOTTOM_OFFSET_PX,
     maxWidth: sizes.dialogWidth,
     alignSelf: 'center',
   },

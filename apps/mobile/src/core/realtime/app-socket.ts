@@ -6,6 +6,7 @@ import { io, type Socket } from 'socket.io-client';
 
 import type { Clock, DeviceSystem, Unsubscribe } from '../adapters/system';
 
+export const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 const CONNECT_TIMEOUT_MS = 8000;
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 3000;

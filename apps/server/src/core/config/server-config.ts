@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const BROWSER_BUILD_DIRECTORY = path.join(
@@ -58,9 +59,7 @@ function parseSettings<Settings>(
   schema: z.ZodType<Settings>,
   environment: NodeJS.ProcessEnv
 ): Settings {
-  const values = Object.fromEntries(
-    Object.entries(environment).filter(([, value]) => value)
-  );
+  const values = pickBy(environment, Boolean);
   const result = schema.safeParse(values);
   if (result.success) return result.data;
 

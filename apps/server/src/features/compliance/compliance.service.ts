@@ -14,7 +14,7 @@ import {
   getDayWindow,
   getFixWindow,
   isDeviation,
-  mergeTimeWindows,
+  joinTimeWindows,
   type RecordedFix,
   simplifyTrajectory,
   type Trip,
@@ -59,7 +59,7 @@ export class ComplianceService {
     const fixes = await readFixes(
       this.manager,
       trainId,
-      mergeTimeWindows([dayWindow, ...datedTrips.map(getFixWindow)])
+      joinTimeWindows([dayWindow, ...datedTrips.map(getFixWindow)])
     );
 
     const trips = this.compareTrips(line, trainDay, fixes);
@@ -92,7 +92,7 @@ export class ComplianceService {
       const datedTrips = listDatedTrips({ date, trips });
       const [firstTrip] = datedTrips;
       if (!firstTrip) continue;
-      const window = mergeTimeWindows(datedTrips.map(getFixWindow));
+      const window = joinTimeWindows(datedTrips.map(getFixWindow));
       const fixes = await readFixes(this.manager, trainId, window);
       const stops = this.compareTrips(line, { date, trips }, fixes).flatMap(
         (trip) => trip.stops

@@ -5,10 +5,10 @@ import type {
 } from '@railhead/contracts';
 import {
   addLocalDays,
+  countLocalDays,
   formatInTimeZone,
   getLocalDate,
   intersectsTimeRange,
-  MS_PER_DAY,
   resolveLocalTimeMs,
   type TimeRange,
   toIsoInstant,
@@ -59,7 +59,7 @@ function movePeriod(
   timeZone: string
 ): TimeRange {
   const startDate = getLocalDate(period.startAt, timeZone);
-  const dayCount = (Date.parse(date) - Date.parse(startDate)) / MS_PER_DAY;
+  const dayCount = countLocalDays(startDate, date);
   const moveInstant = (instant: string): string => {
     const movedDate = addLocalDays(getLocalDate(instant, timeZone), dayCount);
     const time = formatInTimeZone(instant, timeZone, 'HH:mm');

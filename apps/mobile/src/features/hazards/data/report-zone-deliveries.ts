@@ -2,8 +2,7 @@ import type { ProtectionZone } from '@railhead/contracts';
 
 import type { Unsubscribe } from '@/core/adapters/system';
 import type { UserDependencies } from '@/core/dependencies/user-dependencies';
-
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
+import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '@/core/realtime/app-socket';
 
 /**
  * Sends `zone:delivered` for each zone version that is on the terminal's disk.

@@ -2,10 +2,9 @@ import type { OrderReceipt } from '@railhead/contracts';
 
 import type { Unsubscribe } from '@/core/adapters/system';
 import type { UserDependencies } from '@/core/dependencies/user-dependencies';
+import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '@/core/realtime/app-socket';
 
 import { getReceiptKey } from '../domain/queued-confirmations';
-
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 
 /**
  * Reports each order as delivered once it is on disk. A report that fails is

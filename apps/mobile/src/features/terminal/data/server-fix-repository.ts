@@ -8,11 +8,12 @@ import {
 import type { Unsubscribe } from '@/core/adapters/system';
 import type { ApiClient } from '@/core/api/api-client';
 import type { AppResult } from '@/core/errors/app-error';
-import type { AppSocket } from '@/core/realtime/app-socket';
+import {
+  ACKNOWLEDGEMENT_TIMEOUT_MS,
+  type AppSocket,
+} from '@/core/realtime/app-socket';
 
 import type { FixRepository } from '../domain/fix-repository';
-
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 
 /** A backlog travels over HTTP, so it never queues in front of a live fix on the socket. */
 export class ServerFixRepository implements FixRepository {

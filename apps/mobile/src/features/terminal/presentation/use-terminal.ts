@@ -7,9 +7,9 @@ import { useUser } from '@/core/session/use-user';
 
 import type { TerminalStore } from './stores/terminal-store';
 
-export const [TerminalStoreProvider, useTerminalStore] = createRequiredContext<
+export const [TerminalStoreContext, useTerminalStore] = createRequiredContext<
   StoreApi<TerminalStore>
->('TerminalStoreProvider');
+>('TerminalStoreContext');
 
 export function useTerminal<Value>(
   selectValue: (store: TerminalStore) => Value

@@ -17,7 +17,7 @@ const VIEW = { width: 330, height: 220 };
 /** The part of the view that the line can fill; the rest holds the labels. */
 const PLOT = { width: 240, height: 150 };
 const MAX_DRAWN_POINT_COUNT = 1000;
-const MARKER_RADIUS = 5;
+const MARKER_RADIUS_PX = 5;
 const LABEL_RADIUS = 36;
 const LABEL_OFFSETS = { above: -12, below: 21 };
 
@@ -28,26 +28,26 @@ interface PlanPoint {
 }
 
 function measureSpan(values: readonly number[]): {
-  centre: number;
+  center: number;
   size: number;
 } {
   const [min, max] = [Math.min(...values), Math.max(...values)];
-  return { centre: (min + max) / 2, size: max - min };
+  return { center: (min + max) / 2, size: max - min };
 }
 
 /** Centres `points` in the view, with north up and one scale on both axes. */
 function projectPoints(points: readonly AlignmentPoint[]): PlanPoint[] {
   const latSpan = measureSpan(points.map(({ lat }) => lat));
   const lonSpan = measureSpan(points.map(({ lon }) => lon));
-  const { latM, lonM } = measureDegreeLengths(latSpan.centre);
+  const { latM, lonM } = measureDegreeLengths(latSpan.center);
   const metresPerUnit = Math.max(
     (lonSpan.size * lonM) / PLOT.width,
     (latSpan.size * latM) / PLOT.height,
     Number.EPSILON
   );
   return points.map(({ lat, lon, km }) => ({
-    x: VIEW.width / 2 + ((lon - lonSpan.centre) * lonM) / metresPerUnit,
-    y: VIEW.height / 2 - ((lat - latSpan.centre) * latM) / metresPerUnit,
+    x: VIEW.width / 2 + ((lon - lonSpan.center) * lonM) / metresPerUnit,
+    y: VIEW.height / 2 - ((lat - latSpan.center) * latM) / metresPerUnit,
     km,
   }));
 }
@@ -100,7 +100,7 @@ export function AlignmentPlan({
         {[start, end].map((point) => (
           <G key={point.km} transform={`translate(${point.x} ${point.y})`}>
             <Circle
-              r={MARKER_RADIUS}
+              r={MARKER_RADIUS_PX}
               fill={colors.raised}
               stroke={colors.track}
               strokeWidth={2.5}

@@ -26,7 +26,7 @@ import { createThemedStyles } from '@/core/theme/use-app-theme';
 
 import { useAdminRepositories } from '../admin-repositories';
 
-const SEAL_HEIGHT = 200;
+const SEAL_HEIGHT_PX = 200;
 
 /** White in both themes, like the paper that the seal is printed on. */
 function SealImage({ uri }: { readonly uri: string }): ReactNode {
@@ -160,5 +160,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: lightTheme.colors.background,
   },
-  image: { height: SEAL_HEIGHT },
+  image: { height: SEAL_HEIGHT_PX },
 }));

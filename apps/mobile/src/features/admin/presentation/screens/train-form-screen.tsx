@@ -9,7 +9,7 @@ import { ResultAsync } from 'neverthrow';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { QueryView } from '@/core/components';
+import { QueryView, ScreenLoader } from '@/core/components';
 import { SelectField, SelectInput, TextField } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 import { type ApiQuery, useApiQuery } from '@/core/queries/use-api-query';
@@ -17,7 +17,7 @@ import { type ApiQuery, useApiQuery } from '@/core/queries/use-api-query';
 import { listAllRecords, useAllLines } from '../admin-queries';
 import { useAdminRepositories } from '../admin-repositories';
 import { FormScreen } from '../components/form-screen';
-import { RecordLoader, ScreenLoader } from '../components/record-loader';
+import { RecordLoader } from '../components/record-loader';
 import {
   findRecordName,
   findSoleId,

@@ -8,14 +8,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { QueryView } from '@/core/components';
+import { QueryView, ScreenLoader } from '@/core/components';
 import { SelectField, TextField } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 
 import { useAllLines, useAllUnits } from '../admin-queries';
 import { useAdminRepositories } from '../admin-repositories';
 import { FormScreen } from '../components/form-screen';
-import { RecordLoader, ScreenLoader } from '../components/record-loader';
+import { RecordLoader } from '../components/record-loader';
 import {
   findSoleId,
   listRecordOptions,

@@ -1,5 +1,9 @@
 import type { StopResult } from '@railhead/contracts';
-import { formatClockTime, getLocalDate, MS_PER_DAY } from '@railhead/domain';
+import {
+  countLocalDays,
+  formatClockTime,
+  getLocalDate,
+} from '@railhead/domain';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/core/components';
@@ -17,9 +21,7 @@ function formatStopResult(
   const formatInstant = (instant: string): string =>
     formatClockTime({
       time: formatTime(instant, timeZone, 'time'),
-      dayOffset:
-        (Date.parse(getLocalDate(instant, timeZone)) - Date.parse(date)) /
-        MS_PER_DAY,
+      dayOffset: countLocalDays(date, getLocalDate(instant, timeZone)),
     });
   return joinDetails(
     formatMessage(`trip.time.${field}`, { time: formatInstant(plannedAt) }),

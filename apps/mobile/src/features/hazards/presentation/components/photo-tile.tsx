@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { radii, type Tone } from '@/core/theme/theme';
 import { useAppTheme } from '@/core/theme/use-app-theme';
 
-const TILE_SIZE = 76;
+const TILE_SIZE_PX = 76;
 
 interface PhotoTileProps extends PropsWithChildren {
   readonly label: string;
@@ -38,6 +38,6 @@ export function PhotoTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.md },
+  tile: { width: TILE_SIZE_PX, height: TILE_SIZE_PX, borderRadius: radii.md },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

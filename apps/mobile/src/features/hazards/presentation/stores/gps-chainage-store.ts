@@ -1,8 +1,8 @@
 import type { Line } from '@railhead/contracts';
 import {
-  type FixRejectionReason,
   getAlignmentIndex,
   locateReading,
+  type LocationRejectionReason,
   MS_PER_SECOND,
 } from '@railhead/domain';
 import { round } from 'es-toolkit/math';
@@ -29,10 +29,7 @@ export type GpsState =
   | { readonly status: 'located'; readonly fix: GpsFix }
   | {
       readonly status: 'waiting';
-      readonly reason:
-        | 'searching'
-        | 'no_alignment'
-        | Exclude<FixRejectionReason, 'future_time'>;
+      readonly reason: 'searching' | 'no_alignment' | LocationRejectionReason;
     }
   | {
       readonly status: 'refused';
@@ -79,10 +76,7 @@ export function createGpsChainageStore(
     } else if (store.getState().state.status !== 'located') {
       setState({
         status: 'waiting',
-        reason:
-          assessment.reason === 'off_alignment'
-            ? 'off_alignment'
-            : 'poor_accuracy',
+        reason: assessment.reason,
       });
     }
   }

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 
-export const TEXT_LINE_HEIGHT = 1.35;
+export const TEXT_LINE_HEIGHT_RATIO = 1.35;
 
 /** The space that the form leaves for the order text on an A4 page. */
 const TEXT_BOX_WIDTH_PT = 490;
@@ -35,7 +35,7 @@ export function fitFontSizePt(text: string): number {
     const lineCount = sumBy(paragraphWidthsEm, (widthEm) =>
       Math.max(1, Math.ceil((widthEm * sizePt) / TEXT_BOX_WIDTH_PT))
     );
-    return lineCount * sizePt * TEXT_LINE_HEIGHT <= TEXT_BOX_HEIGHT_PT;
+    return lineCount * sizePt * TEXT_LINE_HEIGHT_RATIO <= TEXT_BOX_HEIGHT_PT;
   });
   return fittingSizePt ?? MIN_FONT_SIZE_PT;
 }

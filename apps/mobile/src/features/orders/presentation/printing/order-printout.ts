@@ -10,7 +10,7 @@ import { HtmlFragment, renderHtml } from '@/core/printing/html';
 import { createPrintableDocument } from '@/core/printing/printable-document';
 
 import type { LoadedOrderDocument } from '../../domain/order-repository';
-import { fitFontSizePt, TEXT_LINE_HEIGHT } from './fit-font-size';
+import { fitFontSizePt, TEXT_LINE_HEIGHT_RATIO } from './fit-font-size';
 import { listOrderFields } from './order-fields';
 
 const FIELDS_PER_ROW = 2;
@@ -18,7 +18,7 @@ const FIELDS_PER_ROW = 2;
 const STYLES = `
 .fields { table-layout: fixed; font-size: 9.5pt; }
 .fields th { width: 17%; }
-.text { min-height: 128mm; margin: 3mm 0; padding: 3mm; border: 0.5pt solid #999; font-family: inherit; line-height: ${TEXT_LINE_HEIGHT}; white-space: pre-wrap; }
+.text { min-height: 128mm; margin: 3mm 0; padding: 3mm; border: 0.5pt solid #999; font-family: inherit; line-height: ${TEXT_LINE_HEIGHT_RATIO}; white-space: pre-wrap; }
 .closing { display: flex; align-items: center; gap: 3mm; height: 42mm; break-inside: avoid; }
 .closing svg { width: 30mm; height: 30mm; }
 .closing small { flex: 1; padding-right: 25mm; }

@@ -4,7 +4,11 @@ import type {
   TrajectoryPoint,
 } from '@railhead/domain';
 
-import { type ChartScales, OVERSCAN, type PixelPoint } from './chart-scales';
+import {
+  type ChartScales,
+  OVERSCAN_RATIO,
+  type PixelPoint,
+} from './chart-scales';
 
 /** A short range stays visible on a long line. */
 const MIN_AREA_HEIGHT_PX = 4;
@@ -76,8 +80,8 @@ export function formatTimeLinePath(
 ): string {
   return formatSegmentPath(
     timesMs.map(toX).map((x) => [
-      { x, y: -height * OVERSCAN },
-      { x, y: height * (1 + OVERSCAN) },
+      { x, y: -height * OVERSCAN_RATIO },
+      { x, y: height * (1 + OVERSCAN_RATIO) },
     ])
   );
 }

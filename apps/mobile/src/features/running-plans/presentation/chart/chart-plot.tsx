@@ -9,7 +9,7 @@ import { fontFamilies } from '@/core/theme/theme';
 import { useAppTheme } from '@/core/theme/use-app-theme';
 
 import type { ChartContent, ChartReadout } from './chart-content';
-import { type ChartScales, OVERSCAN } from './chart-scales';
+import { type ChartScales, OVERSCAN_RATIO } from './chart-scales';
 import { drawLayers } from './layers';
 import {
   CHART_FONT_SIZE,
@@ -83,8 +83,8 @@ export function ChartPlot({
       ],
     };
   });
-  const left = -scales.width * OVERSCAN;
-  const top = -scales.height * OVERSCAN;
+  const left = -scales.width * OVERSCAN_RATIO;
+  const top = -scales.height * OVERSCAN_RATIO;
   const width = scales.width - 2 * left;
   const height = scales.height - 2 * top;
 

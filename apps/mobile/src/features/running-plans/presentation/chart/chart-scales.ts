@@ -8,8 +8,8 @@ import {
 } from '@/core/chart/axis-window';
 import type { Size } from '@/core/chart/use-layout-size';
 
-/** The share of the plot that is drawn beyond each edge, for a gesture to reveal. */
-export const OVERSCAN = 0.3;
+/** The fraction of the plot that is drawn beyond each edge, for a gesture to reveal. */
+export const OVERSCAN_RATIO = 0.3;
 
 export interface PixelPoint {
   readonly x: number;
@@ -32,9 +32,9 @@ export interface ChartScales extends ChartViewport, Size {
   readonly toTrajectoryPoint: (pixel: PixelPoint) => TrajectoryPoint;
 }
 
-/** Extends each end of `window` by `share` of its span. */
-export function padWindow(window: AxisWindow, share: number): AxisWindow {
-  const padding = getSpan(window) * share;
+/** Extends each end of `window` by `fraction` of its span. */
+export function padWindow(window: AxisWindow, fraction: number): AxisWindow {
+  const padding = getSpan(window) * fraction;
   return { start: window.start - padding, end: window.end + padding };
 }
 
@@ -51,7 +51,7 @@ export function createScales(
     chainage,
     width,
     height,
-    drawnTime: padWindow(time, OVERSCAN),
+    drawnTime: padWindow(time, OVERSCAN_RATIO),
     toX,
     toY,
     toPixelPoint: ({ timeMs, km }) => ({ x: toX(timeMs), y: toY(km) }),

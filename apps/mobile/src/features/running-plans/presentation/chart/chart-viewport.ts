@@ -20,17 +20,17 @@ import { type ChartViewport, padWindow } from './chart-scales';
 
 const MIN_TIME_SPAN_MS = 15 * MS_PER_MINUTE;
 const MIN_CHAINAGE_SPAN_KM = 2;
-/** Zooming stops once the closest stations are this share of the height apart. */
-const MAX_STATION_GAP_SHARE = 1 / 8;
+/** Zooming stops once the closest stations are this fraction of the height apart. */
+const MAX_STATION_GAP_RATIO = 1 / 8;
 /** A day opens on this many trip durations for each phone's width. */
 const TRIP_DURATIONS_PER_SCREEN = 2;
 const PHONE_WIDTH_PX = 390;
 const MIN_DAY_SPAN_MS = 1.5 * MS_PER_HOUR;
 const MAX_DAY_SPAN_MS = 6 * MS_PER_HOUR;
-const TIME_PADDING = 0.12;
-const CHAINAGE_PADDING = 0.05;
+const TIME_PADDING_RATIO = 0.12;
+const CHAINAGE_PADDING_RATIO = 0.05;
 /** Shows the whole line unless the trips use only a small part of it. */
-const DAY_CHAINAGE_PADDING = 0.5;
+const DAY_CHAINAGE_PADDING_RATIO = 0.5;
 
 function listTripEnds({ origin, destination }: Trip): TrajectoryPoint[] {
   return [origin, destination].map(({ km, depMs }) => ({ km, timeMs: depMs }));
@@ -53,13 +53,13 @@ export function fitViewport(points: readonly TrajectoryPoint[]): ChartViewport {
     MIN_CHAINAGE_SPAN_KM
   );
   return {
-    time: padWindow(time, TIME_PADDING),
-    chainage: padWindow(chainage, CHAINAGE_PADDING),
+    time: padWindow(time, TIME_PADDING_RATIO),
+    chainage: padWindow(chainage, CHAINAGE_PADDING_RATIO),
   };
 }
 
 export function getLineWindow({ startKm, endKm }: Line): AxisWindow {
-  return padWindow({ start: startKm, end: endKm }, CHAINAGE_PADDING);
+  return padWindow({ start: startKm, end: endKm }, CHAINAGE_PADDING_RATIO);
 }
 
 /** Opens on `focusedTrip`, else on the present while trains are running, else on the first trip. */
@@ -97,7 +97,7 @@ export function getDayViewport(
     : nowMs;
   return {
     time: centerWindow(centerMs, spanMs),
-    chainage: padWindow(chainage, DAY_CHAINAGE_PADDING),
+    chainage: padWindow(chainage, DAY_CHAINAGE_PADDING_RATIO),
   };
 }
 
@@ -126,7 +126,7 @@ export function getChainageLimits(
     ({ km }, index) => km - (stations[index - 1]?.km ?? -Infinity)
   );
   const detailSpanKm = Math.max(
-    Math.min(...gapsKm) / MAX_STATION_GAP_SHARE,
+    Math.min(...gapsKm) / MAX_STATION_GAP_RATIO,
     MIN_CHAINAGE_SPAN_KM
   );
   return {

@@ -17,7 +17,7 @@ import {
   type ChartShape,
   formatTextTransform,
 } from '../chart/layers/chart-layer';
-import { createDayDocument } from './day-document';
+import { createDayPrintout } from './day-printout';
 
 const PAGE_DURATION_MS = 6 * MS_PER_HOUR;
 const PLOT_SIZE = { width: 860, height: 500 };
@@ -102,7 +102,7 @@ export function createDiagramDocument(
     .map((start) => ({ start, end: start + PAGE_DURATION_MS }))
     .filter(hasTrains)
     .map((time) => renderPage(content, time));
-  return createDayDocument(content, {
+  return createDayPrintout(content, {
     title: formatMessage('workingDiagram.title'),
     legend: formatMessage('workingDiagram.printLegend'),
     body: renderHtml`${pages}`,

@@ -8,7 +8,7 @@ import { renderTable } from '@/core/printing/printable-document';
 
 import { listTimetableCells, type Timetable } from '../../domain/timetable';
 import { formatCellTimes, formatEarlierStart } from '../format-trip';
-import { createDayDocument, type PrintedDay } from './day-document';
+import { createDayPrintout, type PrintedDay } from './day-printout';
 
 const TRIP_COUNT_PER_TABLE = 7;
 const STYLES = `section + section { break-inside: avoid; }
@@ -52,7 +52,7 @@ export function createTimetableDocument(
   day: PrintedDay,
   timetables: readonly Timetable[]
 ): PrintableDocument {
-  return createDayDocument(day, {
+  return createDayPrintout(day, {
     title: formatMessage('timetable.title'),
     legend: formatMessage('timetable.legend'),
     body: renderHtml`${timetables.map((timetable) => renderTimetable(timetable))}`,

@@ -14,6 +14,7 @@ import {
   Notice,
   RoundButton,
   Screen,
+  ScreenLoader,
   Section,
 } from '@/core/components';
 import { useUserDependencies } from '@/core/dependencies/user-dependencies';
@@ -24,7 +25,6 @@ import { LinePreview } from '@/features/diagram/presentation/components/line-pre
 import { countTableRows } from '../../../domain/count-table-rows';
 import { useLineSummary } from '../../admin-queries';
 import { CoverageNotice } from '../../components/coverage-notice';
-import { ScreenLoader } from '../../components/record-loader';
 import { TABLE_ICONS } from '../../components/table-icons';
 import { SetupChecklist } from './_setup-checklist';
 

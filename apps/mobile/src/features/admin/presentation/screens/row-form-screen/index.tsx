@@ -4,13 +4,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { EmptyState, Screen } from '@/core/components';
+import { EmptyState, Screen, ScreenLoader } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 
 import { useTableContent } from '../../admin-queries';
 import { useAdminRepositories } from '../../admin-repositories';
 import { FormScreen } from '../../components/form-screen';
-import { ScreenLoader } from '../../components/record-loader';
 import { TABLE_ICONS } from '../../components/table-icons';
 import { describeRow } from '../../components/table-row-list';
 import { useRecordForm } from '../../components/use-record-form';

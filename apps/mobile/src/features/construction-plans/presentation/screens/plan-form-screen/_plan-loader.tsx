@@ -1,7 +1,7 @@
 import type { PlanDetail } from '@railhead/contracts';
 import type { ReactNode } from 'react';
 
-import { QueryView, Screen } from '@/core/components';
+import { ScreenLoader } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 
 import { usePlanDetail } from '../../use-plans';
@@ -17,10 +17,9 @@ export function PlanLoader({
   children: renderScreen,
 }: PlanLoaderProps): ReactNode {
   const query = usePlanDetail(planId);
-  if (query.data) return renderScreen(query.data);
   return (
-    <Screen title={formatMessage('plan.title')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <ScreenLoader title={formatMessage('plan.title')} query={query}>
+      {renderScreen}
+    </ScreenLoader>
   );
 }

@@ -22,7 +22,7 @@ import type { LoadedOrderDocument } from '../../../domain/order-repository';
 import { ValidityNotice } from '../../components/validity-notice';
 import { listOrderFields } from '../../printing/order-fields';
 
-const SEAL_SIZE = 112;
+const SEAL_SIZE_PX = 112;
 
 interface DocumentPreviewProps {
   readonly document: LoadedOrderDocument;
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
     borderColor: lightTheme.colors.divider,
     backgroundColor: lightTheme.colors.background,
   },
-  seal: { width: SEAL_SIZE, height: SEAL_SIZE },
+  seal: { width: SEAL_SIZE_PX, height: SEAL_SIZE_PX },
 });

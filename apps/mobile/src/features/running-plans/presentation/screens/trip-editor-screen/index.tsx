@@ -2,7 +2,7 @@ import { createReturnSchedule } from '@railhead/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { QueryView, Screen } from '@/core/components';
+import { ScreenLoader } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLiveLine } from '@/core/live-line/use-live-line';
 import { useDateParam } from '@/core/navigation/use-date-param';
@@ -19,11 +19,10 @@ interface TripLoaderProps {
 function TripLoader({ title, renderForm }: TripLoaderProps): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTrip(id);
-  if (query.data) return renderForm(query.data);
   return (
-    <Screen title={title}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <ScreenLoader title={title} query={query}>
+      {renderForm}
+    </ScreenLoader>
   );
 }
 

@@ -17,7 +17,7 @@ interface DayPage {
   readonly orientation: PrintableDocument['orientation'];
 }
 
-export function createDayDocument(
+export function createDayPrintout(
   { line, date, nowMs }: PrintedDay,
   { legend, ...page }: DayPage
 ): PrintableDocument {

@@ -82,7 +82,7 @@ function AlertList({
 }
 
 /** The dispatcher's most urgent alert, above every screen; the others expand below it. */
-export function AlertOverlay(): ReactNode {
+export function DispatcherBanner(): ReactNode {
   const alerts = useAlerts();
   return alerts.length > 0 && <AlertList alerts={alerts} />;
 }

@@ -6,7 +6,7 @@ import { useLiveLine } from '@/core/live-line/use-live-line';
 import { useHazardList } from '../stores/use-hazard-list';
 
 /** Counts the open hazards and the unconfirmed zones; red if there is such a zone. */
-export function HazardsTabBadge(): ReactNode {
+export function HazardBadge(): ReactNode {
   const openCount = useHazardList({ status: 'open' }).data?.length ?? 0;
   const unconfirmedCount = useLiveLine(
     ({ zones }) => zones.filter((zone) => zone.confirmedAt === null).length
