@@ -12,14 +12,14 @@ import {
   pressButton,
   pressControl,
 } from '../support/app/user-actions.ts';
-import { createOrderScenario } from '../support/test-orders.ts';
+import { createTestLineWithTrain } from '../support/test-line.ts';
 
 const ORDER_TEXT = 'Do not exceed 25 km/h at K12+350.';
 
 const server = setUpTestServer();
 
 test('check 8: the terminal pops up and speaks an order, and Order Status shows its confirmation', async () => {
-  const { dispatcher, driver } = await createOrderScenario(server);
+  const { dispatcher, driver } = await createTestLineWithTrain(server);
   await launchApp(server, dispatcher, { location: '/orders' });
   await pressButton('New order');
   await pressControl('checkbox', '57001');

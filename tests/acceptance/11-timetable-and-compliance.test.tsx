@@ -4,10 +4,8 @@ import { launchApp } from '../support/app/launch-app.tsx';
 import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import { prefillTrip } from '../support/app/trip-actions.ts';
 import { pressButton, pressControl } from '../support/app/user-actions.ts';
-import {
-  createTestLineWithTrain,
-  uploadTestFixes,
-} from '../support/test-trips.ts';
+import { createTestLineWithTrain } from '../support/test-line.ts';
+import { uploadTestFixes } from '../support/test-trips.ts';
 
 const server = setUpTestServer();
 

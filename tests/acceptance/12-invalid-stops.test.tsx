@@ -4,7 +4,7 @@ import { launchApp } from '../support/app/launch-app.tsx';
 import { setUpTestServer } from '../support/app/set-up-test-server.ts';
 import { chooseStation, prefillTrip } from '../support/app/trip-actions.ts';
 import { pressButton } from '../support/app/user-actions.ts';
-import { createTestLineWithTrain } from '../support/test-trips.ts';
+import { createTestLineWithTrain } from '../support/test-line.ts';
 
 const server = setUpTestServer();
 

@@ -123,3 +123,11 @@ export function createFixReading(line: Line, km: number, timeMs: number) {
 export function getSnapshot(session: ApiSession) {
   return session.getJson<Snapshot>(`/lines/${session.user.lineId}/snapshot`);
 }
+
+export async function createTestLineWithTrain(
+  server: RunningServer,
+  lineOverrides: Partial<CreateLine> = {}
+) {
+  const { line, dispatcher } = await createTestLine(server, lineOverrides);
+  return { line, dispatcher, ...(await createTestTrain(server, line)) };
+}

@@ -1,5 +1,4 @@
 import type {
-  CreateLine,
   CreateOrder,
   CreateReceipt,
   DispatchOrder,
@@ -9,11 +8,7 @@ import type {
 } from '@railhead/contracts';
 import { type ApiSession, readBody } from '@railhead/dev-support/api-session';
 
-import {
-  createTestLine,
-  createTestTrain,
-  type RunningServer,
-} from './test-line.ts';
+import { type RunningServer } from './test-line.ts';
 
 /** A red 2 x 2 PNG. */
 export const TEST_SEAL_PNG = Buffer.from(
@@ -70,10 +65,4 @@ export function confirmTestOrder(
   });
 }
 
-export async function createOrderScenario(
-  server: RunningServer,
-  lineOverrides: Partial<CreateLine> = {}
-) {
-  const { line, dispatcher } = await createTestLine(server, lineOverrides);
-  return { line, dispatcher, ...(await createTestTrain(server, line)) };
-}
+export { createTestLineWithTrain as createOrderScenario } from './test-line.ts';

@@ -1,11 +1,6 @@
 import type { RunningPlan } from '@railhead/contracts';
 
-import {
-  createFixReading,
-  createTestLine,
-  createTestTrain,
-  type RunningServer,
-} from './test-line.ts';
+import { createFixReading, createTestLineWithTrain } from './test-line.ts';
 
 /** The date of the test clock. */
 export const TRIP_DATE = '2027-01-08';
@@ -23,15 +18,6 @@ const OUTWARD_ROWS: readonly StopRow[] = [
   ['Millbrook', '08:20', '08:25'],
   ['Summit', '08:50'],
 ];
-
-/** A test line with its dispatcher, and train 57001 with its driver. */
-export async function createTestLineWithTrain(
-  server: RunningServer,
-  lineFields = {}
-) {
-  const { line, dispatcher } = await createTestLine(server, lineFields);
-  return { line, dispatcher, ...(await createTestTrain(server, line)) };
-}
 
 export function createTripInput(
   { line, train }: TripContext,
@@ -69,3 +55,5 @@ export function uploadTestFixes(
   );
   return driver.postJson('/fixes', { trainId: train.id, fixes });
 }
+
+export { createTestLineWithTrain };

@@ -1,19 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressControl } from '../../support/app/user-actions.ts';
 import { openTestWorkSite, sendRun } from '../../support/test-alarms.ts';
 import { uploadTestSeal } from '../../support/test-orders.ts';
 import { createTestLineWithCrew } from '../../support/test-plans.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import { connectTestTerminal } from '../../support/test-terminal.ts';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-  await uploadTestSeal(server);
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
+beforeAll(() => uploadTestSeal(server));
 
 const NO_TRAIN_TEXT = 'No train approaching within 2 km';
 

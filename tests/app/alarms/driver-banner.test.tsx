@@ -10,10 +10,12 @@ import {
   sendRun,
 } from '../../support/test-alarms.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
-import { createTestTrain } from '../../support/test-line.ts';
+import {
+  createTestLineWithTrain,
+  createTestTrain,
+} from '../../support/test-line.ts';
 import {
   confirmTestOrder,
-  createOrderScenario,
   issueTestOrder,
   uploadTestSeal,
 } from '../../support/test-orders.ts';
@@ -27,7 +29,7 @@ const ENTRY_SPEECH = 'Stop. Protection zone entered. Call the dispatcher.';
 
 /** A terminal on a line with the zone 9.8-10.2, unless `hazardKm` moves it. */
 async function launchNearZone({ hazardKm = 10, lineOverrides } = {}) {
-  const scenario = await createOrderScenario(server, lineOverrides);
+  const scenario = await createTestLineWithTrain(server, lineOverrides);
   await reportTestHazard(scenario.dispatcher, { km: hazardKm });
   const app = await launchDriverApp(server, scenario);
   return { ...scenario, ...app, ...app.adapters };

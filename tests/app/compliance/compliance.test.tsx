@@ -4,11 +4,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../../support/app/launch-app.tsx';
 import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressButton } from '../../support/app/user-actions.ts';
-import {
-  createTestLineWithTrain,
-  createTestTrip,
-  uploadTestFixes,
-} from '../../support/test-trips.ts';
+import { createTestLineWithTrain } from '../../support/test-line.ts';
+import { createTestTrip, uploadTestFixes } from '../../support/test-trips.ts';
 
 /** The clock stands at 01:00 on this date in Shanghai, which is 17:00 the day before in UTC. */
 const LINE_DATE = '2027-01-09';

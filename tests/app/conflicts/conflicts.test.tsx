@@ -4,17 +4,17 @@ import { launchApp } from '../../support/app/launch-app.tsx';
 import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { prefillTrip } from '../../support/app/trip-actions.ts';
 import { pressButton } from '../../support/app/user-actions.ts';
-import { createTestCrew } from '../../support/test-line.ts';
+import {
+  createTestCrew,
+  createTestLineWithTrain,
+} from '../../support/test-line.ts';
 import { uploadTestSeal } from '../../support/test-orders.ts';
 import {
   approveTestPlan,
   submitTestPlan,
   toLineInstant,
 } from '../../support/test-plans.ts';
-import {
-  createTestLineWithTrain,
-  createTestTrip,
-} from '../../support/test-trips.ts';
+import { createTestTrip } from '../../support/test-trips.ts';
 
 const server = setUpTestServer();
 beforeAll(() => uploadTestSeal(server));

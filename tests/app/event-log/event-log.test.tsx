@@ -3,11 +3,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../../support/app/launch-app.tsx';
 import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressButton, pressControl } from '../../support/app/user-actions.ts';
-import { createTestTrain } from '../../support/test-line.ts';
 import {
-  createOrderScenario,
-  issueTestOrder,
-} from '../../support/test-orders.ts';
+  createTestLineWithTrain,
+  createTestTrain,
+} from '../../support/test-line.ts';
+import { issueTestOrder } from '../../support/test-orders.ts';
 
 const FIRST_SUMMARY = 'Issued order 20270108-001 to 57001';
 const SECOND_SUMMARY = 'Issued order 20270108-002 to 57003';
@@ -15,7 +15,7 @@ const SECOND_SUMMARY = 'Issued order 20270108-002 to 57003';
 const server = setUpTestServer();
 let scenario;
 beforeAll(async () => {
-  scenario = await createOrderScenario(server);
+  scenario = await createTestLineWithTrain(server);
   const { train } = await createTestTrain(server, scenario.line, '57003');
   await issueTestOrder(scenario);
   await issueTestOrder({ ...scenario, train });

@@ -4,11 +4,8 @@ import { renderSVG } from 'uqr';
 import { launchApp } from '../../support/app/launch-app.tsx';
 import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressButton, printScreen } from '../../support/app/user-actions.ts';
-import {
-  createOrderScenario,
-  issueTestOrder,
-  uploadTestSeal,
-} from '../../support/test-orders.ts';
+import { createTestLineWithTrain } from '../../support/test-line.ts';
+import { issueTestOrder, uploadTestSeal } from '../../support/test-orders.ts';
 import {
   approveTestPlan,
   createTestLineWithCrew,
@@ -80,7 +77,7 @@ test('an offline print is VOID when only the register has seen the voiding', asy
 });
 
 test('markup in the order text prints as text', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const order = await issueTestOrder(scenario, {
     text: '<script>alert(1)</script>',
   });

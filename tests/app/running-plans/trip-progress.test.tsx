@@ -2,11 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
 import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
-import {
-  createTestLineWithTrain,
-  createTestTrip,
-  uploadTestFixes,
-} from '../../support/test-trips.ts';
+import { createTestLineWithTrain } from '../../support/test-line.ts';
+import { createTestTrip, uploadTestFixes } from '../../support/test-trips.ts';
 
 const server = setUpTestServer();
 

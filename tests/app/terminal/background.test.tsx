@@ -1,15 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { startTestServer } from '../../support/test-server.ts';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { launchTerminal } from './launch-terminal.ts';
 
 const PAUSED_NOTIFICATION = { title: 'Orders and warnings are paused' };
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function launchAndLeave(permission = 'granted') {
   const terminal = await launchTerminal(server, {

@@ -162,7 +162,6 @@ export const ROUTE_ACCESS = [
   ['GET /compliance/deviations.csv?date={date}', DISPATCHER],
   ['GET /compliance/trajectories?date={date}', DISPATCHER],
 
-  // Last, because it signs the callers out.
   ['DELETE /me/session', SIGNED_IN],
 ];
 

@@ -103,7 +103,10 @@ describe.each(ROUTE_ACCESS)('%s', (route, admittedCallers, createBody) => {
   });
 
   test(`admits only ${admittedCallers.join(', ')}`, async () => {
-    const { records, callers } = isRead ? readOnlyScenario : writableScenario;
+    const sharedScenario = isRead ? readOnlyScenario : writableScenario;
+    // Signing out would end the sessions that the other tests use.
+    const { records, callers } =
+      route === 'DELETE /me/session' ? await createScenario() : sharedScenario;
     // One successful read proves that the placeholders name real records.
     const recordReader = isRead && route.includes('{') && admittedCallers[0];
     for (const caller of ALL_CALLERS) {

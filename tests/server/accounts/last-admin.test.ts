@@ -1,5 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 
+import { startIsolatedServer } from '../../support/isolated-server.ts';
 import { createTestUser } from '../../support/test-line.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
@@ -22,9 +23,10 @@ test.each([{ active: false }, { role: null }])(
 );
 
 test('one of two administrators remains when both resign at once', async () => {
-  const secondAdmin = await createTestUser(server, { role: 'admin' });
+  const isolatedServer = await startIsolatedServer();
+  const secondAdmin = await createTestUser(isolatedServer, { role: 'admin' });
   const responses = await Promise.all(
-    [admin, secondAdmin].map((session) =>
+    [isolatedServer.admin, secondAdmin].map((session) =>
       updateOwnUser(session, { role: null })
     )
   );

@@ -1,6 +1,7 @@
 import { MS_PER_DAY } from '@railhead/domain';
 import { afterAll, expect, test } from 'vitest';
 
+import { startIsolatedServer } from '../../support/isolated-server.ts';
 import { recordEvents } from '../../support/record-events.ts';
 import {
   createTestLine,
@@ -71,15 +72,17 @@ test('a dispatcher can be signed in on two devices', async () => {
 });
 
 test('use extends a session', async () => {
-  const session = await server.signIn(createUniqueEmail());
-  await server.advanceTime(20 * MS_PER_DAY);
+  const isolatedServer = await startIsolatedServer();
+  const session = await isolatedServer.signIn(createUniqueEmail());
+  await isolatedServer.advanceTime(20 * MS_PER_DAY);
   await session.getJson('/me');
-  await server.advanceTime(20 * MS_PER_DAY);
+  await isolatedServer.advanceTime(20 * MS_PER_DAY);
   expect((await session.http.get('/me')).status).toBe(200);
 });
 
 test('a session expires after 30 days without use', async () => {
-  const session = await server.signIn(createUniqueEmail());
-  await server.advanceTime(30 * MS_PER_DAY);
+  const isolatedServer = await startIsolatedServer();
+  const session = await isolatedServer.signIn(createUniqueEmail());
+  await isolatedServer.advanceTime(30 * MS_PER_DAY);
   expect((await session.http.get('/me')).status).toBe(401);
 });

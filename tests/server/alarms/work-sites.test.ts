@@ -25,7 +25,7 @@ afterAll(() => server.stop());
 
 await uploadTestSeal(server);
 
-function getInstantIn(durationMs) {
+function getInstantFromNow(durationMs) {
   return toIsoInstant(server.getNowMs() + durationMs);
 }
 
@@ -54,11 +54,11 @@ test('another unit does not see that alarm', async () => {
 
 test('a work site that starts around a standing train raises an alarm', async () => {
   const scenario = await createCrewLine();
-  await approveTestPlan(scenario, { startAt: getInstantIn(30_000) });
+  await approveTestPlan(scenario, { startAt: getInstantFromNow(30_000) });
   await scenario.sendFix(12.1);
   await server.advanceTime(30_000);
   expect(await listOpenAlarms(scenario.dispatcher)).toMatchObject([
-    { kind: 'work_site_entry', raisedAt: getInstantIn(0) },
+    { kind: 'work_site_entry', raisedAt: getInstantFromNow(0) },
   ]);
 });
 
@@ -113,7 +113,7 @@ describe('an order that authorises entry', () => {
 describe('the end time of a work site', () => {
   test('raises one overrun alarm', async () => {
     const scenario = await createCrewLine();
-    await openTestWorkSite(scenario, { endAt: getInstantIn(60_000) });
+    await openTestWorkSite(scenario, { endAt: getInstantFromNow(60_000) });
     await server.advanceTime(60_000);
     await server.advanceTime(60_000);
     expect(await listOpenAlarms(scenario.dispatcher)).toMatchObject([
@@ -124,7 +124,7 @@ describe('the end time of a work site', () => {
   test('raises no alarm after the line is reported clear', async () => {
     const scenario = await createCrewLine();
     const { id, headcount } = await openTestWorkSite(scenario, {
-      endAt: getInstantIn(60_000),
+      endAt: getInstantFromNow(60_000),
     });
     await scenario.crew.postJson(`/work-sites/${id}/line-clear`, { headcount });
     await server.advanceTime(60_000);

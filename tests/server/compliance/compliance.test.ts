@@ -1,8 +1,8 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { createTestLineWithTrain } from '../../support/test-line.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import {
-  createTestLineWithTrain,
   createTestTrip,
   TRIP_DATE,
   uploadTestFixes,

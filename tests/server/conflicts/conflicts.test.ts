@@ -1,7 +1,10 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { reportTestHazard } from '../../support/test-hazard.ts';
-import { createTestCrew } from '../../support/test-line.ts';
+import {
+  createTestCrew,
+  createTestLineWithTrain,
+} from '../../support/test-line.ts';
 import { uploadTestSeal } from '../../support/test-orders.ts';
 import {
   approveTestPlan,
@@ -10,11 +13,7 @@ import {
   WEEKLY_PLAN_FIELDS,
 } from '../../support/test-plans.ts';
 import { startTestServer } from '../../support/test-server.ts';
-import {
-  createTestLineWithTrain,
-  createTestTrip,
-  TRIP_DATE,
-} from '../../support/test-trips.ts';
+import { createTestTrip, TRIP_DATE } from '../../support/test-trips.ts';
 
 /** At 30 km/h, so it reaches the default work site, K12 to K13, at 10:22. */
 const UP_ROWS = [

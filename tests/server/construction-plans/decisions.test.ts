@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 
+import { startIsolatedServer } from '../../support/isolated-server.ts';
 import { uploadTestSeal } from '../../support/test-orders.ts';
 import {
   approveTestPlan,
@@ -64,11 +65,8 @@ test('an amended weekly order still states that it is no authority to enter', as
   );
 });
 
-test('approval is refused until a seal is uploaded', async ({
-  onTestFinished,
-}) => {
-  const unsealedServer = await startTestServer();
-  onTestFinished(() => unsealedServer.stop());
+test('approval is refused until a seal is uploaded', async () => {
+  const unsealedServer = await startIsolatedServer();
   await expect(
     approveTestPlan(await createTestLineWithCrew(unsealedServer))
   ).rejects.toThrow(/409.*seal/);
@@ -184,11 +182,8 @@ test('an acknowledgement without a cancellation is refused', async () => {
   ).toBe(409);
 });
 
-test("an order issued at 00:30 line time has the line's date", async ({
-  onTestFinished,
-}) => {
-  const nightServer = await startTestServer();
-  onTestFinished(() => nightServer.stop());
+test("an order issued at 00:30 line time has the line's date", async () => {
+  const nightServer = await startIsolatedServer();
   await uploadTestSeal(nightServer);
   // 8 January both in UTC and in the server's zone.
   const issuedAt = toLineInstant('00:30', '2027-01-09');

@@ -53,9 +53,10 @@ test('the cursor separates events with the same time', async () => {
 });
 
 test('a dispatcher of another line cannot list the events of a train', async () => {
-  const outsider = (await createTestLine(server)).dispatcher;
+  const otherDispatcher = (await createTestLine(server)).dispatcher;
   expect(
-    (await outsider.getJson('/event-log', { trainId: other.train.id })).items
+    (await otherDispatcher.getJson('/event-log', { trainId: other.train.id }))
+      .items
   ).toEqual([]);
 });
 

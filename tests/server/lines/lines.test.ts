@@ -1,12 +1,12 @@
 import { afterAll, expect, test } from 'vitest';
 
 import { recordEvents } from '../../support/record-events.ts';
-import { createTestLine } from '../../support/test-line.ts';
-import { startTestServer } from '../../support/test-server.ts';
 import {
+  createTestLine,
   createTestLineWithTrain,
-  createTestTrip,
-} from '../../support/test-trips.ts';
+} from '../../support/test-line.ts';
+import { startTestServer } from '../../support/test-server.ts';
+import { createTestTrip } from '../../support/test-trips.ts';
 
 const server = await startTestServer();
 afterAll(() => server.stop());

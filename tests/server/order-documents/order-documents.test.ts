@@ -1,13 +1,16 @@
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 
-import { createTestCrew } from '../../support/test-line.ts';
+import { startIsolatedServer } from '../../support/isolated-server.ts';
 import {
-  createOrderScenario,
-  issueTestOrder,
-  uploadTestSeal,
-} from '../../support/test-orders.ts';
-import { approveTestPlan } from '../../support/test-plans.ts';
+  createTestCrew,
+  createTestLineWithTrain,
+} from '../../support/test-line.ts';
+import { issueTestOrder, uploadTestSeal } from '../../support/test-orders.ts';
+import {
+  approveTestPlan,
+  createTestLineWithCrew,
+} from '../../support/test-plans.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const BROWSER_REQUEST = { headers: { Accept: 'text/html,*/*;q=0.8' } };
@@ -15,7 +18,7 @@ const BROWSER_REQUEST = { headers: { Accept: 'text/html,*/*;q=0.8' } };
 const server = await startTestServer();
 afterAll(() => server.stop());
 await uploadTestSeal(server);
-const scenario = await createOrderScenario(server);
+const scenario = await createTestLineWithTrain(server);
 const { dispatcher } = scenario;
 const crew = await createTestCrew(server, scenario.line);
 
@@ -23,9 +26,18 @@ function readDocument(orderId) {
   return dispatcher.getJson(`/orders/${orderId}/document`);
 }
 
+async function getVerificationPath(session, orderId) {
+  const { verificationUrl } = await session.getJson(
+    `/orders/${orderId}/document`
+  );
+  return `/order-verifications/${verificationUrl.split('/').at(-1)}`;
+}
+
 async function requestVerification(orderId, options = {}) {
-  const token = (await readDocument(orderId)).verificationUrl.split('/').at(-1);
-  return server.http.get(`/order-verifications/${token}`, options);
+  return server.http.get(
+    await getVerificationPath(dispatcher, orderId),
+    options
+  );
 }
 
 test('a document retains its seal after a new upload', async () => {
@@ -100,9 +112,15 @@ test('the order of a cancelled plan verifies as void', async () => {
 });
 
 test('a construction order verifies as expired after its plan ends', async () => {
-  const plan = await approveTestPlan({ dispatcher, crew });
-  await server.advanceTime(Date.parse(plan.endAt) - server.getNowMs());
-  expect((await requestVerification(plan.orderId)).data).toMatchObject({
+  const isolatedServer = await startIsolatedServer();
+  await uploadTestSeal(isolatedServer);
+  const testLine = await createTestLineWithCrew(isolatedServer);
+  const plan = await approveTestPlan(testLine);
+  await isolatedServer.advanceTime(
+    Date.parse(plan.endAt) - isolatedServer.getNowMs()
+  );
+  const path = await getVerificationPath(testLine.dispatcher, plan.orderId);
+  expect((await isolatedServer.http.get(path)).data).toMatchObject({
     valid: false,
     status: 'expired',
   });

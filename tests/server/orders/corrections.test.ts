@@ -5,12 +5,12 @@ import { afterAll, describe, expect, test } from 'vitest';
 import {
   createFixReading,
   createTestCrew,
+  createTestLineWithTrain,
   createTestTrain,
   getSnapshot,
 } from '../../support/test-line.ts';
 import {
   confirmTestOrder,
-  createOrderScenario,
   issueTestOrder,
   uploadTestSeal,
 } from '../../support/test-orders.ts';
@@ -30,7 +30,7 @@ function correctOrder({ dispatcher }, orderId) {
 }
 
 async function createPlanScenario() {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const crew = await createTestCrew(server, scenario.line);
   return {
     ...scenario,
@@ -41,7 +41,7 @@ async function createPlanScenario() {
 
 describe('a correction of a running order', () => {
   test('goes to every recipient of the original', async () => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     const { train } = await createTestTrain(server, scenario.line, '57003');
     const original = await issueTestOrder(scenario);
     const correction = await issueTestOrder(
@@ -55,7 +55,7 @@ describe('a correction of a running order', () => {
   });
 
   test('tells the terminal that the original is replaced', async () => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     const original = await issueTestOrder(scenario);
     const change = once(await scenario.driver.connectSocket(), 'order:changed');
     const { number } = await correctOrder(scenario, original.id);
@@ -65,7 +65,7 @@ describe('a correction of a running order', () => {
   });
 
   test('is the only open order of a terminal that connects late', async () => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     const original = await issueTestOrder(scenario);
     const { id } = await correctOrder(scenario, original.id);
     const snapshot = await getSnapshot(scenario.driver);
@@ -73,7 +73,7 @@ describe('a correction of a running order', () => {
   });
 
   test('is refused when the original is already replaced', async () => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     const original = await issueTestOrder(scenario);
     await correctOrder(scenario, original.id);
     await expect(correctOrder(scenario, original.id)).rejects.toThrow(
@@ -82,9 +82,11 @@ describe('a correction of a running order', () => {
   });
 
   test('is refused for an order of another line', async () => {
-    const original = await issueTestOrder(await createOrderScenario(server));
+    const original = await issueTestOrder(
+      await createTestLineWithTrain(server)
+    );
     await expect(
-      correctOrder(await createOrderScenario(server), original.id)
+      correctOrder(await createTestLineWithTrain(server), original.id)
     ).rejects.toThrow('returned 404');
   });
 });

@@ -4,13 +4,13 @@ import { once } from 'node:events';
 import { MS_PER_DAY } from '@railhead/domain';
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { startIsolatedServer } from '../../support/isolated-server.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
-import { createTestTrain } from '../../support/test-line.ts';
 import {
-  createOrderScenario,
-  issueTestOrder,
-  TEST_ORDER_TEXT,
-} from '../../support/test-orders.ts';
+  createTestLineWithTrain,
+  createTestTrain,
+} from '../../support/test-line.ts';
+import { issueTestOrder, TEST_ORDER_TEXT } from '../../support/test-orders.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const server = await startTestServer();
@@ -25,7 +25,7 @@ function postOrder({ dispatcher, train }, overrides) {
 }
 
 test('a running order is issued without a seal', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   expect(await issueTestOrder(scenario)).toMatchObject({
     number: '20270108-001',
     kind: 'running',
@@ -36,7 +36,7 @@ test('a running order is issued without a seal', async () => {
 });
 
 test('a terminal receives the order with only its own receipt', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const other = await createTestTrain(server, scenario.line, '57003');
   const delivery = once(await other.driver.connectSocket(), 'order:new');
   await issueTestOrder(scenario, {
@@ -47,7 +47,7 @@ test('a terminal receives the order with only its own receipt', async () => {
 });
 
 test('a train listed twice gets one receipt', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const order = await issueTestOrder(scenario, {
     trainIds: [scenario.train.id, scenario.train.id],
   });
@@ -55,7 +55,7 @@ test('a train listed twice gets one receipt', async () => {
 });
 
 test('an order retains the limits that its zone had at issue', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const { dispatcher } = scenario;
   const hazard = await reportTestHazard(dispatcher, { km: 10 });
   const order = await issueTestOrder(scenario, { zoneId: hazard.zone.id });
@@ -78,21 +78,21 @@ test.each([
   ['an entry authorisation without a plan', { authorisesEntry: true }],
 ])('an order with %s is refused', async (_description, overrides) => {
   const response = await postOrder(
-    await createOrderScenario(server),
+    await createTestLineWithTrain(server),
     overrides
   );
   expect(response.status).toBe(422);
 });
 
 test('an order to a train of another line is refused', async () => {
-  const { dispatcher } = await createOrderScenario(server);
-  const { train } = await createOrderScenario(server);
+  const { dispatcher } = await createTestLineWithTrain(server);
+  const { train } = await createTestLineWithTrain(server);
   expect((await postOrder({ dispatcher, train })).status).toBe(422);
 });
 
 describe('a retry with the same client id', () => {
   test('returns the first order', async () => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     const id = randomUUID();
     const orders = await Promise.all([
       issueTestOrder(scenario, { id }),
@@ -105,7 +105,7 @@ describe('a retry with the same client id', () => {
   });
 
   test('names the first order when the text differs', async () => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     const { id, number } = await issueTestOrder(scenario);
     expect(await postOrder(scenario, { id, text: 'Proceed.' })).toMatchObject({
       status: 409,
@@ -119,13 +119,13 @@ test.each([
   'DELETE FROM dispatch_order',
   'TRUNCATE dispatch_order CASCADE',
 ])('the database refuses %s', async (statement) => {
-  await issueTestOrder(await createOrderScenario(server));
+  await issueTestOrder(await createTestLineWithTrain(server));
   await expect(server.runQuery(statement)).rejects.toThrow('is immutable');
 });
 
 describe('order numbers', () => {
   test('are consecutive for concurrent orders', async () => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     const orders = await Promise.all(
       Array.from({ length: 20 }, () => issueTestOrder(scenario))
     );
@@ -136,13 +136,13 @@ describe('order numbers', () => {
   });
 
   test('have no gap after a refused order', async () => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     await postOrder(scenario, { zoneId: randomUUID() });
     expect((await issueTestOrder(scenario)).number).toBe('20270108-001');
   });
 
   test('continue past 999', async () => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     await server.runQuery(
       `INSERT INTO dispatch_order (id, line_id, local_date, daily_index, number, kind, text,
          issued_by, issuer_name, issued_at, verification_token, search_text)
@@ -153,17 +153,17 @@ describe('order numbers', () => {
   });
 
   test('carry the date of the line', async () => {
-    const scenario = await createOrderScenario(server, {
+    const scenario = await createTestLineWithTrain(server, {
       timeZone: 'America/New_York',
     });
     expect((await issueTestOrder(scenario)).number).toBe('20270107-001');
   });
 
-  // Last in the file, because it moves the clock of the shared server.
   test('restart on the next day', async () => {
-    const scenario = await createOrderScenario(server);
+    const isolatedServer = await startIsolatedServer();
+    const scenario = await createTestLineWithTrain(isolatedServer);
     await issueTestOrder(scenario);
-    await server.advanceTime(MS_PER_DAY);
+    await isolatedServer.advanceTime(MS_PER_DAY);
     expect((await issueTestOrder(scenario)).number).toBe('20270109-001');
   });
 });

@@ -3,14 +3,12 @@ import { once } from 'node:events';
 import { toIsoInstant } from '@railhead/domain';
 import { afterAll, expect, test } from 'vitest';
 
-import {
-  confirmTestOrder,
-  createOrderScenario,
-  issueTestOrder,
-} from '../../support/test-orders.ts';
+import { startIsolatedServer } from '../../support/isolated-server.ts';
+import { createTestLineWithTrain } from '../../support/test-line.ts';
+import { confirmTestOrder, issueTestOrder } from '../../support/test-orders.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
-const TIMEOUT_MS = 120_000;
+const CONFIRMATION_TIMEOUT_MS = 120_000;
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -20,22 +18,22 @@ async function readReceipt({ dispatcher }, order) {
 }
 
 test('an order is not overdue before 2 minutes', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const order = await issueTestOrder(scenario);
-  await server.advanceTime(TIMEOUT_MS - 1);
+  await server.advanceTime(CONFIRMATION_TIMEOUT_MS - 1);
   expect((await readReceipt(scenario, order)).overdueAt).toBeNull();
 });
 
 test.each(['dispatcher', 'driver'])(
   'the %s is alerted 2 minutes after issue, also without a delivery',
   async (role) => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     const order = await issueTestOrder(scenario);
     const overdueEvent = once(
       await scenario[role].connectSocket(),
       'order:overdue'
     );
-    await server.advanceTime(TIMEOUT_MS);
+    await server.advanceTime(CONFIRMATION_TIMEOUT_MS);
     expect(await overdueEvent).toMatchObject([
       { receipt: { orderId: order.id, status: 'sent' } },
     ]);
@@ -43,10 +41,10 @@ test.each(['dispatcher', 'driver'])(
 );
 
 test('the alert is raised once', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   await issueTestOrder(scenario);
-  await server.advanceTime(TIMEOUT_MS);
-  await server.advanceTime(TIMEOUT_MS);
+  await server.advanceTime(CONFIRMATION_TIMEOUT_MS);
+  await server.advanceTime(CONFIRMATION_TIMEOUT_MS);
   const { items } = await scenario.dispatcher.getJson('/event-log');
   expect(
     items.filter((entry) => entry.action === 'order.overdue')
@@ -54,25 +52,25 @@ test('the alert is raised once', async () => {
 });
 
 test('a confirmed order does not become overdue', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const order = await issueTestOrder(scenario);
   await confirmTestOrder(scenario, order);
-  await server.advanceTime(TIMEOUT_MS);
+  await server.advanceTime(CONFIRMATION_TIMEOUT_MS);
   expect((await readReceipt(scenario, order)).overdueAt).toBeNull();
 });
 
 test('a corrected order does not become overdue', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const order = await issueTestOrder(scenario);
   await issueTestOrder(scenario, { supersedesOrderId: order.id });
-  await server.advanceTime(TIMEOUT_MS);
+  await server.advanceTime(CONFIRMATION_TIMEOUT_MS);
   expect((await readReceipt(scenario, order)).overdueAt).toBeNull();
 });
 
 test('acknowledging the alert does not confirm the order', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const order = await issueTestOrder(scenario);
-  await server.advanceTime(TIMEOUT_MS);
+  await server.advanceTime(CONFIRMATION_TIMEOUT_MS);
   await scenario.dispatcher.postJson(`/orders/${order.id}/acknowledge-overdue`);
   expect(await readReceipt(scenario, order)).toMatchObject({
     status: 'sent',
@@ -81,21 +79,20 @@ test('acknowledging the alert does not confirm the order', async () => {
 });
 
 test('an alert cannot be acknowledged before it is raised', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const order = await issueTestOrder(scenario);
   await scenario.dispatcher.postJson(`/orders/${order.id}/acknowledge-overdue`);
   expect((await readReceipt(scenario, order)).overdueAcknowledgedAt).toBeNull();
 });
 
-test('a server process that starts after the order was issued raises its alert', async ({
-  onTestFinished,
-}) => {
-  const scenario = await createOrderScenario(server);
+test('a server process that starts after the order was issued raises its alert', async () => {
+  const scenario = await createTestLineWithTrain(server);
   const order = await issueTestOrder(scenario);
-  const newServer = await startTestServer({ DATABASE_URL: server.databaseUrl });
-  onTestFinished(() => newServer.stop());
+  const newServer = await startIsolatedServer({
+    DATABASE_URL: server.databaseUrl,
+  });
   await newServer.advanceTime(
-    server.getNowMs() + TIMEOUT_MS - newServer.getNowMs()
+    server.getNowMs() + CONFIRMATION_TIMEOUT_MS - newServer.getNowMs()
   );
   expect((await readReceipt(scenario, order)).overdueAt).not.toBeNull();
 });

@@ -3,14 +3,11 @@ import { afterAll, expect, test } from 'vitest';
 import {
   createTestCrew,
   createTestLine,
+  createTestLineWithTrain,
   createTestTrain,
   createTestUser,
 } from '../../support/test-line.ts';
-import {
-  createOrderScenario,
-  issueTestOrder,
-  uploadTestSeal,
-} from '../../support/test-orders.ts';
+import { issueTestOrder, uploadTestSeal } from '../../support/test-orders.ts';
 import { approveTestPlan } from '../../support/test-plans.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
@@ -18,7 +15,8 @@ const server = await startTestServer();
 afterAll(() => server.stop());
 await uploadTestSeal(server);
 
-const { line, dispatcher, train, driver } = await createOrderScenario(server);
+const { line, dispatcher, train, driver } =
+  await createTestLineWithTrain(server);
 const other = await createTestTrain(server, line, '57003');
 const crew = await createTestCrew(server, line, 'Bridge Works');
 const firstOrder = await issueTestOrder(
@@ -31,7 +29,7 @@ await issueTestOrder(
 );
 const plan = await approveTestPlan({ dispatcher, crew });
 
-const outsiders = {
+const unrelatedSessions = {
   'another unit': await createTestCrew(server, line),
   'a driver without a train': await createTestUser(server, {
     role: 'driver',
@@ -98,14 +96,17 @@ test('a unit lists only its own orders', async () => {
   expect(await listDailyIndexes(crew)).toEqual([3]);
 });
 
-test.each(Object.keys(outsiders))('%s lists no orders', async (name) => {
-  expect(await listDailyIndexes(outsiders[name])).toEqual([]);
-});
+test.each(Object.keys(unrelatedSessions))(
+  '%s lists no orders',
+  async (name) => {
+    expect(await listDailyIndexes(unrelatedSessions[name])).toEqual([]);
+  }
+);
 
-test.each(Object.keys(outsiders))(
+test.each(Object.keys(unrelatedSessions))(
   '%s cannot read a construction order or its document',
   async (name) => {
-    const { http } = outsiders[name];
+    const { http } = unrelatedSessions[name];
     expect((await http.get(`/orders/${plan.orderId}`)).status).toBe(404);
     expect((await http.get(`/orders/${plan.orderId}/document`)).status).toBe(
       404

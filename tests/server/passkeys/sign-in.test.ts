@@ -27,14 +27,14 @@ function sendAssertion(assertion) {
   return server.http.post('/auth/passkeys/sessions', assertion);
 }
 
-async function signInWith(authenticator) {
+async function signInWithPasskey(authenticator) {
   return sendAssertion(await createAssertion(authenticator));
 }
 
 test('a passkey signs its owner in', async () => {
   const { owner, authenticator } = await createPasskeyOwner(server);
 
-  const response = await signInWith(authenticator);
+  const response = await signInWithPasskey(authenticator);
 
   expect(response.data).toEqual({
     token: expect.any(String),
@@ -45,7 +45,7 @@ test('a passkey signs its owner in', async () => {
 test('a sign-in records when the passkey was used', async () => {
   const { owner, authenticator } = await createPasskeyOwner(server);
 
-  await signInWith(authenticator);
+  await signInWithPasskey(authenticator);
 
   const { items } = await owner.getJson('/me/passkeys');
   expect(Date.parse(items[0].lastUsedAt)).toBe(server.getNowMs());
@@ -85,35 +85,41 @@ test('an assertion without user verification is refused', async () => {
   const { authenticator } = await createPasskeyOwner(server);
   authenticator.verifiesUser = false;
 
-  expect((await signInWith(authenticator)).data.code).toBe('passkey_refused');
+  expect((await signInWithPasskey(authenticator)).data.code).toBe(
+    'passkey_refused'
+  );
 });
 
 test('an assertion from another origin is refused', async () => {
   const { authenticator } = await createPasskeyOwner(server);
   authenticator.origin = 'https://other.example';
 
-  expect((await signInWith(authenticator)).data.code).toBe('passkey_refused');
+  expect((await signInWithPasskey(authenticator)).data.code).toBe(
+    'passkey_refused'
+  );
 });
 
 test('an assertion from the configured Android app is accepted', async () => {
   const { authenticator } = await createPasskeyOwner(server);
   authenticator.origin = ANDROID_ORIGIN;
 
-  expect((await signInWith(authenticator)).status).toBe(201);
+  expect((await signInWithPasskey(authenticator)).status).toBe(201);
 });
 
 test('a removed passkey cannot sign in', async () => {
   const { owner, authenticator, passkey } = await createPasskeyOwner(server);
   await owner.http.delete(`/me/passkeys/${passkey.id}`);
 
-  expect((await signInWith(authenticator)).data.code).toBe('passkey_unknown');
+  expect((await signInWithPasskey(authenticator)).data.code).toBe(
+    'passkey_unknown'
+  );
 });
 
 test('a deactivated user cannot sign in with a passkey', async () => {
   const { owner, authenticator } = await createPasskeyOwner(server);
   await server.admin.patchJson(`/users/${owner.user.id}`, { active: false });
 
-  const response = await signInWith(authenticator);
+  const response = await signInWithPasskey(authenticator);
 
   expect(response.data.code).toBe('account_deactivated');
 });
@@ -124,7 +130,9 @@ test('a change of email address removes the passkeys', async () => {
     email: createUniqueEmail(),
   });
 
-  expect((await signInWith(authenticator)).data.code).toBe('passkey_unknown');
+  expect((await signInWithPasskey(authenticator)).data.code).toBe(
+    'passkey_unknown'
+  );
 });
 
 test('the Apple association file lists IOS_APP_IDS', async () => {

@@ -2,9 +2,9 @@ import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { recordEvents } from '../../support/record-events.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
+import { createTestLineWithTrain } from '../../support/test-line.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import {
-  createTestLineWithTrain,
   createTestTrip,
   createTripInput,
   TRIP_DATE,

@@ -1,5 +1,6 @@
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
+import { startIsolatedServer } from '../../support/isolated-server.ts';
 import { createTestLine } from '../../support/test-line.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { connectTestTerminal } from '../../support/test-terminal.ts';
@@ -133,10 +134,9 @@ test('a line without an alignment rejects every fix', async () => {
 });
 
 test('fixes past FIX_RATE_LIMIT_PER_SECOND are refused', async () => {
-  const limitedServer = await startTestServer({
+  const limitedServer = await startIsolatedServer({
     FIX_RATE_LIMIT_PER_SECOND: '2',
   });
-  onTestFinished(() => limitedServer.stop());
   const { terminal } = await createTrackedLine(limitedServer);
   const replies = await Promise.all(
     [-2, -1, 0].map((seconds) => terminal.sendFix(5, seconds))

@@ -3,11 +3,8 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 import { listOpenAlarms } from '../../support/test-alarms.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
-import {
-  confirmTestOrder,
-  createOrderScenario,
-  issueTestOrder,
-} from '../../support/test-orders.ts';
+import { createTestLineWithTrain } from '../../support/test-line.ts';
+import { confirmTestOrder, issueTestOrder } from '../../support/test-orders.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { createTrackedLine } from '../tracking/tracked-line.ts';
 
@@ -27,7 +24,7 @@ function getPastInstant(ageSeconds) {
 
 describe('the queued confirmation of a former driver', () => {
   test('retains the time of the tap and that driver', async () => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     const order = await issueTestOrder(scenario);
     await releaseDriver(scenario);
     const occurredAt = getPastInstant(90);
@@ -40,7 +37,7 @@ describe('the queued confirmation of a former driver', () => {
   });
 
   test('is refused when the tap followed the change of driver', async () => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     const order = await issueTestOrder(scenario);
     await releaseDriver(scenario);
     await expect(
@@ -49,7 +46,7 @@ describe('the queued confirmation of a former driver', () => {
   });
 
   test('is refused for an order issued after the change of driver', async () => {
-    const scenario = await createOrderScenario(server);
+    const scenario = await createTestLineWithTrain(server);
     await releaseDriver(scenario);
     const order = await issueTestOrder(scenario);
     await expect(
