@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { AppText, Column, Row } from '@/core/components';
+import { useScreenReaderMessage } from '@/core/feedback/use-screen-reader-message';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
 import { useConnection } from '@/core/live-line/use-live-line';
@@ -33,6 +34,7 @@ interface UnsentStripProps {
 
 function UnsentStrip({ tone, message, items }: UnsentStripProps): ReactNode {
   const { solid, onSolid: color } = useAppTheme().tones[tone];
+  useScreenReaderMessage(message);
   return (
     <TouchableRipple
       borderless
@@ -44,10 +46,19 @@ function UnsentStrip({ tone, message, items }: UnsentStripProps): ReactNode {
       <Row style={styles.content}>
         <CloudAlert size={iconSizes.md} color={color} />
         <Column fill>
-          <AppText variant="label" style={{ color }}>
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={1.4}
+            style={{ color }}
+          >
             {message}
           </AppText>
-          <AppText variant="detail" numberOfLines={1} style={{ color }}>
+          <AppText
+            variant="detail"
+            maxFontSizeMultiplier={1.4}
+            numberOfLines={1}
+            style={{ color }}
+          >
             {joinDetails(...items.map((item) => item.title))}
           </AppText>
         </Column>

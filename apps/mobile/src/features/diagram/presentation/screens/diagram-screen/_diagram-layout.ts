@@ -15,6 +15,8 @@ const MAX_PANEL_WIDTH_RATIO = 0.42;
 const SEARCH_CLEARANCE_PX = 96;
 const CONTROLS_CLEARANCE_PX = 84;
 const EXPANDED_SHEET_TOP_PX = 128;
+/** A keyboard and a banner can leave less, which would reverse the axis and the snap points. */
+const MIN_PORTRAIT_HEIGHT_PX = 300;
 const END_CLEARANCE_PX = 88;
 
 export interface DiagramLayout {
@@ -49,15 +51,16 @@ export function createDiagramLayout(
       expandedSheetHeight: 0,
     };
   }
-  const sheetHeight = Math.round(height * SHEET_HEIGHT_RATIO);
+  const portraitHeight = Math.max(height, MIN_PORTRAIT_HEIGHT_PX + insets.top);
+  const sheetHeight = Math.round(portraitHeight * SHEET_HEIGHT_RATIO);
   return {
     lanes: createVerticalLanes(width),
     pixels: {
-      startPx: height - sheetHeight - CONTROLS_CLEARANCE_PX,
+      startPx: portraitHeight - sheetHeight - CONTROLS_CLEARANCE_PX,
       endPx: insets.top + SEARCH_CLEARANCE_PX,
     },
     sidePanelWidth: 0,
     sheetHeight,
-    expandedSheetHeight: height - insets.top - EXPANDED_SHEET_TOP_PX,
+    expandedSheetHeight: portraitHeight - insets.top - EXPANDED_SHEET_TOP_PX,
   };
 }

@@ -24,6 +24,8 @@ import { useOrderInbox } from '../../orders-context';
 import { useIssueTimeFormatter } from '../../use-issue-time';
 import { PopupActions } from './_popup-actions';
 
+/** The heading and the buttons do not scroll, so they must leave room for the text. */
+const MAX_FONT_SCALE = 1.4;
 const MAX_LARGE_TEXT_LENGTH = 120;
 const MIN_LARGE_TEXT_WINDOW_HEIGHT = 700;
 
@@ -71,15 +73,19 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
       <Row gap="md">
         <Volume2 size={iconSizes.lg} color={tones.primary.text} />
         <Row fill wrap gap="xs">
-          <AppText tone="neutral">
+          <AppText tone="neutral" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {formatMessage('orderPopup.heading')}
           </AppText>
-          <AppText variant="strong" role="heading">
+          <AppText
+            variant="strong"
+            role="heading"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {joinDetails(order.number, formatIssueTime(order.issuedAt))}
           </AppText>
         </Row>
         {orderCount > 1 && (
-          <AppText tone="neutral">
+          <AppText tone="neutral" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {formatMessage('orderPopup.position', { count: orderCount })}
           </AppText>
         )}
@@ -89,7 +95,7 @@ function OrderDialog({ order, orderCount }: OrderDialogProps): ReactNode {
         tabIndex={0}
         contentContainerStyle={styles.content}
       >
-        <AppText variant={textVariant} maxFontSizeMultiplier={1.4}>
+        <AppText variant={textVariant} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {order.text}
         </AppText>
         {listOrderLinks(order).map(({ label, tone }) => (
