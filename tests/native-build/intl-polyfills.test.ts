@@ -42,8 +42,8 @@ test('the names of days and months do not depend on the device', () => {
 });
 
 test.each([
-  [1, '1 person'],
-  [2, '2 people'],
+  [1, '1\u00a0person'],
+  [2, '2\u00a0people'],
 ])('a count of %i selects the plural form "%s"', (count, expected) => {
   expect(formatMessage('quantity.people', { count })).toBe(expected);
 });
