@@ -5,7 +5,8 @@ export class CreateWritePath1799000000000 implements MigrationInterface {
     await queryRunner.query(`
       CREATE TABLE line_state (
         line_id uuid PRIMARY KEY,
-        revision bigint NOT NULL
+        revision bigint NOT NULL,
+        inputs_revision bigint NOT NULL DEFAULT 0
       );
 
       CREATE TABLE idempotency_record (

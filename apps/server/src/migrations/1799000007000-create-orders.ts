@@ -35,6 +35,7 @@ export class CreateOrders1799000007000 implements MigrationInterface {
       CREATE INDEX ON dispatch_order (line_id, sequence);
       CREATE INDEX ON dispatch_order (line_id, kind, sequence);
       CREATE INDEX ON dispatch_order (line_id, unit_id, sequence) WHERE unit_id IS NOT NULL;
+      CREATE INDEX ON dispatch_order (line_id, unit_id, kind, sequence) WHERE unit_id IS NOT NULL;
       CREATE INDEX ON dispatch_order (plan_id) WHERE authorises_entry;
       CREATE INDEX ON dispatch_order USING gin (search_text gin_trgm_ops)
         WITH (gin_pending_list_limit = 256);

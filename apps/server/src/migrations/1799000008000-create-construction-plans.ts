@@ -28,6 +28,7 @@ export class CreateConstructionPlans1799000008000 implements MigrationInterface 
       CREATE INDEX ON construction_plan (line_id, start_at, id, end_at);
       CREATE INDEX ON construction_plan (line_id, status, start_at, id, end_at);
       CREATE INDEX ON construction_plan (line_id, unit_id, start_at, id, end_at);
+      CREATE INDEX ON construction_plan (line_id, start_at, id) WHERE type = 'weekly';
       CREATE INDEX ON construction_plan (line_id, (end_at - start_at));
       CREATE INDEX ON construction_plan (parent_weekly_id)
         WHERE parent_weekly_id IS NOT NULL;

@@ -69,6 +69,12 @@ export class RateLimitError extends RequestError {
   }
 }
 
+export class ServerBusyError extends RateLimitError {
+  constructor() {
+    super('The server is busy. Try again shortly.');
+  }
+}
+
 export class UnavailableError extends RequestError {
   constructor(message: string) {
     super(HttpStatus.SERVICE_UNAVAILABLE, { code: 'unavailable', message });

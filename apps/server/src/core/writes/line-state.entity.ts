@@ -5,4 +5,6 @@ import { Column, Entity, PrimaryColumn } from 'typeorm';
 export class LineStateEntity {
   @PrimaryColumn('uuid') lineId: string;
   @Column('bigint') revision: number;
+  /** The newest `revision` that changed more than orders; the key of cached line records. */
+  @Column('bigint') inputsRevision: number;
 }

@@ -18,7 +18,8 @@ async function lockLine(
   lineId: string
 ): Promise<LineStateEntity> {
   const [lineState] = await manager.query<LineStateEntity[]>(
-    'SELECT line_id AS "lineId", revision FROM line_state WHERE line_id = $1 FOR UPDATE',
+    `SELECT line_id AS "lineId", revision, inputs_revision AS "inputsRevision"
+     FROM line_state WHERE line_id = $1 FOR UPDATE`,
     [lineId]
   );
   if (!lineState) throw new NotFoundError('line');
@@ -29,10 +30,15 @@ async function saveRevision({
   manager,
   lineId,
   revision,
-  baseRevision,
+  inputsRevision,
+  baseState,
 }: LineTransaction): Promise<void> {
-  if (revision === baseRevision) return;
-  await manager.update(LineStateEntity, { lineId }, { revision });
+  if (revision === baseState.revision) return;
+  await manager.update(
+    LineStateEntity,
+    { lineId },
+    { revision, inputsRevision }
+  );
 }
 
 /** The write path: lock, check the idempotency key, apply, commit, then emit. */

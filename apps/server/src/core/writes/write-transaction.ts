@@ -7,6 +7,9 @@ import type { EventPublisher } from '../realtime/event-publisher.ts';
 import { AuditEntryEntity } from './audit-entry.entity.ts';
 import type { LineStateEntity } from './line-state.entity.ts';
 
+/** Matches the audit actions and event names of orders and their receipts. */
+const ORDER_CHANGE_NAME = /^order[.:]/;
+
 interface AuditDetails {
   /** `<record>.<past participle>`, such as `order.issued`. */
   readonly action: string;
@@ -68,27 +71,34 @@ export class WriteTransaction {
 /** A transaction that holds the lock of one line. */
 export class LineTransaction extends WriteTransaction {
   override readonly lineId: string;
-  /** The revision before this transaction; the key for caches of line state. */
-  readonly baseRevision: number;
-  private hasChanges = false;
+  /** The audit actions and event names of this transaction. */
+  private readonly changeNames: string[] = [];
 
   constructor(
     options: TransactionOptions,
-    lineState: LineStateEntity,
+    /** The state before this transaction. */
+    readonly baseState: LineStateEntity,
     private readonly publisher: EventPublisher
   ) {
     super(options);
-    this.lineId = lineState.lineId;
-    this.baseRevision = lineState.revision;
+    this.lineId = baseState.lineId;
   }
 
   /** An audit entry or a published event advances the revision, once. */
   get revision(): number {
-    return this.hasChanges ? this.baseRevision + 1 : this.baseRevision;
+    const { revision } = this.baseState;
+    return this.changeNames.length > 0 ? revision + 1 : revision;
+  }
+
+  /** An order that affects a work site must also publish `line:changed`. */
+  get inputsRevision(): number {
+    return this.changeNames.every((name) => ORDER_CHANGE_NAME.test(name))
+      ? this.baseState.inputsRevision
+      : this.revision;
   }
 
   override recordAudit(details: AuditDetails): Promise<void> {
-    this.hasChanges = true;
+    this.changeNames.push(details.action);
     return super.recordAudit(details);
   }
 
@@ -98,7 +108,7 @@ export class LineTransaction extends WriteTransaction {
     name: Name,
     change: LineChanges[Name]
   ): void {
-    this.hasChanges = true;
+    this.changeNames.push(name);
     const payload = { revision: this.revision, ...change };
     this.runAfterCommit(() =>
       this.publisher.emitEvent<keyof LineChanges>(rooms, name, payload)

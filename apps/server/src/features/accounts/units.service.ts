@@ -18,8 +18,11 @@ import {
   InvalidStateError,
   NotFoundError,
 } from '../../core/errors/request-error.ts';
+import { getLineRoom } from '../../core/realtime/rooms.ts';
+import { LineStateEntity } from '../../core/writes/line-state.entity.ts';
 import type { WriteRequest } from '../../core/writes/write-request.ts';
 import { WriteRunner } from '../../core/writes/write-runner.ts';
+import type { WriteTransaction } from '../../core/writes/write-transaction.ts';
 import { UnitEntity, UserEntity } from './account.entities.ts';
 
 const NAME_ORDER: PageOrder = {
@@ -87,7 +90,20 @@ export class UnitsService {
         subjectId: id,
         summary: `Changed unit ${unit.name} (${unit.active ? 'active' : 'deactivated'})`,
       });
+      await this.notifyLines(transaction);
       return saveUnit(transaction.manager, unit);
     });
+  }
+
+  /** Work sites show the name of their unit, and a unit can work on any line. */
+  private async notifyLines(parent: WriteTransaction): Promise<void> {
+    for (const { lineId } of await parent.manager.find(LineStateEntity)) {
+      await this.writeRunner.runNestedLineWrite(
+        parent,
+        lineId,
+        async (transaction) =>
+          transaction.publishEvent([getLineRoom(lineId)], 'line:changed', {})
+      );
+    }
   }
 }

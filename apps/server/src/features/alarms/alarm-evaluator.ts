@@ -10,8 +10,8 @@ import {
 
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
 import { listPositions } from '../trains/train-queries.ts';
-import { AlarmInputsReader } from './alarm-inputs-reader.ts';
 import { applyTransitions } from './alarm-writes.ts';
+import { LiveInputsReader } from './live-inputs-reader.ts';
 import { raiseOfflineEntries } from './offline-entries.ts';
 import { rearmAlarm } from './rearm-alarm.ts';
 
@@ -24,7 +24,7 @@ interface MovementBatch {
 
 @Injectable()
 export class AlarmEvaluator {
-  constructor(private readonly inputsReader: AlarmInputsReader) {}
+  constructor(private readonly inputsReader: LiveInputsReader) {}
 
   /** Runs no query unless the revision or an alarm has changed. */
   async evaluateMovements(

@@ -12,7 +12,7 @@ import { LineStateEntity } from '../../core/writes/line-state.entity.ts';
 import { WriteRunner } from '../../core/writes/write-runner.ts';
 import { listPositions } from '../trains/train-queries.ts';
 import { AlarmEvaluator } from './alarm-evaluator.ts';
-import { AlarmInputsReader } from './alarm-inputs-reader.ts';
+import { LiveInputsReader } from './live-inputs-reader.ts';
 
 /** Raises the alarms that no fix causes: overruns, silent tunnels and starting work sites. */
 @Injectable()
@@ -24,7 +24,7 @@ export class AlarmMonitor implements OnModuleInit {
     private readonly clock: Clock,
     private readonly scheduler: Scheduler,
     private readonly writeRunner: WriteRunner,
-    private readonly inputsReader: AlarmInputsReader,
+    private readonly inputsReader: LiveInputsReader,
     private readonly evaluator: AlarmEvaluator
   ) {}
 
@@ -56,14 +56,13 @@ export class AlarmMonitor implements OnModuleInit {
   }
 
   /** Decides without the line lock, so that an unchanged line never delays its fixes. */
-  private async needsEvaluation({
-    lineId,
-    revision,
-  }: LineStateEntity): Promise<boolean> {
-    const inputs = this.inputsReader.findCachedInputs(lineId, revision);
+  private async needsEvaluation(lineState: LineStateEntity): Promise<boolean> {
+    const inputs = this.inputsReader.findCachedInputs(lineState);
     if (!inputs) return true;
     const positions =
-      inputs.trains.length > 0 ? await listPositions(this.manager, lineId) : [];
+      inputs.trains.length > 0
+        ? await listPositions(this.manager, lineState.lineId)
+        : [];
     const line = resolveLineOccupancy(
       { ...inputs, positions },
       this.clock.getNowMs()

@@ -3,14 +3,13 @@ import { Worker } from 'node:worker_threads';
 
 import { Injectable } from '@nestjs/common';
 import type { ImportPreview } from '@railhead/contracts';
-import { Semaphore } from 'es-toolkit';
 
 import { TooLargeError } from '../../core/errors/request-error.ts';
+import { TaskQueue } from '../../core/queues/task-queue.ts';
 import type { ImportJob } from './parsing/create-preview.ts';
 import type { WorkerReply } from './parsing/import-worker.ts';
 
 const WORKER_URL = new URL('./parsing/import-worker.js', import.meta.url);
-const MAX_WORKER_COUNT = 2;
 const MAX_HEAP_SIZE_MB = 1024;
 const TIMEOUT_MS = 60_000;
 const EXHAUSTION_CODES = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
@@ -45,13 +44,13 @@ async function runWorker(job: ImportJob): Promise<WorkerReply> {
 /** Parses each file in a worker thread, so that the event loop keeps serving fixes. */
 @Injectable()
 export class ImportParser {
-  private readonly workerSlots = new Semaphore(MAX_WORKER_COUNT);
+  private readonly queue = new TaskQueue({
+    concurrency: 2,
+    maxPendingCount: 20,
+  });
 
   async parseFile(job: ImportJob): Promise<ImportPreview> {
-    await this.workerSlots.acquire();
-    const reply = await runWorker(job).finally(() =>
-      this.workerSlots.release()
-    );
+    const reply = await this.queue.runTask(() => runWorker(job));
     if ('limitMessage' in reply) throw new TooLargeError(reply.limitMessage);
     return reply.preview;
   }

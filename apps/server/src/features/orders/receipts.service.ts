@@ -1,23 +1,20 @@
 import { Injectable } from '@nestjs/common';
-import type {
-  CreateReceipt,
-  DispatchOrder,
-  OrderReceipt,
-} from '@railhead/contracts';
+import type { CreateReceipt, OrderReceipt } from '@railhead/contracts';
 import { advanceReceipt } from '@railhead/domain';
 
+import type { LineActor } from '../../core/access/actor.ts';
 import {
   ForbiddenError,
   NotFoundError,
 } from '../../core/errors/request-error.ts';
+import { TaskQueue } from '../../core/queues/task-queue.ts';
 import { getLineRoom, getRoleRoom } from '../../core/realtime/rooms.ts';
 import type { LineWriteRequest } from '../../core/writes/write-request.ts';
 import { WriteRunner } from '../../core/writes/write-runner.ts';
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
 import { getAssignmentEndMs } from '../trains/driver-assignments.ts';
 import { TrainEntity } from '../trains/train.entities.ts';
-import { getLineOrder } from './load-orders.ts';
-import { OrderReceiptEntity } from './order.entities.ts';
+import { DispatchOrderEntity, OrderReceiptEntity } from './order.entities.ts';
 
 /** A socket event omits `trainId`: the train of the driver is implied. */
 type ReceiptReport = Omit<CreateReceipt, 'trainId'> & {
@@ -26,7 +23,7 @@ type ReceiptReport = Omit<CreateReceipt, 'trainId'> & {
 
 async function saveReceipt(
   transaction: LineTransaction,
-  order: DispatchOrder,
+  order: DispatchOrderEntity,
   receipt: OrderReceipt
 ): Promise<void> {
   const { manager, lineId } = transaction;
@@ -55,8 +52,54 @@ async function saveReceipt(
   }
 }
 
+async function applyReport(
+  transaction: LineTransaction,
+  { id: driverUserId, name }: LineActor,
+  report: ReceiptReport
+): Promise<OrderReceipt> {
+  const { manager, lineId, now } = transaction;
+  const ownTrain = await manager.findOneBy(TrainEntity, { driverUserId });
+  const { orderId, trainId = ownTrain?.id, occurredAt = now } = report;
+  const assignmentEndMs = trainId
+    ? await getAssignmentEndMs(manager, trainId, driverUserId)
+    : -Infinity;
+  if (Date.parse(occurredAt) >= assignmentEndMs) {
+    throw new ForbiddenError('You are not the driver of this train.');
+  }
+  const order = await manager.findOneBy(DispatchOrderEntity, {
+    id: orderId,
+    lineId,
+  });
+  const current = await manager.findOneBy(OrderReceiptEntity, {
+    orderId,
+    trainId,
+  });
+  if (!order || !current || Date.parse(order.issuedAt) >= assignmentEndMs)
+    throw new NotFoundError('order');
+
+  const progress = advanceReceipt(current, {
+    status: report.status,
+    occurredAt,
+    issuedAt: order.issuedAt,
+    receivedAt: now,
+  });
+  if (!progress) return current;
+
+  const confirmer = progress.confirmedAt
+    ? { confirmedBy: driverUserId, confirmerName: name }
+    : {};
+  const receipt = { ...current, ...progress, ...confirmer };
+  await saveReceipt(transaction, order, receipt);
+  return receipt;
+}
+
 @Injectable()
 export class ReceiptsService {
+  private readonly queue = new TaskQueue({
+    concurrency: 1,
+    maxPendingCount: 2000,
+  });
+
   constructor(private readonly writeRunner: WriteRunner) {}
 
   /** A repeated or outdated report succeeds and changes nothing. */
@@ -64,42 +107,11 @@ export class ReceiptsService {
     request: LineWriteRequest,
     report: ReceiptReport
   ): Promise<OrderReceipt> {
-    const { id: driverUserId, name, lineId } = request.actor;
-    return this.writeRunner.runLineWrite(
-      request,
-      lineId,
-      async (transaction) => {
-        const { manager, now } = transaction;
-        const ownTrain = await manager.findOneBy(TrainEntity, { driverUserId });
-        const { trainId = ownTrain?.id, occurredAt = now } = report;
-        const assignmentEndMs = trainId
-          ? await getAssignmentEndMs(manager, trainId, driverUserId)
-          : -Infinity;
-        if (Date.parse(occurredAt) >= assignmentEndMs) {
-          throw new ForbiddenError('You are not the driver of this train.');
-        }
-        const order = await getLineOrder(transaction, report.orderId);
-        const current = order.receipts.find(
-          (receipt) => receipt.trainId === trainId
-        );
-        if (!current || Date.parse(order.issuedAt) >= assignmentEndMs)
-          throw new NotFoundError('order');
-
-        const progress = advanceReceipt(current, {
-          status: report.status,
-          occurredAt,
-          issuedAt: order.issuedAt,
-          receivedAt: now,
-        });
-        if (!progress) return current;
-
-        const confirmer = progress.confirmedAt
-          ? { confirmedBy: driverUserId, confirmerName: name }
-          : {};
-        const receipt = { ...current, ...progress, ...confirmer };
-        await saveReceipt(transaction, order, receipt);
-        return receipt;
-      }
+    const { actor } = request;
+    return this.queue.runTask(() =>
+      this.writeRunner.runLineWrite(request, actor.lineId, (transaction) =>
+        applyReport(transaction, actor, report)
+      )
     );
   }
 }

@@ -9,6 +9,13 @@ import { getLineRoom } from '../../core/realtime/rooms.ts';
 import type { RealtimeServer } from '../../core/realtime/socket-types.ts';
 import { LineStateEntity } from '../../core/writes/line-state.entity.ts';
 
+/**
+ * Most clients load the snapshot after a heartbeat, so they do not all get it at
+ * once. The interval and the spread together stay within the 15 s recovery limit.
+ */
+const MAX_SPREAD_MS = 4000;
+const MAX_SPACING_MS = 20;
+
 /** Reports each line's revision, so that a client notices an event that it missed. */
 @WebSocketGateway()
 export class HeartbeatGateway implements OnGatewayInit {
@@ -26,12 +33,20 @@ export class HeartbeatGateway implements OnGatewayInit {
 
   private async sendHeartbeats(server: RealtimeServer): Promise<void> {
     const lineStates = await this.manager.find(LineStateEntity);
-    const serverTime = toIsoInstant(this.clock.getNowMs());
     for (const { lineId, revision } of lineStates) {
       // Each instance serves its own sockets, so heartbeats do not depend on Redis.
-      server.local
-        .to(getLineRoom(lineId))
-        .emit('heartbeat', { revision, serverTime });
+      const sockets = await server.local.in(getLineRoom(lineId)).fetchSockets();
+      const spacingMs = Math.min(
+        MAX_SPACING_MS,
+        MAX_SPREAD_MS / sockets.length
+      );
+      for (const [index, socket] of sockets.entries()) {
+        // This paces the network and decides no rule, so it does not use `Clock`.
+        setTimeout(() => {
+          const serverTime = toIsoInstant(this.clock.getNowMs());
+          socket.emit('heartbeat', { revision, serverTime });
+        }, index * spacingMs).unref();
+      }
     }
   }
 }

@@ -1,12 +1,12 @@
 import { Module } from '@nestjs/common';
 
-import { LinesModule } from '../lines/lines.module.ts';
+import { AlarmsModule } from '../alarms/alarms.module.ts';
 import { HeartbeatGateway } from './heartbeat.gateway.ts';
 import { SnapshotController } from './snapshot.controller.ts';
 import { SnapshotService } from './snapshot.service.ts';
 
 @Module({
-  imports: [LinesModule],
+  imports: [AlarmsModule],
   controllers: [SnapshotController],
   providers: [HeartbeatGateway, SnapshotService],
 })

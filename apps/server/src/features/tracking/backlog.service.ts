@@ -1,30 +1,27 @@
 import { Injectable } from '@nestjs/common';
 import type { BacklogOutcome, FixBacklog } from '@railhead/contracts';
-import { Mutex, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { EntityManager } from 'typeorm';
 
 import type { LineActor } from '../../core/access/actor.ts';
+import { TaskQueue } from '../../core/queues/task-queue.ts';
 import { getAssignmentEndMs } from '../trains/driver-assignments.ts';
 import { TrainStateEntity } from '../trains/train.entities.ts';
 import { isLateFix } from './fix-batch.ts';
 import {
   FixIngestService,
   type FixSubmission,
-  IngestOverloadError,
   WrongTrainError,
 } from './fix-ingest.service.ts';
 import { LateFixesService } from './late-fixes.service.ts';
 
-const MAX_PENDING_BACKLOG_COUNT = 250;
-
-/**
- * Stores the fixes that a terminal buffered offline. One backlog is processed at
- * a time, so that backlogs cannot take the database connections of live fixes.
- */
+/** Stores the fixes that a terminal buffered offline. */
 @Injectable()
 export class BacklogService {
-  private readonly mutex = new Mutex();
-  private pendingCount = 0;
+  private readonly queue = new TaskQueue({
+    concurrency: 1,
+    maxPendingCount: 250,
+  });
 
   constructor(
     private readonly manager: EntityManager,
@@ -36,21 +33,13 @@ export class BacklogService {
     actor: LineActor,
     backlog: FixBacklog
   ): Promise<BacklogOutcome> {
-    if (this.pendingCount >= MAX_PENDING_BACKLOG_COUNT)
-      throw new IngestOverloadError();
-
-    this.pendingCount++;
-    await this.mutex.acquire();
-    try {
-      const acceptedCount = await this.storeBacklog(actor, backlog);
-      return {
-        acceptedCount,
-        rejectedCount: backlog.fixes.length - acceptedCount,
-      };
-    } finally {
-      this.pendingCount--;
-      this.mutex.release();
-    }
+    const acceptedCount = await this.queue.runTask(() =>
+      this.storeBacklog(actor, backlog)
+    );
+    return {
+      acceptedCount,
+      rejectedCount: backlog.fixes.length - acceptedCount,
+    };
   }
 
   /** Returns the count of accepted fixes. */

@@ -5,18 +5,19 @@ import type { FixReading } from '@railhead/domain';
 import type { LineActor } from '../../core/access/actor.ts';
 import {
   ForbiddenError,
-  RateLimitError,
+  ServerBusyError,
 } from '../../core/errors/request-error.ts';
 import { toRequestError } from '../../core/errors/to-request-error.ts';
+import { BatchQueue } from '../../core/queues/batch-queue.ts';
 import { EventPublisher } from '../../core/realtime/event-publisher.ts';
 import { getRoleRoom } from '../../core/realtime/rooms.ts';
 import { WriteRunner } from '../../core/writes/write-runner.ts';
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
 import { AlarmEvaluator } from '../alarms/alarm-evaluator.ts';
-import { BatchQueue } from './batch-queue.ts';
+import { LiveInputsReader } from '../alarms/live-inputs-reader.ts';
 import { FixBatch } from './fix-batch.ts';
 import { insertFixRows } from './fix-rows.ts';
-import { type LineContext, LineContextCache } from './line-context.ts';
+import { createLineContext, type LineContext } from './line-context.ts';
 import { PositionBroadcaster } from './position-broadcaster.ts';
 import { TrainStateStore } from './train-state-store.ts';
 
@@ -37,12 +38,6 @@ export class WrongTrainError extends ForbiddenError {
   }
 }
 
-export class IngestOverloadError extends RateLimitError {
-  constructor() {
-    super('The server is busy storing positions. Try again shortly.');
-  }
-}
-
 /** Writes fixes in batches, each in one transaction under the lock of its line. */
 @Injectable()
 export class FixIngestService {
@@ -50,7 +45,7 @@ export class FixIngestService {
 
   constructor(
     private readonly writeRunner: WriteRunner,
-    private readonly contextCache: LineContextCache,
+    private readonly inputsReader: LiveInputsReader,
     private readonly stateStore: TrainStateStore,
     private readonly alarmEvaluator: AlarmEvaluator,
     private readonly broadcaster: PositionBroadcaster,
@@ -62,7 +57,7 @@ export class FixIngestService {
     const { lineId } = submission.actor;
     const queue = this.queues.get(lineId) ?? this.openQueue(lineId);
     if (queue.pendingCount >= MAX_PENDING_SUBMISSION_COUNT) {
-      throw new IngestOverloadError();
+      throw new ServerBusyError();
     }
     return queue.enqueueItem(submission);
   }
@@ -86,7 +81,9 @@ export class FixIngestService {
     transaction: LineTransaction,
     submissions: readonly FixSubmission[]
   ): Promise<(FixOutcome[] | Error)[]> {
-    const context = await this.contextCache.getContext(transaction);
+    const context = createLineContext(
+      await this.inputsReader.getInputs(transaction)
+    );
     const storedStates = await this.stateStore.readStates(transaction);
     const batch = new FixBatch(transaction, context, storedStates);
     const results = submissions.map(({ actor, trainId, readings }) =>

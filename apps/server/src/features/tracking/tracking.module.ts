@@ -9,7 +9,6 @@ import { FixGateway } from './fix.gateway.ts';
 import { FixIngestService } from './fix-ingest.service.ts';
 import { FixesController } from './fixes.controller.ts';
 import { LateFixesService } from './late-fixes.service.ts';
-import { LineContextCache } from './line-context.ts';
 import { PositionBroadcaster } from './position-broadcaster.ts';
 import { PositionFixEntity } from './position-fix.entity.ts';
 import { TrainControlController } from './train-control.controller.ts';
@@ -29,7 +28,6 @@ import { TrainStateStore } from './train-state-store.ts';
     FixGateway,
     FixIngestService,
     LateFixesService,
-    LineContextCache,
     PositionBroadcaster,
     TrainControlService,
     TrainStateStore,
