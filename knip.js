@@ -24,7 +24,10 @@ export default {
       ],
     },
     bench: {
-      entry: ['src/scenarios/*.ts', 'src/support/terminal-workload.ts'],
+      entry: [
+        'src/scenarios/*.ts',
+        'src/support/{echo-server,terminal-workload}.ts',
+      ],
     },
     'dev/mobile': {
       ignoreDependencies: [appDependencyPattern, '@railhead/mobile'],

@@ -1,3 +1,6 @@
+import { ServerBusyError } from '../errors/request-error.ts';
+import { toRequestError } from '../errors/to-request-error.ts';
+
 interface PendingItem<Item, Result> extends PromiseWithResolvers<Result> {
   readonly item: Item;
 }
@@ -14,14 +17,14 @@ export class BatchQueue<Item, Result> {
   constructor(
     private readonly processBatch: (
       items: readonly Item[]
-    ) => Promise<readonly (Result | Error)[]>
+    ) => Promise<readonly (Result | Error)[]>,
+    private readonly maxPendingCount: number
   ) {}
 
-  get pendingCount(): number {
-    return this.pendingItems.length;
-  }
-
-  enqueueItem(item: Item): Promise<Result> {
+  /** @throws ServerBusyError if `maxPendingCount` items are waiting for the next batch. */
+  async enqueueItem(item: Item): Promise<Result> {
+    if (this.pendingItems.length >= this.maxPendingCount)
+      throw new ServerBusyError();
     const pendingItem = { item, ...Promise.withResolvers<Result>() };
     this.pendingItems.push(pendingItem);
     if (!this.isDraining) void this.drainQueue();
@@ -46,7 +49,9 @@ export class BatchQueue<Item, Result> {
         else batch[index]?.resolve(result);
       }
     } catch (error) {
-      for (const { reject } of batch) reject(error);
+      // Converting here logs a failed batch once, not once for each item.
+      const requestError = toRequestError(error);
+      for (const { reject } of batch) reject(requestError);
     }
   }
 }

@@ -3,11 +3,7 @@ import type { FixOutcome } from '@railhead/contracts';
 import type { FixReading } from '@railhead/domain';
 
 import type { LineActor } from '../../core/access/actor.ts';
-import {
-  ForbiddenError,
-  ServerBusyError,
-} from '../../core/errors/request-error.ts';
-import { toRequestError } from '../../core/errors/to-request-error.ts';
+import { ForbiddenError } from '../../core/errors/request-error.ts';
 import { BatchQueue } from '../../core/queues/batch-queue.ts';
 import { EventPublisher } from '../../core/realtime/event-publisher.ts';
 import { getRoleRoom } from '../../core/realtime/rooms.ts';
@@ -56,22 +52,16 @@ export class FixIngestService {
   ingestFixes(submission: FixSubmission): Promise<FixOutcome[]> {
     const { lineId } = submission.actor;
     const queue = this.queues.get(lineId) ?? this.openQueue(lineId);
-    if (queue.pendingCount >= MAX_PENDING_SUBMISSION_COUNT) {
-      throw new ServerBusyError();
-    }
     return queue.enqueueItem(submission);
   }
 
   private openQueue(lineId: string): SubmissionQueue {
-    const queue: SubmissionQueue = new BatchQueue((submissions) =>
-      this.writeRunner
-        .runLineWrite({ actor: null }, lineId, (transaction) =>
+    const queue: SubmissionQueue = new BatchQueue(
+      (submissions) =>
+        this.writeRunner.runLineWrite({ actor: null }, lineId, (transaction) =>
           this.writeBatch(transaction, submissions)
-        )
-        .catch((error: unknown) => {
-          // Converting here logs a failed batch once, not once for each fix.
-          throw toRequestError(error);
-        })
+        ),
+      MAX_PENDING_SUBMISSION_COUNT
     );
     this.queues.set(lineId, queue);
     return queue;

@@ -12,18 +12,12 @@ import {
 import { AllowRoles } from '../../core/access/access-rule.ts';
 import type { LineActor } from '../../core/access/actor.ts';
 import { RequestRateLimiter } from '../../core/access/request-rate-limiter.ts';
-import { TaskQueue } from '../../core/queues/task-queue.ts';
 import { EventGateway } from '../../core/realtime/event-gateway.ts';
 import type { ActorSocket } from '../../core/realtime/socket-types.ts';
 import { ZoneDeliveriesService } from './zone-deliveries.service.ts';
 
 @EventGateway()
 export class ZonesGateway {
-  private readonly queue = new TaskQueue({
-    concurrency: 2,
-    maxPendingCount: 2000,
-  });
-
   constructor(
     private readonly deliveries: ZoneDeliveriesService,
     private readonly rateLimiter: RequestRateLimiter
@@ -37,9 +31,7 @@ export class ZonesGateway {
   ): Promise<Acknowledgement> {
     const { actor } = socket.data;
     await this.rateLimiter.consumeUserQuota(actor.id);
-    await this.queue.runTask(() =>
-      this.deliveries.recordDelivery(actor, delivery)
-    );
+    await this.deliveries.recordDelivery(actor, delivery);
     return { ok: true };
   }
 }
