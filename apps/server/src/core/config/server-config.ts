@@ -39,7 +39,7 @@ const settingsSchema = z.object({
   CORS_ORIGINS: listSchema,
   WEB_DIRECTORY: z.string().default(BROWSER_BUILD_DIRECTORY),
   DATABASE_POOL_SIZE: countSchema.min(2).default(10),
-  FIX_RATE_LIMIT_PER_SECOND: countSchema.default(50),
+  FIX_RATE_LIMIT_PER_SECOND: countSchema.default(1000),
   REQUEST_RATE_LIMIT_PER_MINUTE: countSchema.default(6000),
   SIGN_IN_RATE_LIMIT_PER_MINUTE: countSchema.default(300),
   IOS_APP_IDS: listSchema,
