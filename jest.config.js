@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
@@ -53,6 +55,7 @@ export default {
     createProject('ios', iosPreset),
     createProject('android', androidPreset),
   ],
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
   // Query caches and animations leave timers running after their test.

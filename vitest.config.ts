@@ -1,10 +1,14 @@
 import path from 'node:path';
 
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     setupFiles: ['tests/support/seed-properties.ts'],
+    // Each worker's server has a connection pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 15_000 } },
