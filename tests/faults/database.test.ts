@@ -5,7 +5,7 @@ import { startServerProcess } from '../support/server-process.ts';
 import { startTcpProxy } from '../support/tcp-proxy.ts';
 import { createHazardInput } from '../support/test-hazard.ts';
 import { expectRecovery } from './support/expect-recovery.ts';
-import { holdLineLock } from './support/line-lock.ts';
+import { holdLineLock } from '../support/line-lock.ts';
 import { createMixedLoad } from './support/mixed-load.ts';
 
 const TERMINATION_COUNT = 10;
@@ -60,12 +60,12 @@ test('a stalled database yields 503, and the site recovers', async () => {
 });
 
 test('a line lock that is not released yields 503, and the site recovers', async () => {
-  const lock = await holdLineLock(server);
+  const releaseLock = await holdLineLock(server, load.line.id);
   await load.runFault(async () => {
     expect(
       await load.inspector.session.http.post('/hazards', createHazardInput())
     ).toMatchObject(UNAVAILABLE);
-    await lock.releaseLock();
+    await releaseLock();
   });
   await expectRecovery(load);
 });

@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { startProductionServer } from '../support/production-server.ts';
 import { createOrderScenario, issueTestOrder } from '../support/test-orders.ts';
-import { holdLineLock } from './support/line-lock.ts';
+import { holdLineLock } from '../support/line-lock.ts';
 
 async function startScenario() {
   const server = await startProductionServer();
@@ -14,21 +14,29 @@ async function startScenario() {
   return { server, ...(await createOrderScenario(server)) };
 }
 
+async function countWaitingWriters(server) {
+  const rows = await server.runQuery(
+    `SELECT FROM pg_stat_activity
+     WHERE datname = current_database() AND wait_event_type = 'Lock'`
+  );
+  return rows.length;
+}
+
 /** Returns the result of a write that is waiting for the line lock at SIGTERM. */
-async function terminateDuringWrite(server, sendWrite) {
-  const lock = await holdLineLock(server);
+async function terminateDuringWrite({ server, line }, sendWrite) {
+  const releaseLock = await holdLineLock(server, line.id);
   // The alarm monitor may wait too, so only a second writer proves that a write arrived.
   const result = Promise.any([sendWrite(), sendWrite()]);
-  await lock.waitForWriters(2);
+  await expect.poll(() => countWaitingWriters(server)).toBeGreaterThan(1);
   const exitCode = server.serverProcess.stop('SIGTERM');
-  await lock.releaseLock();
+  await releaseLock();
   return { result: await result, exitCode: await exitCode };
 }
 
 test('a request in progress at SIGTERM is answered', async () => {
   const scenario = await startScenario();
   expect(
-    await terminateDuringWrite(scenario.server, () => issueTestOrder(scenario))
+    await terminateDuringWrite(scenario, () => issueTestOrder(scenario))
   ).toMatchObject({ result: { kind: 'running' }, exitCode: 0 });
 });
 
@@ -37,7 +45,7 @@ test('an event in progress at SIGTERM is acknowledged', async () => {
   const order = await issueTestOrder(scenario);
   const socket = await scenario.driver.connectSocket();
   expect(
-    await terminateDuringWrite(scenario.server, () =>
+    await terminateDuringWrite(scenario, () =>
       socket.emitWithAck('order:confirm', { orderId: order.id })
     )
   ).toEqual({ result: { ok: true }, exitCode: 0 });

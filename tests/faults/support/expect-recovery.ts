@@ -1,16 +1,18 @@
 import { snapshotSchema } from '@railhead/contracts';
-import { keyBy, mapValues, pick, uniq } from 'es-toolkit';
+import { keyBy, mapValues, omit, uniq } from 'es-toolkit';
 import { expect, vi } from 'vitest';
 
 import { expectLoadStoredOnce } from './stored-invariants.ts';
 
 const RECOVERY_TIMEOUT_MS = 15_000;
 const POLL_INTERVAL_MS = 250;
-const RECORD_LISTS = ['trains', 'zones', 'workSites', 'alarms', 'orders'];
 
-function indexRecords(state) {
-  return mapValues(pick(state, RECORD_LISTS), (records) =>
-    keyBy(records, ({ id }) => id)
+/** Omits `clearedAt`, which has no event because the app does not show it. */
+function indexRecords({ trains, zones, workSites, alarms, orders }) {
+  return mapValues({ trains, zones, workSites, alarms, orders }, (records) =>
+    Object.fromEntries(
+      records.map((record) => [record.id, omit(record, ['clearedAt'])])
+    )
   );
 }
 

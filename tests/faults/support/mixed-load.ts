@@ -7,6 +7,8 @@ import { WriteGenerator } from './write-generator.ts';
 
 const FIX_INTERVAL_MS = 250;
 const WRITE_INTERVAL_MS = 2000;
+/** Keeps a slow machine, whose outages last longer, from also getting more to recover. */
+const MAX_OUTBOX_ITEM_COUNT = 4;
 /** Too far for a proximity alarm. */
 const TRAIN_SPACING_KM = 12;
 
@@ -41,6 +43,14 @@ export async function createMixedLoad(server, secondUrl) {
     progress.emit('fix');
   }
 
+  function sendWrites() {
+    const hasFullOutbox = site.clients.some(
+      ({ outbox }) =>
+        outbox.store.getState().items.length >= MAX_OUTBOX_ITEM_COUNT
+    );
+    if (!hasFullOutbox) writeGenerator.sendWrites();
+  }
+
   /** Resolves once each train has generated `count` more fixes. */
   const waitForFixes = (count) => waitForEvents(progress, 'fix', count);
 
@@ -56,9 +66,9 @@ export async function createMixedLoad(server, secondUrl) {
     async runFault(injectFault) {
       const timers = [
         setInterval(sendFixes, FIX_INTERVAL_MS),
-        setInterval(() => writeGenerator.sendWrites(), WRITE_INTERVAL_MS),
+        setInterval(sendWrites, WRITE_INTERVAL_MS),
       ];
-      writeGenerator.sendWrites();
+      sendWrites();
       try {
         await injectFault();
         await waitForFixes(1);
