@@ -1,11 +1,11 @@
 import { afterAll, expect, test } from 'vitest';
 
+import { holdLineLock } from '../support/line-lock.ts';
 import { startProductionServer } from '../support/production-server.ts';
 import { startServerProcess } from '../support/server-process.ts';
 import { startTcpProxy } from '../support/tcp-proxy.ts';
 import { createHazardInput } from '../support/test-hazard.ts';
 import { expectRecovery } from './support/expect-recovery.ts';
-import { holdLineLock } from '../support/line-lock.ts';
 import { createMixedLoad } from './support/mixed-load.ts';
 
 const TERMINATION_COUNT = 10;

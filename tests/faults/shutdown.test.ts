@@ -4,9 +4,9 @@ import { request as createRequest } from 'node:http';
 import { noop } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { holdLineLock } from '../support/line-lock.ts';
 import { startProductionServer } from '../support/production-server.ts';
 import { createOrderScenario, issueTestOrder } from '../support/test-orders.ts';
-import { holdLineLock } from '../support/line-lock.ts';
 
 async function startScenario() {
   const server = await startProductionServer();
