@@ -71,19 +71,22 @@ function createSheets(pieces: readonly Polyline[]): Sheet[] {
   }));
 }
 
-function parseGeoJson(text: string): Polyline[] {
+function readPolylines(
+  formatName: string,
+  toGeoJson: () => unknown
+): Polyline[] {
   try {
-    return listPolylines(JSON.parse(text));
+    return listPolylines(toGeoJson());
   } catch {
     throw new UnreadableFileError(
-      'The file is not valid GeoJSON: it is cut off, or its structure or coordinates are malformed.'
+      `The file is not valid ${formatName}: it is cut off, or its structure or coordinates are malformed.`
     );
   }
 }
 
 /** One sheet of `lat` and `lon` for each separate line. */
 export function readGeoJson(text: string): Sheet[] {
-  return createSheets(parseGeoJson(text));
+  return createSheets(readPolylines('GeoJSON', () => JSON.parse(text)));
 }
 
 /** Reads GPX or KML into one sheet of `lat` and `lon` for each separate line. */
@@ -102,8 +105,10 @@ export function readXml(text: string): Sheet[] {
   }).parseFromString(xml, 'text/xml');
 
   const rootName = document.documentElement?.localName;
-  if (rootName === 'gpx') return createSheets(listPolylines(gpx(document)));
-  if (rootName === 'kml') return createSheets(listPolylines(kml(document)));
+  if (rootName === 'gpx')
+    return createSheets(readPolylines('GPX', () => gpx(document)));
+  if (rootName === 'kml')
+    return createSheets(readPolylines('KML', () => kml(document)));
   const formatName = rootName === 'LandXML' ? rootName : 'This kind of XML';
   throw new UnreadableFileError(
     `${formatName} is not supported. Export the alignment in WGS84 degrees as CSV, XLSX, GPX, KML or GeoJSON.`
