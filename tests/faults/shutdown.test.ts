@@ -6,12 +6,13 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { holdLineLock } from '../support/line-lock.ts';
 import { startProductionServer } from '../support/production-server.ts';
-import { createOrderScenario, issueTestOrder } from '../support/test-orders.ts';
+import { createTestLineWithTrain } from '../support/test-line.ts';
+import { issueTestOrder } from '../support/test-orders.ts';
 
 async function startScenario() {
   const server = await startProductionServer();
   onTestFinished(() => server.stop());
-  return { server, ...(await createOrderScenario(server)) };
+  return { server, ...(await createTestLineWithTrain(server)) };
 }
 
 async function countWaitingWriters(server) {

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { readBody } from '@railhead/dev-support/api-session';
 import { MS_PER_DAY, toIsoInstant } from '@railhead/domain';
 
 import {
+  createPasskeyOwner,
   createSoftwareAuthenticator,
-  registerPasskey,
 } from '../../support/software-authenticator.ts';
 import {
   createHazardInput,
@@ -58,15 +57,12 @@ function createNextTripInput(records) {
 }
 
 function listAccountRequests({ server }) {
-  async function createPasskeyUser() {
-    const session = await server.signIn(createUniqueEmail());
-    return { session, authenticator: createSoftwareAuthenticator() };
-  }
+  const signInNewUser = () => server.signIn(createUniqueEmail());
 
   return {
     'PATCH /me': () => ({ body: { name: 'Li Wei' } }),
     'PUT /me/contact': () => ({ body: { contactPhone: '+86 138 0000 0000' } }),
-    'DELETE /me/session': createPasskeyUser,
+    'DELETE /me/session': async () => ({ session: await signInNewUser() }),
     'POST /auth/codes': () => ({ body: { email: createUniqueEmail() } }),
     async 'POST /auth/sessions'() {
       const email = createUniqueEmail();
@@ -74,24 +70,20 @@ function listAccountRequests({ server }) {
       return { body: { email, code: await server.readSignInCode(email) } };
     },
     async 'POST /me/passkeys'() {
-      const { session, authenticator } = await createPasskeyUser();
-      const attestation = await authenticator.createCredential(
+      const session = await signInNewUser();
+      const attestation = await createSoftwareAuthenticator().createCredential(
         await session.postJson('/me/passkeys/options')
       );
       return { session, body: { name: 'Phone', attestation } };
     },
     async 'POST /auth/passkeys/sessions'() {
-      const { session, authenticator } = await createPasskeyUser();
-      await registerPasskey(session, authenticator);
-      const options = await session.postJson('/auth/passkeys/options');
+      const { owner, authenticator } = await createPasskeyOwner(server);
+      const options = await owner.postJson('/auth/passkeys/options');
       return { body: await authenticator.getAssertion(options) };
     },
     async 'DELETE /me/passkeys/{id}'() {
-      const { session, authenticator } = await createPasskeyUser();
-      return {
-        session,
-        path: readBody(await registerPasskey(session, authenticator)),
-      };
+      const { owner, passkey } = await createPasskeyOwner(server);
+      return { session: owner, path: passkey };
     },
   };
 }
