@@ -1,4 +1,4 @@
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
 import { recordEvents } from '../../support/record-events.ts';
 import {
@@ -93,9 +93,9 @@ test('a dispatcher receives only the id of a submitted plan, and no draft', asyn
   const events = recordEvents(await dispatcher.connectSocket(), 'plan:changed');
   await submitTestPlan(crew, { status: 'draft' });
   const { id } = await submitTestPlan(crew, { contact: CONTACT });
-  await vi.waitFor(() =>
-    expect(events).toEqual([{ revision: expect.any(Number), planId: id }])
-  );
+  await expect
+    .poll(() => events)
+    .toEqual([{ revision: expect.any(Number), planId: id }]);
 });
 
 test('the contact is in no table but its own, and not in the log', async () => {

@@ -1,3 +1,4 @@
+import { startIsolatedServer } from '../../support/isolated-server.ts';
 import { afterAll, expect, test } from 'vitest';
 
 import { putSeal, uploadTestSeal } from '../../support/test-orders.ts';
@@ -7,7 +8,8 @@ const server = await startTestServer();
 afterAll(() => server.stop());
 
 test('a new installation has no seal', async () => {
-  expect(await server.admin.getJson('/seal')).toEqual({ seal: null });
+  const { admin } = await startIsolatedServer();
+  expect(await admin.getJson('/seal')).toEqual({ seal: null });
 });
 
 test('the newest upload is the current seal', async () => {

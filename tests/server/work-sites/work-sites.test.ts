@@ -1,5 +1,5 @@
 import { MS_PER_DAY, MS_PER_HOUR, toIsoInstant } from '@railhead/domain';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
 import { recordEvents } from '../../support/record-events.ts';
 import {
@@ -193,14 +193,14 @@ test('a driver receives every change of a work site', async () => {
   await crew.postJson(`/work-sites/${id}/line-clear`, { headcount: 12 });
 
   const now = toIsoInstant(server.getNowMs());
-  await vi.waitFor(() =>
-    expect(events.map(({ workSite }) => workSite)).toMatchObject([
+  await expect
+    .poll(() => events.map(({ workSite }) => workSite))
+    .toMatchObject([
       { id, checkedInAt: null },
       { checkedInAt: now, headcount: 12 },
       { cancelledAt: now, endedAt: null },
       { endedAt: now },
-    ])
-  );
+    ]);
 });
 
 test('a train is authorised once its driver confirms the entry order', async () => {

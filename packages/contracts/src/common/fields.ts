@@ -7,6 +7,7 @@ import {
 } from '@railhead/domain';
 import { z } from 'zod';
 
+export const BYTES_PER_MB = 1024 * 1024;
 export const MAX_NAME_LENGTH = 120;
 
 const MIN_YEAR = 1970;

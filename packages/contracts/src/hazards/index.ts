@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  BYTES_PER_MB,
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
@@ -13,7 +14,7 @@ import {
 import { protectionZoneSchema } from '../zones/index.ts';
 
 export const MAX_HAZARD_PHOTO_COUNT = 5;
-export const MAX_HAZARD_PHOTO_SIZE_BYTES = 10 * 1024 * 1024;
+export const MAX_HAZARD_PHOTO_SIZE_BYTES = 10 * BYTES_PER_MB;
 const MAX_HAZARD_TEXT_LENGTH = 2000;
 
 export const HAZARD_RISKS = ['low', 'medium', 'high'] as const;

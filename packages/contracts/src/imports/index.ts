@@ -1,10 +1,11 @@
 import type { TableRow } from '@railhead/domain';
 import { z } from 'zod';
 
+import { BYTES_PER_MB } from '../common/index.ts';
 import { TABLE_ROW_SCHEMAS } from '../lines/index.ts';
 
 export const MAX_IMPORT_SIZE_MB = 20;
-export const MAX_IMPORT_SIZE_BYTES = MAX_IMPORT_SIZE_MB * 1024 * 1024;
+export const MAX_IMPORT_SIZE_BYTES = MAX_IMPORT_SIZE_MB * BYTES_PER_MB;
 
 export const importQuerySchema = z.object({
   /** An index into the `choices` of an earlier preview of the same file. */

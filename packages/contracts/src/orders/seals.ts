@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema } from '../common/index.ts';
+import { BYTES_PER_MB, idSchema, instantSchema } from '../common/index.ts';
 
-export const MAX_SEAL_SIZE_BYTES = 10 * 1024 * 1024;
+export const MAX_SEAL_SIZE_BYTES = 10 * BYTES_PER_MB;
 
 export const sealSchema = z.object({
   id: idSchema,

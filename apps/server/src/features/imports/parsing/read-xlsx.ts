@@ -1,3 +1,4 @@
+import { BYTES_PER_MB } from '@railhead/contracts';
 import { unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 
@@ -5,7 +6,6 @@ import { FileLimitError, UnreadableFileError } from './file-errors.ts';
 import { hasContent, type Sheet } from './sheet.ts';
 
 const MAX_UNPACKED_SIZE_MB = 200;
-const BYTES_PER_MB = 1024 * 1024;
 
 /** Reads the sizes from the directory of the archive, and unpacks nothing. */
 function assertUnpackedSize(content: Uint8Array): void {

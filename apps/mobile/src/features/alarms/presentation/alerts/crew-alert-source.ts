@@ -89,7 +89,7 @@ function listTrainAlerts(
     formatMessage('crewAlert.disconnected'),
     formatMessage('crewAlert.disconnectedDetail')
   );
-  // Connecting takes a moment and turns into `disconnected` if it lasts.
+  // `connecting` is silent: it becomes `disconnected` once the data is too old.
   return status.kind === 'connecting'
     ? [{ ...alert, speechText: undefined, repeatIntervalMs: undefined }]
     : [alert];
