@@ -3,24 +3,18 @@ import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 
 import { launchApp } from '../../support/app/launch-app.tsx';
 import { findOrderPopup } from '../../support/app/order-actions.ts';
+import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { enterText, pressButton } from '../../support/app/user-actions.ts';
-import {
-  createOrderScenario,
-  issueTestOrder,
-} from '../../support/test-orders.ts';
-import { startTestServer } from '../../support/test-server.ts';
+import { createTestLineWithTrain } from '../../support/test-line.ts';
+import { issueTestOrder } from '../../support/test-orders.ts';
 
-let server;
+const server = setUpTestServer();
 let scenario;
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
-  scenario = await createOrderScenario(server);
+  scenario = await createTestLineWithTrain(server);
   await launchApp(server, scenario.driver, { location: '/orders' });
   await screen.findByRole('tab', { name: 'Orders' });
 });
-afterAll(() => server.stop());
 
 async function openNameDialog() {
   await pressButton(/^Account/);

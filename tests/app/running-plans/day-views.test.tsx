@@ -4,10 +4,8 @@ import { launchApp } from '../../support/app/launch-app.tsx';
 import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressButton, printScreen } from '../../support/app/user-actions.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
-import {
-  createTestLineWithTrain,
-  createTestTrip,
-} from '../../support/test-trips.ts';
+import { createTestLineWithTrain } from '../../support/test-line.ts';
+import { createTestTrip } from '../../support/test-trips.ts';
 
 const server = setUpTestServer();
 

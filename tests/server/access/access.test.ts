@@ -76,6 +76,11 @@ describe.each(ROUTE_ACCESS)('%s', (route, admittedCallers, createBody) => {
   const [method, pathTemplate] = route.split(' ');
   const isRead = method === 'GET';
 
+  /** Signing out would end the sessions that the other tests use. */
+  function selectScenario(sharedScenario) {
+    return route === 'DELETE /me/session' ? createScenario() : sharedScenario;
+  }
+
   function createRequest(records) {
     const path = pathTemplate.replace(
       PLACEHOLDER,
@@ -89,7 +94,7 @@ describe.each(ROUTE_ACCESS)('%s', (route, admittedCallers, createBody) => {
   }
 
   test('neither reveals nor changes a record for a user of another line', async () => {
-    const { records, otherLineUsers } = readOnlyScenario;
+    const { records, otherLineUsers } = await selectScenario(readOnlyScenario);
     const request = createRequest(records);
     // A filter in the query string may yield an empty list instead of a refusal.
     const target = [request.url.replace(/\?.*/, ''), request.data];
@@ -103,10 +108,9 @@ describe.each(ROUTE_ACCESS)('%s', (route, admittedCallers, createBody) => {
   });
 
   test(`admits only ${admittedCallers.join(', ')}`, async () => {
-    const sharedScenario = isRead ? readOnlyScenario : writableScenario;
-    // Signing out would end the sessions that the other tests use.
-    const { records, callers } =
-      route === 'DELETE /me/session' ? await createScenario() : sharedScenario;
+    const { records, callers } = await selectScenario(
+      isRead ? readOnlyScenario : writableScenario
+    );
     // One successful read proves that the placeholders name real records.
     const recordReader = isRead && route.includes('{') && admittedCallers[0];
     for (const caller of ALL_CALLERS) {

@@ -1,6 +1,6 @@
-import { startIsolatedServer } from '../../support/isolated-server.ts';
 import { afterAll, expect, test } from 'vitest';
 
+import { startIsolatedServer } from '../../support/isolated-server.ts';
 import { putSeal, uploadTestSeal } from '../../support/test-orders.ts';
 import { startTestServer } from '../../support/test-server.ts';
 

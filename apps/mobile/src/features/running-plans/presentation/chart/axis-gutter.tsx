@@ -12,7 +12,7 @@ import {
   type TickLabel,
   TIME_LABEL_WIDTH_PX,
 } from './axis-labels';
-import { CHART_FONT_SIZE } from './layers/chart-layer';
+import { CHART_FONT_SIZE_PX } from './layers/chart-layer';
 
 /** The space around the plot. Station names are on its left and times below it. */
 export const PLOT_INSETS = {
@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     top: PLOT_INSETS.top - STATION_LABEL_HEIGHT_PX / 2,
     width: PLOT_INSETS.left - spacing.xs - spacing.sm,
   },
-  text: { fontSize: CHART_FONT_SIZE, lineHeight: STATION_LABEL_HEIGHT_PX },
+  text: { fontSize: CHART_FONT_SIZE_PX, lineHeight: STATION_LABEL_HEIGHT_PX },
 });

@@ -12,7 +12,7 @@ import type { ChartContent, ChartReadout } from './chart-content';
 import { type ChartScales, OVERSCAN_RATIO } from './chart-scales';
 import { drawLayers } from './layers';
 import {
-  CHART_FONT_SIZE,
+  CHART_FONT_SIZE_PX,
   type ChartShape,
   formatTextTransform,
 } from './layers/chart-layer';
@@ -50,7 +50,7 @@ function ShapeElement({ shape }: { readonly shape: ChartShape }): ReactNode {
       fill={shape.fill}
       textAnchor="middle"
       fontFamily={fontFamilies.semibold}
-      fontSize={CHART_FONT_SIZE}
+      fontSize={CHART_FONT_SIZE_PX}
     >
       {shape.text}
     </Text>

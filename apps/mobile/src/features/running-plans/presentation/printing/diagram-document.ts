@@ -13,7 +13,7 @@ import { createScales } from '../chart/chart-scales';
 import { getLineWindow } from '../chart/chart-viewport';
 import { drawLayers } from '../chart/layers';
 import {
-  CHART_FONT_SIZE,
+  CHART_FONT_SIZE_PX,
   type ChartShape,
   formatTextTransform,
 } from '../chart/layers/chart-layer';
@@ -23,7 +23,7 @@ const PAGE_DURATION_MS = 6 * MS_PER_HOUR;
 const PLOT_SIZE = { width: 860, height: 500 };
 /** The plot, with room for station names on its left and times below it. */
 const VIEW_BOX = '-130 -5 1010 530';
-const STYLES = `svg { display: block; width: 100%; break-inside: avoid; font-size: ${CHART_FONT_SIZE}px; }`;
+const STYLES = `svg { display: block; width: 100%; break-inside: avoid; font-size: ${CHART_FONT_SIZE_PX}px; }`;
 
 function renderShape(shape: ChartShape): HtmlFragment {
   if ('text' in shape) {

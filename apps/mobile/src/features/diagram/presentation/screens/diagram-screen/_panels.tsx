@@ -18,7 +18,7 @@ import { useAppTheme } from '@/core/theme/use-app-theme';
 
 import type { DiagramLayout } from './_diagram-layout';
 
-const COLLAPSED_SHEET_HEIGHT = 84;
+const COLLAPSED_SHEET_HEIGHT_PX = 84;
 
 interface PanelProps extends PropsWithChildren {
   readonly layout: DiagramLayout;
@@ -72,7 +72,7 @@ export function SheetPanel({
         key={String(hasHeight)}
         index={1}
         snapPoints={[
-          COLLAPSED_SHEET_HEIGHT,
+          COLLAPSED_SHEET_HEIGHT_PX,
           layout.sheetHeight,
           layout.expandedSheetHeight,
         ]}

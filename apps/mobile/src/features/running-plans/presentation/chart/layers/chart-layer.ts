@@ -3,7 +3,7 @@ import type { AppTheme } from '@/core/theme/theme';
 import type { ChartContent } from '../chart-content';
 import type { ChartScales, PixelPoint } from '../chart-scales';
 
-export const CHART_FONT_SIZE = 11;
+export const CHART_FONT_SIZE_PX = 11;
 /** From the centre of a line of text to its baseline. */
 const BASELINE_OFFSET_PX = 4;
 

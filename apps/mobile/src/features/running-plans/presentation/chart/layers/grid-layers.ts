@@ -10,7 +10,7 @@ import {
   toPixelSegments,
 } from '../chart-geometry';
 import {
-  CHART_FONT_SIZE,
+  CHART_FONT_SIZE_PX,
   type ChartShape,
   type LayerInput,
 } from './chart-layer';
@@ -70,7 +70,7 @@ export function drawNowLine({
     {
       text: formatMessage('workingDiagram.now'),
       x: scales.toX(nowMs) + NOW_LABEL_OFFSET_PX,
-      y: CHART_FONT_SIZE / 2,
+      y: CHART_FONT_SIZE_PX / 2,
       fill: color,
     },
   ];

@@ -11,14 +11,14 @@ import {
 } from '../chart-geometry';
 import type { PixelPoint } from '../chart-scales';
 import {
-  CHART_FONT_SIZE,
+  CHART_FONT_SIZE_PX,
   type LayerInput,
   type TextShape,
 } from './chart-layer';
 import { createCrossingCounter } from './crossing-counter';
 import { MARKER_RADIUS_PX } from './marker-layer';
 
-const CHARACTER_WIDTH_PX = 0.65 * CHART_FONT_SIZE;
+const CHARACTER_WIDTH_PX = 0.65 * CHART_FONT_SIZE_PX;
 const LINE_OFFSETS_PX = [9, -9];
 const LABEL_FRACTIONS = [0.5, 0.25, 0.75];
 
@@ -61,8 +61,8 @@ function listLabelBoxes(segment: PixelSegment, text: string): LabelBox[] {
       return {
         x,
         y,
-        width: extentX + CHART_FONT_SIZE * Math.abs(sine),
-        height: Math.abs(extentY) + CHART_FONT_SIZE * cosine,
+        width: extentX + CHART_FONT_SIZE_PX * Math.abs(sine),
+        height: Math.abs(extentY) + CHART_FONT_SIZE_PX * cosine,
         angleDegrees: (angle * 180) / Math.PI,
         centerLine: [
           { x: x - extentX / 2, y: y - extentY / 2 },

@@ -14,7 +14,7 @@ import { CodeStep } from './_code-step';
 import { EmailStep } from './_email-step';
 
 const LOGO_ASSET: number = require('../../../../../../assets/images/splash-icon.png');
-const LOGO_SIZE = 72;
+const LOGO_SIZE_PX = 72;
 
 /** `children` are the other ways to sign in, shown below the email form. */
 export function SignInScreen({
@@ -67,7 +67,7 @@ export function SignInScreen({
 }
 
 const styles = StyleSheet.create({
-  logo: { width: LOGO_SIZE, height: LOGO_SIZE },
+  logo: { width: LOGO_SIZE_PX, height: LOGO_SIZE_PX },
   content: {
     flexGrow: 1,
     justifyContent: 'center',
