@@ -11,5 +11,6 @@ export default defineConfig(browserConfig, {
   outputDir: OUTPUT_DIRECTORY,
   snapshotPathTemplate: `${OUTPUT_DIRECTORY}/{arg}{ext}`,
   updateSnapshots: 'all',
+  preserveOutput: 'failures-only',
   quiet: true,
 });
