@@ -79,7 +79,7 @@ test('a new train is listed with its driver', async () => {
   await pressButton('Driver: No driver');
   await pressControl('radio', 'Ravi');
   await pressButton('Save');
-  expect(await screen.findByText(`${line.name} · Ravi`)).toBeOnTheScreen();
+  expect(await screen.findByText(`Ravi · ${line.name}`)).toBeOnTheScreen();
 });
 
 test('a picked seal is stored once it is confirmed', async () => {
@@ -94,5 +94,23 @@ test("a link to another role's screen opens the first tab", async () => {
   await openTab('/order/new');
   expect(
     await screen.findByRole('tab', { name: 'Lines', selected: true })
+  ).toBeOnTheScreen();
+});
+
+test('a missing unit is added without losing the user form', async () => {
+  await openTab('/users');
+  await pressButton('New user');
+  await enterText('Name', 'Uma');
+  await enterText('Email address', 'uma@example.com');
+  await pressButton('Role: Awaiting assignment');
+  await pressControl('radio', 'Construction unit');
+  await pressButton('New unit');
+  await enterText('Name', 'Welding Unit');
+  await pressButton('Save');
+  await pressButton('Unit: Choose');
+  await pressControl('radio', 'Welding Unit');
+  await pressButton('Save');
+  expect(
+    await screen.findByRole('button', { name: /Uma.*Welding Unit/ })
   ).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
 import { type Href, router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { useDiscardConfirmation } from '../feedback/use-feedback';
+import { PaneChangesContext } from '../navigation/pane-changes';
 import { ScreenKindContext } from '../navigation/screen-kind';
 import { sizes } from '../theme/theme';
 import { createThemedStyles } from '../theme/use-app-theme';
@@ -30,8 +32,17 @@ export function SplitView({
   const styles = useStyles();
   const { isWide } = useBreakpoint();
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const confirmDiscard = useDiscardConfirmation();
 
-  if (!isWide)
+  const selectItem = (id: string): void => {
+    if (hasUnsavedChanges && id !== selectedId)
+      confirmDiscard(() => setSelectedId(id));
+    else setSelectedId(id);
+  };
+
+  // Rotating a tablet must not unmount a pane with unsaved changes.
+  if (!isWide && !hasUnsavedChanges)
     return renderList({
       selectedId: null,
       openItem: (id) => router.push(getDetailHref(id)),
@@ -39,12 +50,14 @@ export function SplitView({
   return (
     <Column fill style={styles.panes}>
       <Column style={styles.list}>
-        {renderList({ selectedId, openItem: setSelectedId })}
+        {renderList({ selectedId, openItem: selectItem })}
       </Column>
       <ScreenKindContext value="pane">
-        <Column fill key={selectedId}>
-          {selectedId === null ? emptyDetail : renderDetail(selectedId)}
-        </Column>
+        <PaneChangesContext value={setHasUnsavedChanges}>
+          <Column fill key={selectedId}>
+            {selectedId === null ? emptyDetail : renderDetail(selectedId)}
+          </Column>
+        </PaneChangesContext>
       </ScreenKindContext>
     </Column>
   );

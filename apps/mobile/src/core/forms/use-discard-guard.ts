@@ -1,30 +1,29 @@
 import { usePreventRemove } from 'expo-router';
-import { useState } from 'react';
+import { use, useEffect, useState } from 'react';
 
-import { useConfirmation } from '../feedback/use-feedback';
-import { formatMessage } from '../i18n/format-message';
+import { useDiscardConfirmation } from '../feedback/use-feedback';
+import { PaneChangesContext } from '../navigation/pane-changes';
 
 /**
- * Asks before the user leaves a screen with unsaved changes. Returns a function
- * that releases the guard; call it after saving, before navigating.
+ * Asks before the user leaves a screen or a detail pane with unsaved changes.
+ * Returns a function that releases the guard; call it after saving, before navigating.
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
+  const reportPaneChanges = use(PaneChangesContext);
   const [isReleased, setIsReleased] = useState(false);
+  const isGuarding = hasUnsavedChanges && !isReleased;
 
-  const disablePrevention = usePreventRemove(
-    hasUnsavedChanges && !isReleased,
-    ({ repeat }) =>
-      requestConfirmation({
-        title: formatMessage('form.discardTitle'),
-        message: formatMessage('form.discardMessage'),
-        confirmLabel: formatMessage('form.discard'),
-        isDestructive: true,
-        onConfirm: () => {
-          setIsReleased(true);
-          repeat();
-        },
-      })
+  useEffect(() => {
+    reportPaneChanges(isGuarding);
+    return () => reportPaneChanges(false);
+  }, [reportPaneChanges, isGuarding]);
+
+  const disablePrevention = usePreventRemove(isGuarding, ({ repeat }) =>
+    confirmDiscard(() => {
+      setIsReleased(true);
+      repeat();
+    })
   );
 
   return () => {

@@ -37,7 +37,6 @@ export const adminMessages = {
     'Shares a train’s position and confirms orders. Give them a train under Trains.',
   'admin.user.roleHint.admin': 'Manages every line, user, unit and train.',
   'admin.user.unit': 'Unit',
-  'admin.user.unitHint': 'Add a missing unit under Units.',
   'admin.user.deactivation':
     'They are signed out at once, and a driver loses their train. Their records are kept.',
 
@@ -60,7 +59,7 @@ export const adminMessages = {
   'admin.train.lineRequired': 'Choose the line that this train runs on.',
   'admin.train.noDriver': 'No driver',
   'admin.train.driverHint':
-    'Lists the drivers of this line who have no other train.',
+    'Lists the drivers of this line who have no other train. Change drivers only while the train stands: the previous driver’s terminal stops at once.',
   'admin.train.deactivation':
     'It loses its driver and can receive no orders. Its records are kept.',
 

@@ -4,11 +4,12 @@ import {
   roleSchema,
   type User,
 } from '@railhead/contracts';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { QueryView, ScreenLoader } from '@/core/components';
+import { AppButton, QueryView, ScreenLoader } from '@/core/components';
 import { SelectField, TextField } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 
@@ -101,13 +102,20 @@ function UserForm({ user, lines }: UserFormProps): ReactNode {
       {role === 'unit' && (
         <QueryView query={unitsQuery}>
           {(units) => (
-            <SelectField
-              control={control}
-              name="unitId"
-              label={formatMessage('admin.user.unit')}
-              hint={formatMessage('admin.user.unitHint')}
-              options={listRecordOptions(units, user?.unitId)}
-            />
+            <>
+              <SelectField
+                control={control}
+                name="unitId"
+                label={formatMessage('admin.user.unit')}
+                options={listRecordOptions(units, user?.unitId)}
+              />
+              <AppButton
+                variant="text"
+                icon={Plus}
+                label={formatMessage('admin.unit.new')}
+                onPress={() => router.push('/admin/unit/new')}
+              />
+            </>
           )}
         </QueryView>
       )}

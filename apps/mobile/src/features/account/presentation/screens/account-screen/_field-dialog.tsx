@@ -45,6 +45,7 @@ export function FieldDialog<
 
   return (
     <AppDialog
+      hasUnsavedInput={form.formState.isDirty}
       title={title}
       onDismiss={onDismiss}
       action={

@@ -38,6 +38,7 @@ export function SettingsDialog({
 
   return (
     <AppDialog
+      hasUnsavedInput={form.formState.isDirty}
       title={formatMessage('train.settings')}
       onDismiss={onDismiss}
       action={

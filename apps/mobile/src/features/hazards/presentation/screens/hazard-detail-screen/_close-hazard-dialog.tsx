@@ -34,6 +34,7 @@ export function CloseHazardDialog({
 
   return (
     <AppDialog
+      hasUnsavedInput={form.formState.isDirty}
       title={formatMessage('hazard.close.title')}
       onDismiss={onDismiss}
       action={

@@ -41,6 +41,7 @@ export function ZoneBoundsDialog({
 
   return (
     <AppDialog
+      hasUnsavedInput={form.formState.isDirty}
       title={formatMessage('hazard.zone.adjust')}
       onDismiss={onDismiss}
       action={

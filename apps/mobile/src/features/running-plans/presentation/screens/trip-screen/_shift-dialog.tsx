@@ -58,6 +58,7 @@ export function ShiftDialog({ plan, onDismiss }: ShiftDialogProps): ReactNode {
 
   return (
     <AppDialog
+      hasUnsavedInput={form.formState.isDirty}
       title={formatMessage('trip.shift')}
       onDismiss={onDismiss}
       action={
