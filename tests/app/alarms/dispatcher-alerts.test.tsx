@@ -5,11 +5,11 @@ import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressButton } from '../../support/app/user-actions.ts';
 import { listOpenAlarms, sendRun } from '../../support/test-alarms.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
-import { createTestLine } from '../../support/test-line.ts';
 import {
-  createOrderScenario,
-  issueTestOrder,
-} from '../../support/test-orders.ts';
+  createTestLine,
+  createTestLineWithTrain,
+} from '../../support/test-line.ts';
+import { issueTestOrder } from '../../support/test-orders.ts';
 import { connectTestTerminal } from '../../support/test-terminal.ts';
 
 const server = setUpTestServer();
@@ -76,7 +76,7 @@ test('a new zone alerts until it is confirmed', async () => {
 });
 
 test('an overdue order alerts until it is acknowledged', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   await issueTestOrder(scenario);
   await server.advanceTime(120_000);
   await launchApp(server, scenario.dispatcher, { location: '/hazards' });
@@ -96,3 +96,21 @@ test('two trains that close under 2 km give a warning', async () => {
     await screen.findByText('57001 and 57003 are closing')
   ).toBeOnTheScreen();
 });
+
+test.each([
+  [29_000, []],
+  [30_000, ['Alarms are not reaching you. No connection. Work by radio.']],
+])(
+  'after %i ms offline the dispatcher hears %j',
+  async (durationMs, expectedTexts) => {
+    const { adapters, advanceTime, goOffline } = await launchWithEntries(
+      [],
+      '/diagram'
+    );
+    await screen.findByText('Live');
+    goOffline();
+    await screen.findByText('Offline');
+    await advanceTime(durationMs);
+    expect(adapters.speech.spokenTexts).toEqual(expectedTexts);
+  }
+);

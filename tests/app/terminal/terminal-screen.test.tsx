@@ -1,3 +1,4 @@
+import { HEARTBEAT_INTERVAL_MS } from '@railhead/contracts';
 import { toIsoInstant } from '@railhead/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
@@ -145,4 +146,15 @@ test('the sound test speaks', async () => {
       expect.stringMatching(/^Sound test/),
     ])
   );
+});
+
+test('an offline restart continues from the position at the last heartbeat', async () => {
+  const terminal = await launchTerminal(server);
+  await driveTrain(terminal, 8.8, 8.9);
+  await waitFor(async () => expect(await terminal.countStoredFixes()).toBe(2));
+  await terminal.advanceTime(HEARTBEAT_INTERVAL_MS);
+  terminal.goOffline();
+  await screen.findByText('Offline');
+  await terminal.restartApp();
+  expect(await screen.findByText('K8+900')).toBeOnTheScreen();
 });

@@ -167,9 +167,11 @@ export class LineSynchronizer {
     const isCurrent =
       revision === this.replica.snapshotRevision &&
       this.store.getState().connection === 'live';
-    if (isCurrent)
-      this.recordServerTime(serverTime, this.options.clock.getNowMs());
-    else void this.refreshSnapshot();
+    if (!isCurrent) return void this.refreshSnapshot();
+
+    this.recordServerTime(serverTime, this.options.clock.getNowMs());
+    // An offline start warns from the stored positions, which no other event writes.
+    void this.publishRecords();
   }
 
   private loadSnapshot(signal: AbortSignal): AppResult<void> {

@@ -19,6 +19,8 @@ export const accountMessages = {
   'account.signOutMessage': 'You will need a connection to sign in again.',
   'account.signOutDriverMessage':
     'This device will stop sharing your train’s position and will not receive orders or warnings.',
+  'account.signOutCrewMessage':
+    'Your crew is still checked in, and this device will stop warning you of trains.',
   'account.signOutUnsentMessage':
     '{count, plural, one {# unsent item stays} other {# unsent items stay}} on this device until you sign in again.',
 

@@ -23,6 +23,11 @@ export const alarmsMessages = {
   'driverAlert.authorised': 'Work site: entry authorised',
   'driverAlert.trainClosing': 'Closing on train {code}',
   'driverAlert.trainEstimated': 'Train {code} may be close',
+  'driverAlert.unassigned': 'You no longer drive {code}',
+  'driverAlert.unassignedDetail':
+    'This terminal gives no orders or warnings. If the train is moving, call the dispatcher.',
+  'driverAlert.reassignedDetail':
+    'This terminal now belongs to {code}. If you are not on it, call the dispatcher.',
   'driverAlert.callDispatcher': 'Call the dispatcher.',
 
   'crewAlert.passing': 'Train at the work site',
@@ -54,6 +59,8 @@ export const alarmsMessages = {
   'dispatcherAlert.alarmTime': 'Alarm at {time}',
   'dispatcherAlert.orderOverdue': 'Order not confirmed',
   'dispatcherAlert.orderOverdueSpeech': 'Order not confirmed by {codes}.',
+  'dispatcherAlert.outage': 'Alarms are not reaching you',
+  'dispatcherAlert.outageDetail': 'No connection. Work by radio.',
   'dispatcherAlert.newZone': 'New protection zone',
   'dispatcherAlert.closing': '{code} and {otherCode} are closing',
   'dispatcherAlert.closingEstimated': '{code} and {otherCode} may be closing',

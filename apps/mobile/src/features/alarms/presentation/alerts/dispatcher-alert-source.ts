@@ -16,6 +16,9 @@ import { resolveLiveOccupancy } from '../../domain/live-occupancy';
 import { createAlarmAlert, REMINDER_INTERVAL_MS } from './alarm-alert';
 import { listTrafficAlerts } from './traffic-alerts';
 
+/** Long enough for a reconnect after a brief loss of signal. */
+const MAX_OFFLINE_DATA_AGE_MS = 30 * MS_PER_SECOND;
+
 const KINDS_BY_URGENCY: readonly AlarmKind[] = [
   'work_site_entry',
   'train_proximity',
@@ -62,7 +65,32 @@ function createNewZoneAlert(zone: ProtectionZone): Alert {
   };
 }
 
-function listDispatcherAlerts({ liveLine, nowMs }: AlertContext): Alert[] {
+/** Without this, an outage would sound the same as a line with no alarms. */
+function listOutageAlerts({
+  connection,
+  syncedAtMs,
+  nowMs,
+}: AlertContext): Alert[] {
+  if (connection !== 'offline' || nowMs - syncedAtMs < MAX_OFFLINE_DATA_AGE_MS)
+    return [];
+
+  const title = formatMessage('dispatcherAlert.outage');
+  const detail = formatMessage('dispatcherAlert.outageDetail');
+  return [
+    {
+      id: 'outage',
+      level: 'warning',
+      tone: 'warning',
+      title,
+      detail,
+      speechText: `${title}. ${detail}`,
+      path: '/diagram',
+    },
+  ];
+}
+
+function listDispatcherAlerts(context: AlertContext): Alert[] {
+  const { liveLine, nowMs } = context;
   const { line, alarms, orders, zones } = liveLine;
   return [
     ...sortBy(alarms, [({ kind }) => KINDS_BY_URGENCY.indexOf(kind)]).map(
@@ -76,6 +104,7 @@ function listDispatcherAlerts({ liveLine, nowMs }: AlertContext): Alert[] {
         path: getAlarmPath(alarm),
       })
     ),
+    ...listOutageAlerts(context),
     ...orders.flatMap(listOverdueAlerts),
     ...zones.filter(({ confirmedAt }) => !confirmedAt).map(createNewZoneAlert),
     ...listTrafficAlerts(resolveLiveOccupancy(liveLine, nowMs)),

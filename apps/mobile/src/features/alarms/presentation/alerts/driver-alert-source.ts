@@ -5,15 +5,20 @@ import type { AlertSource } from '../../domain/alert';
 import { EntryTracker } from '../../domain/entry-tracker';
 import { resolveLiveOccupancy } from '../../domain/live-occupancy';
 import { createAlarmAlert } from './alarm-alert';
+import { createAssignmentTracker } from './assignment-alerts';
 import { createEntryAlert, createWarningAlert } from './driver-alerts';
+
+function getEntryKey(trainId: string | null, areaId: string): string {
+  return `${trainId}:${areaId}`;
+}
 
 /** An entry that only the server saw, such as into a zone created during an outage. */
 function isUnnoticedEntry(
-  { zoneId, workSiteId }: Alarm,
-  enteredAreaIds: ReadonlySet<string>
+  { trainId, zoneId, workSiteId }: Alarm,
+  noticedEntryKeys: ReadonlySet<string>
 ): boolean {
   const areaId = zoneId ?? workSiteId;
-  return areaId !== null && !enteredAreaIds.has(areaId);
+  return areaId !== null && !noticedEntryKeys.has(getEntryKey(trainId, areaId));
 }
 
 /** Derives the driver's alerts on the device, so that they need no connection. */
@@ -22,7 +27,8 @@ export function createDriverAlertSource(
   getOwnPosition: () => TrainPosition | null
 ): AlertSource {
   const entryTracker = new EntryTracker();
-  const enteredAreaIds = new Set<string>();
+  const updateAssignment = createAssignmentTracker();
+  const noticedEntryKeys = new Set<string>();
   let isStarting = true;
 
   return ({ liveLine, connection, nowMs }) => {
@@ -34,14 +40,16 @@ export function createDriverAlertSource(
       ...(ownPosition && { [ownPosition.trainId]: ownPosition }),
     };
     const line = resolveLiveOccupancy({ ...liveLine, positions }, nowMs);
-    const trainId = liveLine.trains.find(
+    const ownTrain = liveLine.trains.find(
       ({ driverUserId }) => driverUserId === userId
-    )?.id;
-    const train = line.trains.find(({ id }) => id === trainId);
-    if (!train) return [];
+    );
+    const assignmentAlerts = updateAssignment(ownTrain);
+    const train = line.trains.find(({ id }) => id === ownTrain?.id);
+    if (!train) return assignmentAlerts;
 
     const entries = entryTracker.updateEntries(line, train, ownPosition);
-    for (const { area } of entries) enteredAreaIds.add(area.id);
+    for (const { area } of entries)
+      noticedEntryKeys.add(getEntryKey(train.id, area.id));
     const activeEntries = entries.filter(({ isActive }) => isActive);
     const pastEntries = entries.filter(({ isActive }) => !isActive);
     const warnings = listDriverWarnings(line, train.id).filter(
@@ -52,7 +60,8 @@ export function createDriverAlertSource(
     const pastAlerts = [
       ...pastEntries.map((entry) => createEntryAlert(entry, train)),
       ...liveLine.alarms
-        .filter((alarm) => isUnnoticedEntry(alarm, enteredAreaIds))
+        .filter(({ trainId }) => trainId === train.id)
+        .filter((alarm) => isUnnoticedEntry(alarm, noticedEntryKeys))
         .map((alarm) => createAlarmAlert(alarm, liveLine.line.timeZone)),
     ];
     return [
@@ -61,6 +70,7 @@ export function createDriverAlertSource(
         .filter(({ level }) => level === 'alarm')
         .map(createWarningAlert),
       ...pastAlerts,
+      ...assignmentAlerts,
       ...warnings
         .filter(({ level }) => level !== 'alarm')
         .map(createWarningAlert),

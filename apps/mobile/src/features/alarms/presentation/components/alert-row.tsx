@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { Column, Row } from '@/core/components';
+import { joinDetails } from '@/core/i18n/format-quantity';
 import { iconSizes, radii, sizes, spacing } from '@/core/theme/theme';
 import { useAppTheme } from '@/core/theme/use-app-theme';
 
@@ -28,6 +29,7 @@ export function AlertRow({
       <TouchableRipple
         borderless
         role="button"
+        aria-label={joinDetails(title, detail, value)}
         onPress={() => onPress()}
         style={styles.link}
       >

@@ -5,12 +5,18 @@ import { AppButton } from '@/core/components';
 import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { useConfirmation } from '@/core/feedback/use-feedback';
 import { formatMessage } from '@/core/i18n/format-message';
+import { useLineSync } from '@/core/live-line/use-live-line';
 import { useOutboxItems } from '@/core/outbox/use-outbox';
+import { listCheckedInSites } from '@/features/alarms/domain/crew-status';
 
 export function SignOutButton(): ReactNode {
   const { user, sessionStore } = useUserDependencies();
   const requestConfirmation = useConfirmation();
   const count = useOutboxItems().length;
+  const isCheckedIn = useLineSync(
+    ({ liveLine }) =>
+      listCheckedInSites(liveLine?.workSites ?? [], user.unitId).length > 0
+  );
 
   const confirmSignOut = (): void => {
     const sentences = [
@@ -20,6 +26,8 @@ export function SignOutButton(): ReactNode {
           : 'account.signOutMessage'
       ),
     ];
+    if (isCheckedIn)
+      sentences.unshift(formatMessage('account.signOutCrewMessage'));
     if (count > 0) {
       sentences.push(formatMessage('account.signOutUnsentMessage', { count }));
     }
