@@ -1,18 +1,23 @@
 import { MS_PER_HOUR } from '@railhead/domain';
 import { afterAll, expect, test } from 'vitest';
 
-import { createTestLine, createTestTrain } from '../../support/test-line.ts';
 import {
-  confirmTestOrder,
-  createOrderScenario,
-  issueTestOrder,
-} from '../../support/test-orders.ts';
+  createTestLine,
+  createTestLineWithTrain,
+  createTestTrain,
+} from '../../support/test-line.ts';
+import { confirmTestOrder, issueTestOrder } from '../../support/test-orders.ts';
+import {
+  createTestLineWithCrew,
+  submitTestPlan,
+  toLineInstant,
+} from '../../support/test-plans.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-const scenario = await createOrderScenario(server);
+const scenario = await createTestLineWithTrain(server);
 const { dispatcher } = scenario;
 const other = await createTestTrain(server, scenario.line, '57003');
 // Midnight on the line, and still 8 January in UTC and on the server.
@@ -69,4 +74,14 @@ test('the export lists the filtered events in line time, oldest first', async ()
     '2027-01-09,00:00:00,UTC+08:00,Test dispatcher,Issued order 20270109-001 to 57001,57001',
     '2027-01-09,00:00:00,UTC+08:00,Test driver,Confirmed order 20270109-001 on 57001,57001',
   ]);
+});
+
+test('a plan is named by its start date on the line', async () => {
+  const testLine = await createTestLineWithCrew(server);
+  await submitTestPlan(testLine.crew, {
+    startAt: toLineInstant('01:00', '2027-01-12'),
+    endAt: toLineInstant('04:00', '2027-01-12'),
+  });
+  const { items } = await testLine.dispatcher.getJson('/event-log');
+  expect(items[0].summary).toContain('K12+000–K13+000 for 12 Jan 2027');
 });

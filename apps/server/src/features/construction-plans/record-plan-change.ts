@@ -1,8 +1,9 @@
 import type { ConstructionPlan, PlanHistoryEntry } from '@railhead/contracts';
-import { formatChainageRange } from '@railhead/domain';
+import { formatChainageRange, formatInTimeZone } from '@railhead/domain';
 
 import { getRoleRoom, getUnitRoom } from '../../core/realtime/rooms.ts';
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
+import { LineEntity } from '../lines/line.entities.ts';
 import { PlanHistoryEntryEntity } from './construction-plan.entities.ts';
 
 export interface PlanChange {
@@ -27,11 +28,14 @@ const AUDIT_PHRASES: Record<PlanChange['action'], string> = {
 /** Dispatchers read the audit log, so the summary omits the details of a draft. */
 function formatAuditSummary(
   plan: ConstructionPlan,
-  { action, reason, headcount }: PlanChange
+  { action, reason, headcount }: PlanChange,
+  timeZone: string
 ): string {
   if (plan.submittedAt === null) return `${AUDIT_PHRASES[action]} a draft plan`;
+  // A unit files the same limits daily, so only the date identifies a plan.
+  const startDate = formatInTimeZone(plan.startAt, timeZone, 'd MMM yyyy');
   return [
-    `${AUDIT_PHRASES[action]} the ${plan.type} plan of ${plan.unitName} at ${formatChainageRange(plan)}`,
+    `${AUDIT_PHRASES[action]} the ${plan.type} plan of ${plan.unitName} at ${formatChainageRange(plan)} for ${startDate}`,
     headcount === undefined ? '' : `, headcount ${headcount}`,
     reason ? `: ${reason}` : '',
   ].join('');
@@ -49,11 +53,15 @@ export async function recordPlanChange(
     occurredAt: transaction.now,
     actorName: transaction.actor?.name,
   });
+  const { timeZone } = await transaction.manager.findOneOrFail(LineEntity, {
+    select: { id: true, timeZone: true },
+    where: { id: plan.lineId },
+  });
   const recordName = change.headcount === undefined ? 'plan' : 'work-site';
   await transaction.recordAudit({
     action: `${recordName}.${change.action}`,
     subjectId: plan.id,
-    summary: formatAuditSummary(plan, change),
+    summary: formatAuditSummary(plan, change, timeZone),
   });
 
   const rooms = [getUnitRoom(plan.lineId, plan.unitId)];

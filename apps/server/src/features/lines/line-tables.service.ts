@@ -108,7 +108,7 @@ export class LineTablesService {
         path.table === 'stations'
           ? matchStations(rows.filter(isStation), storedRows.filter(isStation))
           : rows,
-      summary: `Replaced the ${path.table} (row count ${storedRows.length} to ${rows.length})`,
+      summary: `Replaced the ${path.table} (rows: ${storedRows.length} before, ${rows.length} now)`,
     }));
   }
 
