@@ -91,7 +91,7 @@ test('the dispatcher takes a train off the line', async () => {
   await openTrainDetail();
   await pressButton('Take off the line');
   await pressButton('It has left the line');
-  expect(await screen.findByText('Not on the line')).toBeOnTheScreen();
+  expect(await screen.findByText('No position reported')).toBeOnTheScreen();
 });
 
 test('the dispatcher calls the driver', async () => {

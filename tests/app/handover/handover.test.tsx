@@ -3,10 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { launchApp } from '../../support/app/launch-app.tsx';
 import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { printScreen } from '../../support/app/user-actions.ts';
+import { issueEntryOrder } from '../../support/test-alarms.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
-import { createFixReading, createTestCrew } from '../../support/test-line.ts';
 import {
-  createOrderScenario,
+  createFixReading,
+  createTestCrew,
+  createTestLineWithTrain,
+} from '../../support/test-line.ts';
+import {
+  confirmTestOrder,
   issueTestOrder,
   uploadTestSeal,
 } from '../../support/test-orders.ts';
@@ -18,11 +23,12 @@ let scenario;
 // One of each kind of record, and a second work site that has not started.
 beforeAll(async () => {
   await uploadTestSeal(server);
-  scenario = await createOrderScenario(server);
+  scenario = await createTestLineWithTrain(server);
   const { line, dispatcher, driver, train } = scenario;
   const crew = await createTestCrew(server, line, 'Track Works');
   const plan = await approveTestPlan({ dispatcher, crew });
   await crew.postJson(`/work-sites/${plan.id}/check-in`, { headcount: 9 });
+  await confirmTestOrder(scenario, await issueEntryOrder(scenario, plan));
   await approveTestPlan({ dispatcher, crew });
   await submitTestPlan(await createTestCrew(server, line, 'Signal Works'));
   await driver.postJson('/fixes', {
@@ -77,4 +83,9 @@ test('an offline print states the age of its data', async () => {
   expect(await printScreen(await openHandoverOffline())).toContain(
     'The data is from 8 Jan 2027 09:01'
   );
+});
+
+test('a work site names the trains that are authorised to enter it', async () => {
+  await openHandover();
+  expect(screen.getByText(/Authorised to enter: 57001/)).toBeOnTheScreen();
 });

@@ -191,6 +191,17 @@ test('Write order links the zone and selects only the affected trains', async ()
   );
 });
 
+test('Write order for a lifted zone starts with the reopening of its limits', async () => {
+  await openHazard();
+  await pressButton('Close hazard');
+  await pressButton('Lift zone');
+  await screen.findByText('Closed, zone lifted');
+  await pressButton('Write order');
+  expect(
+    await screen.findByDisplayValue(/open again between K9\+800 and K10\+200/)
+  ).toBeOnTheScreen();
+});
+
 test('the viewer steps through photos that arrived after the report', async () => {
   const { hazard } = await openHazard();
   const photo = createTestFile(

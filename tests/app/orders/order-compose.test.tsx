@@ -8,10 +8,12 @@ import {
   pressControl,
 } from '../../support/app/user-actions.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
-import { createTestCrew } from '../../support/test-line.ts';
+import {
+  createTestCrew,
+  createTestLineWithTrain,
+} from '../../support/test-line.ts';
 import {
   confirmTestOrder,
-  createOrderScenario,
   issueTestOrder,
   uploadTestSeal,
 } from '../../support/test-orders.ts';
@@ -21,7 +23,7 @@ const server = setUpTestServer();
 let scenario;
 beforeAll(() => uploadTestSeal(server));
 beforeEach(async () => {
-  scenario = await createOrderScenario(server);
+  scenario = await createTestLineWithTrain(server);
 });
 
 function openScreen(location) {
@@ -95,9 +97,37 @@ describe('Order Compose', () => {
       await screen.findByText('Authorises entry K12+000–K13+000')
     ).toBeOnTheScreen();
   });
+
+  test.each([
+    [['Enter work site'], true],
+    [['Enter work site', 'Stop'], false],
+  ])(
+    'after the wordings %j, the entry authorisation is %s',
+    async (wordings, checked) => {
+      const crew = await createTestCrew(server, scenario.line);
+      const plan = await approveTestPlan({ ...scenario, crew });
+      await openCompose({ planId: plan.id });
+      for (const wording of wordings) await pressButton(wording);
+      expect(
+        screen.getByRole('checkbox', {
+          name: 'Authorise entry to this work site',
+          checked,
+        })
+      ).toBeOnTheScreen();
+    }
+  );
 });
 
 describe('Order Status', () => {
+  test('calls the driver of an overdue order', async () => {
+    await scenario.driver.http.put('/me/contact', { contactPhone: '555 0100' });
+    const { id } = await issueTestOrder(scenario);
+    await server.advanceTime(120_000);
+    const { adapters } = await openScreen(`/order/${id}`);
+    await pressButton(/^Call driver/);
+    expect(adapters.system.dialledNumbers).toEqual(['555 0100']);
+  });
+
   test('issues a correction', async () => {
     const { id } = await issueTestOrder(scenario);
     await openScreen(`/order/${id}`);

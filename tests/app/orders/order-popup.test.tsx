@@ -12,11 +12,8 @@ import {
 import { setUpTestServer } from '../../support/app/set-up-test-server.ts';
 import { pressButton } from '../../support/app/user-actions.ts';
 import { reportTestHazard } from '../../support/test-hazard.ts';
-import {
-  confirmTestOrder,
-  createOrderScenario,
-  issueTestOrder,
-} from '../../support/test-orders.ts';
+import { createTestLineWithTrain } from '../../support/test-line.ts';
+import { confirmTestOrder, issueTestOrder } from '../../support/test-orders.ts';
 
 const TWO_MINUTES_MS = 120_000;
 
@@ -24,7 +21,7 @@ const server = setUpTestServer();
 
 /** A terminal on its Orders tab, with one delivered order in the pop-up. */
 async function launchWithOrder() {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const app = await launchApp(server, scenario.driver, { location: '/orders' });
   const order = await issueTestOrder(scenario);
   await waitForReceipt(scenario.dispatcher, order, { status: 'delivered' });
@@ -44,7 +41,7 @@ async function restartOffline(app) {
 }
 
 test('an order that cannot be stored pops up but is not reported as delivered', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const order = await issueTestOrder(scenario);
   const app = await launchApp(server, scenario.driver, {
     location: '/orders',
@@ -137,7 +134,7 @@ test('a stored order that was replaced while the app was closed is not announced
 });
 
 test('an order issued while offline pops up after the reconnect', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const app = await launchApp(server, scenario.driver, { location: '/orders' });
   await screen.findByText('No orders');
   app.goOffline();
@@ -192,7 +189,7 @@ test('an order that arrives in the background raises a notification', async () =
 });
 
 test('a past order is readable after an offline restart', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   const order = await issueTestOrder(scenario);
   await confirmTestOrder(scenario, order);
   const app = await launchApp(server, scenario.driver, { location: '/orders' });
@@ -228,7 +225,7 @@ test('a zone alarm is exposed to screen readers above an order', async () => {
 });
 
 test('the terminal reads its last order aloud on request', async () => {
-  const scenario = await createOrderScenario(server);
+  const scenario = await createTestLineWithTrain(server);
   await confirmTestOrder(scenario, await issueTestOrder(scenario));
   await confirmTestOrder(
     scenario,
@@ -239,4 +236,12 @@ test('the terminal reads its last order aloud on request', async () => {
   await waitFor(() =>
     expect(adapters.speech.spokenTexts).toContain('Dispatch order 2. Proceed.')
   );
+});
+
+test('offline, the pop-up says that a correction may be missing', async () => {
+  const { app } = await launchWithOrder();
+  app.goOffline();
+  expect(
+    await screen.findByText(/A correction may not have arrived/)
+  ).toBeOnTheScreen();
 });

@@ -99,3 +99,14 @@ test('a confirmed deletion removes the trip', async () => {
   await screen.findByText('Trip deleted');
   expect(await listStops()).toEqual([]);
 });
+
+test('the diagram offers the return of a generated trip, and then a new trip', async () => {
+  await launchApp(server, context.dispatcher, { location: '/trip/new' });
+  await prefillTrip('10:00');
+  await generateTrip();
+  await pressButton('Add return trip');
+  await generateTrip();
+  expect(
+    await screen.findByRole('button', { name: 'New trip' })
+  ).toBeOnTheScreen();
+});

@@ -65,13 +65,13 @@ test('line clear removes the site from Today', async () => {
   await launchApp(server, crew);
   await enterLineClear('12');
   await pressButton('Report line clear');
-  expect(await screen.findByText('No work today')).toBeOnTheScreen();
+  expect(await screen.findByText('No work left today')).toBeOnTheScreen();
 });
 
 test("Today omits another unit's site", async () => {
   const { line } = await createWorkSite();
   await launchApp(server, await createTestCrew(server, line));
-  expect(await screen.findByText('No work today')).toBeOnTheScreen();
+  expect(await screen.findByText('No work left today')).toBeOnTheScreen();
 });
 
 test('a started site without a check-in is cleared with a headcount of 0', async () => {
@@ -80,7 +80,7 @@ test('a started site without a check-in is cleared with a headcount of 0', async
   await launchApp(server, testLine.crew);
   await enterLineClear('0');
   await pressButton('Report line clear');
-  expect(await screen.findByText('No work today')).toBeOnTheScreen();
+  expect(await screen.findByText('No work left today')).toBeOnTheScreen();
 });
 
 test('the dispatcher records line clear from a radio call', async () => {
@@ -92,4 +92,29 @@ test('the dispatcher records line clear from a radio call', async () => {
   expect(
     await screen.findByText(/12 people · Foreman, channel 3/)
   ).toBeOnTheScreen();
+});
+
+test('a check-in before the start says that the order is not valid yet', async () => {
+  const { crew } = await createWorkSite();
+  await launchApp(server, crew);
+  await pressButton('Check in');
+  expect(
+    await screen.findByText(/not valid until Fri 8 Jan 10:00/)
+  ).toBeOnTheScreen();
+});
+
+test('signing out while checked in says that the train warnings stop', async () => {
+  const { crew } = await createWorkSite({ checkedInHeadcount: 14 });
+  await launchApp(server, crew, { location: '/account' });
+  await pressButton('Sign out');
+  expect(
+    await screen.findByText(/stop warning you of trains/)
+  ).toBeOnTheScreen();
+});
+
+test('the diagram counts a started crew that has not checked in', async () => {
+  const testLine = await createTestLineWithCrew(server);
+  await approveTestPlan(testLine, { startAt: toLineInstant('09:00') });
+  await launchApp(server, testLine.dispatcher);
+  expect(await screen.findByText(/14 not checked in/)).toBeOnTheScreen();
 });

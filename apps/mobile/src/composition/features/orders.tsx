@@ -11,6 +11,7 @@ import { EventLogRepositoryContext } from '@/features/event-log/presentation/eve
 import { HttpOrderRepository } from '@/features/orders/data/http-order-repository';
 import { OrderCache } from '@/features/orders/data/order-cache';
 import { reportDeliveries } from '@/features/orders/data/report-deliveries';
+import { announceCorrections } from '@/features/orders/presentation/announce-corrections';
 import { announceOrders } from '@/features/orders/presentation/announce-orders';
 import { OrderPopup } from '@/features/orders/presentation/components/order-popup';
 import { OverdueOrderBadge } from '@/features/orders/presentation/components/overdue-order-badge';
@@ -56,6 +57,7 @@ function TerminalOrdersProvider({ children }: PropsWithChildren): ReactNode {
         lineSynchronizer,
         outbox,
         keyValueStorage,
+        userId: user.id,
         storageKey: `sent-confirmations:${user.id}`,
       })
   );
@@ -71,8 +73,15 @@ function TerminalOrdersProvider({ children }: PropsWithChildren): ReactNode {
   return <OrderInboxContext value={inbox}>{children}</OrderInboxContext>;
 }
 
+function UnitOrdersProvider({ children }: PropsWithChildren): ReactNode {
+  const dependencies = useUserDependencies();
+  useEffect(() => announceCorrections(dependencies), [dependencies]);
+  return children;
+}
+
 export const ordersWiring: readonly FeatureWiring[] = [
   { roles: ['dispatcher', 'unit', 'driver'], Provider: OrdersProvider },
+  { roles: ['unit'], Provider: UnitOrdersProvider },
   { roles: ['driver'], Provider: TerminalOrdersProvider, Overlay: OrderPopup },
   {
     roles: ['dispatcher'],

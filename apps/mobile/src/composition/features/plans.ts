@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode } from 'react';
 import { HttpPlanRepository } from '@/features/construction-plans/data/http-plan-repository';
 import { CancellationAlert } from '@/features/construction-plans/presentation/components/cancellation-alert';
 import { PendingPlansBadge } from '@/features/construction-plans/presentation/components/pending-plans-badge';
+import { RejectedPlansBadge } from '@/features/construction-plans/presentation/components/rejected-plans-badge';
 import { PlanRepositoryContext } from '@/features/construction-plans/presentation/use-plans';
 import { useSentPlanFeedback } from '@/features/construction-plans/presentation/use-sent-plan-feedback';
 import { HttpWorkSiteRepository } from '@/features/work-sites/data/http-work-site-repository';
@@ -33,5 +34,9 @@ export const plansWiring: readonly FeatureWiring[] = [
   },
   { roles: ['dispatcher', 'unit'], Provider: SentPlanFeedback },
   { roles: ['dispatcher'], tabBadges: { plans: PendingPlansBadge } },
-  { roles: ['unit'], Banner: CancellationAlert },
+  {
+    roles: ['unit'],
+    Banner: CancellationAlert,
+    tabBadges: { plans: RejectedPlansBadge },
+  },
 ];

@@ -7,6 +7,7 @@ export const diagramMessages = {
   'diagram.followTrain': 'Follow this train',
   'diagram.summary':
     '{trainCount, plural, one {# train} other {# trains}} and {headcount, plural, one {# person} other {# people}} on the line',
+  'diagram.unreportedCount': '{count} not checked in',
   'diagram.offline': 'Offline — showing the line as it was at {time}',
   'diagram.noTrains': 'No trains yet',
   'diagram.noTrainsHint':
@@ -20,7 +21,7 @@ export const diagramMessages = {
 
   'train.title': 'Train {code}',
   'train.noDriver': 'No driver assigned',
-  'train.offLine': 'Not on the line',
+  'train.noPosition': 'No position reported',
   'train.speedUnknown': 'Speed not known yet',
   'train.arrow.up': '▲',
   'train.arrow.down': '▼',

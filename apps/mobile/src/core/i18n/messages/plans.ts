@@ -136,6 +136,8 @@ export const plansMessages = {
   'workSite.checkIn.count': 'People going on the line',
   'workSite.checkIn.message':
     'Trains are warned until the line is reported clear.',
+  'workSite.checkIn.early':
+    'The order is not valid until {time}. Checking in closes the work site to trains now.',
   'workSite.checkIn.confirm': 'Confirm check-in',
   'workSite.checkIn.done': 'Checked in',
   'workSite.recount': 'Change headcount',
@@ -152,7 +154,7 @@ export const plansMessages = {
   'workSite.lineClear.confirm': 'Report line clear',
   'workSite.lineClear.done': 'Line reported clear',
 
-  'today.empty': 'No work today',
+  'today.empty': 'No work left today',
   'today.emptyMessage':
     'An approved daily plan appears here, ready for check-in.',
   'today.later': 'Coming up',

@@ -84,6 +84,9 @@ function describeActiveWorkSite(
 ): HandoverItem | null {
   const phase = getWorkSitePhase(site, inputs.nowMs);
   if (phase === 'scheduled' || phase === 'ended') return null;
+  const authorisedCodes = inputs.trains
+    .filter(({ id }) => site.authorisedTrainIds.includes(id))
+    .map(({ code }) => code);
   return {
     id: site.id,
     title: site.unitName,
@@ -92,7 +95,11 @@ function describeActiveWorkSite(
       formatMessage('quantity.people', { count: site.headcount }),
       formatMessage('handover.until', {
         time: formatInstant(site.endAt, inputs),
-      })
+      }),
+      authorisedCodes.length > 0 &&
+        formatMessage('workSite.authorised', {
+          trains: authorisedCodes.join(', '),
+        })
     ),
     statusLabel: formatMessage(`handover.workSite.${phase}`),
     tone: phase === 'overrun' ? 'danger' : 'warning',

@@ -4,21 +4,12 @@ import { differenceBy } from 'es-toolkit/array';
 
 import type { Unsubscribe } from '@/core/adapters/system';
 import type { UserDependencies } from '@/core/dependencies/user-dependencies';
-import type { Announcement } from '@/core/feedback/announcer';
-import { formatMessage } from '@/core/i18n/format-message';
 
-import { createOrderAnnouncement } from './order-speech';
+import {
+  createOrderAnnouncement,
+  createOrderNotification,
+} from './order-speech';
 import type { OrderInbox } from './stores/order-inbox';
-
-function createNotification({
-  number,
-  text,
-}: DispatchOrder): Announcement['notification'] {
-  return {
-    title: formatMessage('orderPopup.notification', { number }),
-    body: text,
-  };
-}
 
 /**
  * Speaks the oldest order of `inbox` and repeats it until it leaves. An order
@@ -34,7 +25,7 @@ export function announceOrders(
     const speakOrder = (): void =>
       announcer.addAnnouncement({
         ...createOrderAnnouncement(order),
-        notification: createNotification(order),
+        notification: createOrderNotification(order),
       });
     speakOrder();
     cancelRepeat = clock.scheduleInterval(
@@ -65,7 +56,7 @@ export function announceOrders(
         announcer.addAnnouncement({
           id: order.id,
           kind: 'order',
-          notification: createNotification(order),
+          notification: createOrderNotification(order),
         });
       }
     }

@@ -31,3 +31,13 @@ export function createOrderAnnouncement(order: DispatchOrder): Announcement {
     speechText: expandSpeechText(sentences.join(' ')),
   };
 }
+
+export function createOrderNotification({
+  number,
+  text,
+}: DispatchOrder): Announcement['notification'] {
+  return {
+    title: formatMessage('orderPopup.notification', { number }),
+    body: text,
+  };
+}

@@ -25,6 +25,7 @@ interface OrderInboxOptions {
   readonly outbox: Outbox;
   readonly keyValueStorage: KeyValueStorage;
   readonly storageKey: string;
+  readonly userId: string;
 }
 
 /** The open orders of the driver's train that were not yet confirmed on this terminal. */
@@ -87,8 +88,13 @@ export class OrderInbox {
     if (!liveLine || !isLoaded || !sentKeys || !this.hasAttemptedConnection)
       return;
 
+    // After a change of trains, `liveLine` holds the previous train's orders until the next snapshot.
+    const ownTrain = liveLine.trains.find(
+      ({ driverUserId }) => driverUserId === this.options.userId
+    );
     const orders = liveLine.orders.filter(
       (order) =>
+        order.receipts.some(({ trainId }) => trainId === ownTrain?.id) &&
         !isConfirmationQueued(order, items) &&
         !order.receipts.some((receipt) =>
           sentKeys.includes(getReceiptKey(receipt))

@@ -4,6 +4,7 @@ import {
   lineClearSchema,
   type WorkSite,
 } from '@railhead/contracts';
+import { isWorkSiteActive } from '@railhead/domain';
 import type { ReactNode } from 'react';
 
 import { AppButton, AppDialog, AppText, Notice } from '@/core/components';
@@ -17,7 +18,10 @@ import {
   useAppForm,
 } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
+import { formatTime } from '@/core/i18n/format-time';
+import { useLine } from '@/core/live-line/use-live-line';
 import { useApiMutation } from '@/core/queries/use-api-mutation';
+import { useTimedValue } from '@/core/time/use-now-ms';
 
 import { useWorkSiteRepository } from '../work-site-repository-context';
 
@@ -27,6 +31,22 @@ interface HeadcountDialogProps {
   readonly workSite: WorkSite;
   readonly kind: ReportKind;
   readonly onDismiss: () => void;
+}
+
+function EarlyCheckInNotice({
+  workSite,
+}: Pick<HeadcountDialogProps, 'workSite'>): ReactNode {
+  const { timeZone } = useLine();
+  const isActive = useTimedValue((nowMs) => isWorkSiteActive(workSite, nowMs));
+  if (isActive) return null;
+
+  const time = formatTime(workSite.startAt, timeZone, 'dateTime');
+  return (
+    <Notice
+      tone="warning"
+      message={formatMessage('workSite.checkIn.early', { time })}
+    />
+  );
 }
 
 export function HeadcountDialog({
@@ -85,6 +105,7 @@ export function HeadcountDialog({
       }
     >
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <EarlyCheckInNotice workSite={workSite} />
       <AppText tone="neutral">
         {formatMessage(`workSite.${kind}.message`)}
       </AppText>

@@ -28,6 +28,7 @@ import { useNowMs } from '@/core/time/use-now-ms';
 import { CrewWarning } from '@/features/alarms/presentation/components/crew-warning';
 import { PlanStatusPill } from '@/features/construction-plans/presentation/components/plan-row';
 import { formatPeriod } from '@/features/construction-plans/presentation/format-period';
+import { OrderCorrections } from '@/features/orders/presentation/components/order-corrections';
 
 import { ReportButtons } from '../components/report-buttons';
 import { WorkSiteCard } from '../components/work-site-card';
@@ -60,6 +61,7 @@ export function TodayScreen(): ReactNode {
       headerActions={<ConnectionPill />}
     >
       <CrewWarning />
+      <OrderCorrections />
       {currentSites.map((workSite) => (
         <WorkSiteCard key={workSite.id} workSite={workSite}>
           <ButtonRow>

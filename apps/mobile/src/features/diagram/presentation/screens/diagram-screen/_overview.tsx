@@ -17,6 +17,25 @@ import type { DiagramActions } from '../../components/live-canvas';
 import { PanelHeader } from '../../components/panel-header';
 import { TrainRow } from './_train-row';
 
+function DispatcherLinks(): ReactNode {
+  return (
+    <Row wrap>
+      <Chip
+        label={formatMessage('diagram.alarms')}
+        onPress={() => router.push('/alarms')}
+      />
+      <Chip
+        label={formatMessage('diagram.handover')}
+        onPress={() => router.push('/handover')}
+      />
+      <Chip
+        label={formatMessage('diagram.eventLog')}
+        onPress={() => router.push('/event-log')}
+      />
+    </Row>
+  );
+}
+
 /** Lists everything on the line. It is also the text equivalent of the diagram. */
 export function LineOverview({
   actions,
@@ -32,13 +51,21 @@ export function LineOverview({
   );
   const workSites = useActiveWorkSites();
   const headcount = sumBy(workSites, getCheckedInHeadcount);
+  // A crew that has not checked in may be on the line.
+  const unreportedCount =
+    sumBy(workSites, (workSite) => workSite.headcount) - headcount;
 
   return (
     <Column gap="xs">
       <PanelHeader
         title={line.name}
-        subtitle={formatMessage('diagram.summary', { trainCount, headcount })}
+        subtitle={joinDetails(
+          formatMessage('diagram.summary', { trainCount, headcount }),
+          unreportedCount > 0 &&
+            formatMessage('diagram.unreportedCount', { count: unreportedCount })
+        )}
       />
+      {role === 'dispatcher' && <DispatcherLinks />}
       <Column>
         {trains.length === 0 && (
           <ListRow
@@ -86,22 +113,6 @@ export function LineOverview({
           />
         ))}
       </Column>
-      {role === 'dispatcher' && (
-        <Row wrap>
-          <Chip
-            label={formatMessage('diagram.alarms')}
-            onPress={() => router.push('/alarms')}
-          />
-          <Chip
-            label={formatMessage('diagram.handover')}
-            onPress={() => router.push('/handover')}
-          />
-          <Chip
-            label={formatMessage('diagram.eventLog')}
-            onPress={() => router.push('/event-log')}
-          />
-        </Row>
-      )}
     </Column>
   );
 }

@@ -20,7 +20,7 @@ import {
 } from '../../use-tracked-train';
 
 function describeRow(tracked: TrackedTrain | null, line: Line): string {
-  if (!tracked) return formatMessage('train.offLine');
+  if (!tracked) return formatMessage('train.noPosition');
   const status = describeStatus(tracked, line);
   return tracked.status.kind === 'live'
     ? joinDetails(describeMotion(tracked.position), status)

@@ -1,39 +1,17 @@
 import type { Train } from '@railhead/contracts';
-import Phone from 'lucide-react-native/icons/phone';
 import TrainTrack from 'lucide-react-native/icons/train-track';
 import { type ReactNode, useState } from 'react';
 
 import { AppButton, Column, ListRow } from '@/core/components';
-import { useDependencies } from '@/core/dependencies/app-dependencies';
 import { useConfirmation } from '@/core/feedback/use-feedback';
 import { formatMessage } from '@/core/i18n/format-message';
 import { joinDetails } from '@/core/i18n/format-quantity';
 import { useLiveLine } from '@/core/live-line/use-live-line';
 import { useApiMutation } from '@/core/queries/use-api-mutation';
-import { useApiQuery } from '@/core/queries/use-api-query';
 
+import { CallDriverRow } from '../../components/call-driver-row';
 import { useTrainRepository } from '../../train-repository-context';
 import { SettingsDialog } from './_settings-dialog';
-
-function CallDriverRow({ userId }: { readonly userId: string }): ReactNode {
-  const { system } = useDependencies();
-  const repository = useTrainRepository();
-  const contactQuery = useApiQuery({
-    queryKey: ['driver-contact', userId],
-    loadData: () => repository.getDriverContact(userId),
-  });
-  const phone = contactQuery.data?.contactPhone;
-  if (!phone) return null;
-  return (
-    <ListRow
-      icon={Phone}
-      tone="primary"
-      title={formatMessage('train.callDriver')}
-      subtitle={phone}
-      onPress={() => system.dialPhoneNumber(phone)}
-    />
-  );
-}
 
 function TakeOffLineButton({ train }: { readonly train: Train }): ReactNode {
   const repository = useTrainRepository();

@@ -106,7 +106,7 @@ export function LiveValues({
           <ValueTiles tracked={tracked} />
         </Row>
       ) : (
-        <Notice tone="neutral" message={formatMessage('train.offLine')} />
+        <Notice tone="neutral" message={formatMessage('train.noPosition')} />
       )}
       <TripProgress
         trainId={trainId}

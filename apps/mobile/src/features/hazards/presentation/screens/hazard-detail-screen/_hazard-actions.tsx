@@ -12,6 +12,7 @@ import { useApiMutation } from '@/core/queries/use-api-mutation';
 import { getHazardState } from '../../../domain/hazard-state';
 import { useHazardRepository } from '../../hazard-repository-context';
 import { CloseHazardDialog } from './_close-hazard-dialog';
+import { WriteOrderButton } from './_write-order-button';
 
 interface HazardActionProps {
   readonly hazard: Hazard;
@@ -63,10 +64,13 @@ function RaiseRiskButton({ hazard }: HazardActionProps): ReactNode {
   );
 }
 
-/** The dispatcher's decisions on a hazard that is not closed. */
+/** The dispatcher's next steps for a hazard. */
 export function HazardActions({ hazard }: HazardActionProps): ReactNode {
   const [isClosing, setIsClosing] = useState(false);
   const state = getHazardState(hazard);
+  const orderButton = hazard.zone && <WriteOrderButton zone={hazard.zone} />;
+  if (state === 'closed') return orderButton;
+
   return (
     <>
       <AppButton
@@ -76,6 +80,7 @@ export function HazardActions({ hazard }: HazardActionProps): ReactNode {
       />
       {state === 'open' && <RaiseRiskButton hazard={hazard} />}
       {state === 'unconfirmed' && <ConfirmZoneButton hazard={hazard} />}
+      {state === 'zoned' && orderButton}
       {isClosing && (
         <CloseHazardDialog
           hazard={hazard}

@@ -1,4 +1,5 @@
 import type { UnwarnedTrain } from '@railhead/contracts';
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactNode } from 'react';
@@ -30,6 +31,7 @@ function describeDistance(distanceM: number | null): string {
 }
 
 function UnwarnedTrainRow({
+  trainId,
   code,
   driverName,
   distanceM,
@@ -42,6 +44,7 @@ function UnwarnedTrainRow({
       title={code}
       subtitle={driverName ?? formatMessage('hazard.unwarned.noDriver')}
       status={<StatusPill label={describeDistance(distanceM)} tone={tone} />}
+      onPress={() => router.navigate(`/diagram?trainId=${trainId}`)}
     />
   );
 }

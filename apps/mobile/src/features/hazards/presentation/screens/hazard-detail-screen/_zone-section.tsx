@@ -2,11 +2,8 @@ import type { Hazard, ProtectionZone } from '@railhead/contracts';
 import {
   containsChainage,
   formatChainageRange,
-  isTrainAffected,
-  type LineOccupancy,
   offsetChainage,
 } from '@railhead/domain';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { AppButton, AppText, ButtonRow, Section } from '@/core/components';
@@ -17,6 +14,7 @@ import { resolveLiveOccupancy } from '@/features/alarms/domain/live-occupancy';
 import { TrainIcon } from '@/features/diagram/presentation/components/canvas/train-icon';
 import { LineStrip } from '@/features/diagram/presentation/components/line-strip';
 
+import { WriteOrderButton } from './_write-order-button';
 import { ZoneBoundsDialog } from './_zone-bounds-dialog';
 
 /** The length of line that the strip shows on each side of the zone. */
@@ -32,16 +30,12 @@ export function formatZoneLabel(zone: ProtectionZone): string {
   });
 }
 
-function useLineOccupancy(): LineOccupancy {
-  return resolveLiveOccupancy(
+function ZoneStrip({ zone }: ZoneProps): ReactNode {
+  const line = useLine();
+  const { trains, areas } = resolveLiveOccupancy(
     useLiveLine((liveLine) => liveLine),
     useNowMs()
   );
-}
-
-function ZoneStrip({ zone }: ZoneProps): ReactNode {
-  const line = useLine();
-  const { trains, areas } = useLineOccupancy();
   const range = {
     fromKm: offsetChainage(zone.fromKm, -STRIP_MARGIN_M),
     toKm: offsetChainage(zone.toKm, STRIP_MARGIN_M),
@@ -70,26 +64,6 @@ function ZoneStrip({ zone }: ZoneProps): ReactNode {
   );
 }
 
-function WriteOrderButton({ zone }: ZoneProps): ReactNode {
-  const { trains } = useLineOccupancy();
-  const composeOrder = (): void => {
-    const trainIds = trains
-      .filter((train) => isTrainAffected(train, zone))
-      .map((train) => train.id);
-    router.push({
-      pathname: '/order/new',
-      params: { zoneId: zone.id, trainIds: trainIds.join(',') },
-    });
-  };
-  return (
-    <AppButton
-      variant="secondary"
-      label={formatMessage('hazard.zone.writeOrder')}
-      onPress={composeOrder}
-    />
-  );
-}
-
 export function ZoneSection({
   hazard,
   zone,
@@ -109,7 +83,9 @@ export function ZoneSection({
           label={formatMessage('hazard.zone.adjust')}
           onPress={() => setIsAdjusting(true)}
         />
-        <WriteOrderButton zone={zone} />
+        {zone.confirmedAt === null && (
+          <WriteOrderButton variant="secondary" zone={zone} />
+        )}
       </ButtonRow>
       {isAdjusting && (
         <ZoneBoundsDialog

@@ -77,7 +77,9 @@ export function HazardDetailScreen({
       footer={
         isDispatcher &&
         data &&
-        data.status !== 'closed' && <HazardActions hazard={data} />
+        (data.status !== 'closed' || data.zone) && (
+          <HazardActions hazard={data} />
+        )
       }
       onRefresh={query.refetch}
     >

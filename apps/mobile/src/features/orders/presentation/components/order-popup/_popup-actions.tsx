@@ -7,6 +7,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { AppText, Column, Notice, Row } from '@/core/components';
 import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { formatMessage } from '@/core/i18n/format-message';
+import { useConnection } from '@/core/live-line/use-live-line';
 import { useApiMutation } from '@/core/queries/use-api-mutation';
 import {
   iconSizes,
@@ -34,6 +35,7 @@ export function PopupActions({
   const { isLandscape } = useBreakpoint();
   const { announcer, clock, haptics, lineSynchronizer, outbox } =
     useUserDependencies();
+  const isOffline = useConnection() === 'offline';
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(
     () =>
@@ -54,6 +56,9 @@ export function PopupActions({
 
   return (
     <>
+      {isOffline && (
+        <Notice tone="warning" message={formatMessage('orderPopup.offline')} />
+      )}
       {confirmation.error && (
         <Notice tone="danger" message={confirmation.error.message} />
       )}
@@ -66,7 +71,7 @@ export function PopupActions({
           }
           style={styles.button}
         >
-          <AppText variant="title">
+          <AppText variant="title" maxFontSizeMultiplier={1.4}>
             {formatMessage('orderPopup.readAgain')}
           </AppText>
         </TouchableRipple>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import type { Option } from '@/core/components';
-import { CheckboxField, SelectField, SelectInput } from '@/core/forms';
+import { SelectField, SelectInput } from '@/core/forms';
 import { formatMessage, type MessageId } from '@/core/i18n/format-message';
 import { formatOccupancy, joinDetails } from '@/core/i18n/format-quantity';
 import { useLine, useLiveLine } from '@/core/live-line/use-live-line';
@@ -106,14 +106,6 @@ export function LinkFields({ form }: OrderFieldProps): ReactNode {
         onChange={changePlan}
         errorMessage={planState.error?.message}
       />
-      {workSites.some(({ id }) => id === planField.value) && (
-        <CheckboxField
-          control={control}
-          name="authorisesEntry"
-          label={formatMessage('orderCompose.authorisesEntry')}
-          hint={formatMessage('orderCompose.authorisesEntryHint')}
-        />
-      )}
     </>
   );
 }

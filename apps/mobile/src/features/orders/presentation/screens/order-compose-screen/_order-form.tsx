@@ -17,6 +17,7 @@ import { useApiMutation } from '@/core/queries/use-api-mutation';
 
 import { formatRecipients } from '../../../domain/order-recipients';
 import { useOrderRepository } from '../../orders-context';
+import { EntryField } from './_entry-field';
 import { LinkFields } from './_link-fields';
 import { orderFormSchema } from './_order-form-schema';
 import { TemplateChips } from './_template-chips';
@@ -100,6 +101,7 @@ export function OrderForm({
         name="text"
         label={formatMessage('orderCompose.text')}
       />
+      {isRunningOrder && <EntryField form={form} />}
       {isRunningOrder && <TemplateChips form={form} />}
       {isRunningOrder && <LinkFields form={form} />}
     </Screen>

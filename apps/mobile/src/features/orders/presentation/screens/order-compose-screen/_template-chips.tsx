@@ -1,4 +1,3 @@
-import { type ChainageRange, formatChainage } from '@railhead/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -7,28 +6,12 @@ import { FieldFrame } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLiveLine } from '@/core/live-line/use-live-line';
 
+import {
+  formatTemplate,
+  ORDER_TEMPLATES,
+  type OrderTemplate,
+} from '../../order-templates';
 import type { OrderFieldProps } from './_order-form-schema';
-
-const ORDER_TEMPLATES = [
-  'stop',
-  'proceed',
-  'speedLimit',
-  'closed',
-  'reopened',
-  'workSite',
-] as const;
-type OrderTemplate = (typeof ORDER_TEMPLATES)[number];
-
-function formatTemplate(
-  template: OrderTemplate,
-  limits: ChainageRange | undefined
-): string {
-  const placeholder = formatMessage('orderTemplate.placeholder.chainage');
-  return formatMessage(`orderTemplate.${template}.text`, {
-    from: limits ? formatChainage(limits.fromKm) : placeholder,
-    to: limits ? formatChainage(limits.toKm) : placeholder,
-  });
-}
 
 /** Standard wordings, with the limits of the linked zone or work site filled in. */
 export function TemplateChips({ form }: OrderFieldProps): ReactNode {
@@ -62,6 +45,12 @@ export function TemplateChips({ form }: OrderFieldProps): ReactNode {
       { shouldDirty: true }
     );
     form.clearErrors('text');
+
+    // The authorisation follows the wording, or a train told to enter would raise an alarm.
+    if (template === 'workSite' && workSite)
+      form.setValue('authorisesEntry', true);
+    else if (currentText === getTemplateText('workSite'))
+      form.setValue('authorisesEntry', false);
   };
 
   return (

@@ -40,11 +40,13 @@ function CorrectionForm({
 export function OrderComposeScreen(): ReactNode {
   const {
     trainIds = '',
+    text = '',
     zoneId,
     planId,
     supersedesOrderId,
   } = useLocalSearchParams<{
     trainIds?: string;
+    text?: string;
     zoneId?: string;
     planId?: string;
     supersedesOrderId?: string;
@@ -60,7 +62,7 @@ export function OrderComposeScreen(): ReactNode {
         trainIds: trainIds
           .split(',')
           .filter((id) => activeTrainIds.includes(id)),
-        text: '',
+        text,
         zoneId: zoneId || null,
         planId: planId || null,
       }}

@@ -20,8 +20,10 @@ import {
 import { formatMessage, type MessageId } from '@/core/i18n/format-message';
 import { formatDuration } from '@/core/i18n/format-quantity';
 import { formatTime } from '@/core/i18n/format-time';
-import { useLine } from '@/core/live-line/use-live-line';
+import { useLine, useLiveLine } from '@/core/live-line/use-live-line';
+import { useUser } from '@/core/session/use-user';
 import { useNowMs } from '@/core/time/use-now-ms';
+import { CallDriverRow } from '@/features/diagram/presentation/components/call-driver-row';
 
 import { useOrderSummary } from '../../use-order-summary';
 
@@ -44,6 +46,12 @@ function ReceiptProgress({ order, receipt }: ReceiptProgressProps): ReactNode {
   const { timeZone } = useLine();
   const { label, tone } = useOrderSummary({ ...order, receipts: [receipt] });
   const { deliveredAt, confirmedAt, confirmerName } = receipt;
+  const isDispatcher = useUser().role === 'dispatcher';
+  const driverUserId = useLiveLine(
+    ({ trains }) =>
+      trains.find(({ id }) => id === receipt.trainId)?.driverUserId
+  );
+  const isOverdue = tone === 'danger';
 
   const createCompletedStep = (
     labelId: MessageId,
@@ -91,7 +99,7 @@ function ReceiptProgress({ order, receipt }: ReceiptProgressProps): ReactNode {
           <AppText variant="strong" role="heading">
             {receipt.trainCode}
           </AppText>
-          {tone === 'danger' ? (
+          {isOverdue ? (
             <OverduePill issuedAt={order.issuedAt} />
           ) : (
             <StatusPill label={label} tone={tone} />
@@ -99,6 +107,9 @@ function ReceiptProgress({ order, receipt }: ReceiptProgressProps): ReactNode {
         </Row>
       </Row>
       <StatusTimeline steps={steps} />
+      {isOverdue && isDispatcher && driverUserId ? (
+        <CallDriverRow userId={driverUserId} />
+      ) : null}
     </Column>
   );
 }

@@ -1,11 +1,12 @@
 import type { Conflict } from '@railhead/contracts';
 import { MS_PER_MINUTE } from '@railhead/domain';
+import { partition } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { AppButton, Column, Notice } from '@/core/components';
+import { AppButton, ButtonRow, Column, Notice } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLine } from '@/core/live-line/use-live-line';
 import { PrintButton } from '@/core/printing/print-button';
@@ -64,6 +65,32 @@ interface DiagramViewProps {
   readonly date: string;
   readonly trips: readonly PlannedTrip[];
   readonly focusedTrip: PlannedTrip | undefined;
+}
+
+/** Offers the return while the train of `focusedTrip` has more trips in that direction than back. */
+function NextTripButton({
+  date,
+  trips,
+  focusedTrip,
+}: DiagramViewProps): ReactNode {
+  const [outboundTrips, returnTrips] = partition(
+    trips.filter(({ plan }) => plan.trainId === focusedTrip?.plan.trainId),
+    ({ direction }) => direction === focusedTrip?.direction
+  );
+  const lacksReturn = focusedTrip && outboundTrips.length > returnTrips.length;
+  return (
+    <AppButton
+      variant="secondary"
+      label={formatMessage(lacksReturn ? 'trip.addReturn' : 'trip.new')}
+      onPress={() =>
+        router.push(
+          lacksReturn
+            ? `/trip/${focusedTrip.plan.id}/return`
+            : `/trip/new?date=${date}`
+        )
+      }
+    />
+  );
 }
 
 export function DiagramView({
@@ -131,7 +158,10 @@ export function DiagramView({
         })}
       />
       <Column style={styles.actions}>
-        <PrintButton createDocument={() => createDiagramDocument(content)} />
+        <ButtonRow>
+          <NextTripButton date={date} trips={trips} focusedTrip={focusedTrip} />
+          <PrintButton createDocument={() => createDiagramDocument(content)} />
+        </ButtonRow>
       </Column>
     </ScrollView>
   );
