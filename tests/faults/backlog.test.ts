@@ -11,9 +11,7 @@ const BUFFERED_FIX_COUNT = OUTAGE_DURATION_MS / MS_PER_SECOND;
 /** If live fixes queued behind the backlog, at most one would arrive during it. */
 const MIN_LIVE_FIX_COUNT = 10;
 
-const server = await startProductionServer({
-  FIX_RATE_LIMIT_PER_SECOND: '1000',
-});
+const server = await startProductionServer();
 afterAll(() => server.stop());
 const site = await startSite(server);
 afterAll(() => site.stop());
