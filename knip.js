@@ -10,6 +10,7 @@ const appDependencyPattern = new RegExp(`^(${appDependencies.join('|')})$`);
 
 export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
+  ignoreBinaries: ['pg_restore', 'redis-server'],
   workspaces: {
     '.': {
       // @hookform/resolvers needs ajv 8 at the root, and jest-expo supplies babel-jest.

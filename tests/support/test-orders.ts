@@ -64,5 +64,3 @@ export function confirmTestOrder(
     ...overrides,
   });
 }
-
-export { createTestLineWithTrain as createOrderScenario } from './test-line.ts';

@@ -55,5 +55,3 @@ export function uploadTestFixes(
   );
   return driver.postJson('/fixes', { trainId: train.id, fixes });
 }
-
-export { createTestLineWithTrain };

@@ -15,7 +15,7 @@ import { reportTestHazard } from '../../support/test-hazard.ts';
 import { createTestLineWithTrain } from '../../support/test-line.ts';
 import { confirmTestOrder, issueTestOrder } from '../../support/test-orders.ts';
 
-const TWO_MINUTES_MS = 120_000;
+const CONFIRMATION_TIMEOUT_MS = 120_000;
 
 const server = setUpTestServer();
 
@@ -88,8 +88,8 @@ test('"Read again" speaks the order again', async () => {
 test('an order is repeated every 2 minutes without a connection', async () => {
   const { app, spokenTexts } = await launchWithOrder();
   app.goOffline();
-  await app.advanceTime(TWO_MINUTES_MS);
-  await app.advanceTime(TWO_MINUTES_MS);
+  await app.advanceTime(CONFIRMATION_TIMEOUT_MS);
+  await app.advanceTime(CONFIRMATION_TIMEOUT_MS);
   expect(
     spokenTexts.filter((text) => text.startsWith('Dispatch order'))
   ).toHaveLength(3);
@@ -98,7 +98,7 @@ test('an order is repeated every 2 minutes without a connection', async () => {
 test('a confirmed order is not repeated', async () => {
   const { app, order, spokenTexts } = await launchWithOrder();
   await confirmOrderPopup(app, order);
-  await app.advanceTime(TWO_MINUTES_MS);
+  await app.advanceTime(CONFIRMATION_TIMEOUT_MS);
   expect(
     spokenTexts.filter((text) => text.startsWith('Dispatch order'))
   ).toHaveLength(1);

@@ -9,11 +9,8 @@ import {
   pressButton,
   pressControl,
 } from '../../support/app/user-actions.ts';
-import {
-  createTestLineWithTrain,
-  createTestTrip,
-  TRIP_DATE,
-} from '../../support/test-trips.ts';
+import { createTestLineWithTrain } from '../../support/test-line.ts';
+import { createTestTrip, TRIP_DATE } from '../../support/test-trips.ts';
 
 const server = setUpTestServer();
 

@@ -10,7 +10,11 @@ import {
   createHazardInput,
   reportTestHazard,
 } from '../../support/test-hazard.ts';
-import { createTestCrew, createUniqueEmail } from '../../support/test-line.ts';
+import {
+  createTestCrew,
+  createTestLineWithTrain,
+  createUniqueEmail,
+} from '../../support/test-line.ts';
 import { issueTestOrder } from '../../support/test-orders.ts';
 import {
   approveTestPlan,
@@ -18,7 +22,6 @@ import {
   submitTestPlan,
 } from '../../support/test-plans.ts';
 import {
-  createTestLineWithTrain,
   createTestTrip,
   createTripInput,
   TRIP_DATE,

@@ -30,7 +30,7 @@ export const constructionPlanSchema = occupancySchema.extend({
 });
 export type ConstructionPlan = z.infer<typeof constructionPlanSchema>;
 
-export const PLAN_ACTIONS = [
+const PLAN_ACTIONS = [
   'drafted',
   'edited',
   'submitted',

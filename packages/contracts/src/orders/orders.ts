@@ -12,7 +12,7 @@ import {
 } from '../common/index.ts';
 import { orderReceiptSchema } from './receipts.ts';
 
-export const MAX_ORDER_TEXT_LENGTH = 4000;
+const MAX_ORDER_TEXT_LENGTH = 4000;
 const MAX_RECIPIENT_COUNT = 500;
 const RECIPIENT_MESSAGE = 'Choose at least one train.';
 

@@ -12,7 +12,7 @@ import {
   pageQuerySchema,
 } from '../common/index.ts';
 
-export const MAX_BACKLOG_FIX_COUNT = 1000;
+const MAX_BACKLOG_FIX_COUNT = 1000;
 
 export const fixReadingSchema = z.object({
   time: instantSchema,

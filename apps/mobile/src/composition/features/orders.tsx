@@ -7,7 +7,7 @@ import {
 
 import { useUserDependencies } from '@/core/dependencies/user-dependencies';
 import { HttpEventLogRepository } from '@/features/event-log/data/http-event-log-repository';
-import { EventLogRepositoryContext } from '@/features/event-log/presentation/event-log-context';
+import { EventLogRepositoryContext } from '@/features/event-log/presentation/event-log-repository-context';
 import { HttpOrderRepository } from '@/features/orders/data/http-order-repository';
 import { OrderCache } from '@/features/orders/data/order-cache';
 import { reportDeliveries } from '@/features/orders/data/report-deliveries';

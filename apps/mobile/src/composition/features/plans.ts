@@ -4,7 +4,7 @@ import { HttpPlanRepository } from '@/features/construction-plans/data/http-plan
 import { CancellationAlert } from '@/features/construction-plans/presentation/components/cancellation-alert';
 import { PendingPlansBadge } from '@/features/construction-plans/presentation/components/pending-plans-badge';
 import { RejectedPlansBadge } from '@/features/construction-plans/presentation/components/rejected-plans-badge';
-import { PlanRepositoryContext } from '@/features/construction-plans/presentation/use-plans';
+import { PlanRepositoryContext } from '@/features/construction-plans/presentation/plan-queries';
 import { useSentPlanFeedback } from '@/features/construction-plans/presentation/use-sent-plan-feedback';
 import { HttpWorkSiteRepository } from '@/features/work-sites/data/http-work-site-repository';
 import { WorkSiteRepositoryContext } from '@/features/work-sites/presentation/work-site-repository-context';

@@ -1,7 +1,6 @@
 import type { ProtectionZone } from '@railhead/contracts';
 import type { EntityManager } from 'typeorm';
 
-import { NotFoundError } from '../../core/errors/request-error.ts';
 import { ProtectionZoneEntity } from './zone.entities.ts';
 
 /** In chainage order. */
@@ -13,15 +12,4 @@ export function listActiveZones(
     where: { lineId, active: true },
     order: { fromKm: 'ASC', id: 'ASC' },
   });
-}
-
-/** An active or lifted zone of the line; throws {@link NotFoundError} otherwise. */
-export async function getZone(
-  manager: EntityManager,
-  lineId: string,
-  id: string
-): Promise<ProtectionZone> {
-  const zone = await manager.findOneBy(ProtectionZoneEntity, { id, lineId });
-  if (!zone) throw new NotFoundError('zone');
-  return zone;
 }

@@ -12,7 +12,7 @@ import { useApiQuery } from '@/core/queries/use-api-query';
 import { spacing } from '@/core/theme/theme';
 
 import { formatLimits } from '../format-period';
-import { usePlanDecision, usePlanRepository } from '../use-plans';
+import { usePlanDecision, usePlanRepository } from '../plan-queries';
 
 function useCancellationAnnouncement(plan: ConstructionPlan): void {
   const { announcer } = useUserDependencies();

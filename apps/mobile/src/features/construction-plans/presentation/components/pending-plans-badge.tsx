@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { CountBadge } from '@/core/components';
 import { useApiQuery } from '@/core/queries/use-api-query';
 
-import { usePlanRepository } from '../use-plans';
+import { usePlanRepository } from '../plan-queries';
 
 export function PendingPlansBadge(): ReactNode {
   const repository = usePlanRepository();

@@ -6,7 +6,7 @@ import { useApiQuery } from '@/core/queries/use-api-query';
 import { useLineDate } from '@/core/time/use-line-time';
 
 import { toPlanQuery } from '../../domain/plan-filter';
-import { usePlanRepository } from '../use-plans';
+import { usePlanRepository } from '../plan-queries';
 
 /** Counts the unit's rejected plans for today and later. */
 export function RejectedPlansBadge(): ReactNode {

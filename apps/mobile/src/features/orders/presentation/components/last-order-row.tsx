@@ -12,7 +12,7 @@ import { useLiveLine } from '@/core/live-line/use-live-line';
 import { radii, spacing } from '@/core/theme/theme';
 import { createThemedStyles } from '@/core/theme/use-app-theme';
 
-import { useOrders } from '../use-order-queries';
+import { useOrders } from '../order-queries';
 import { useOrderSummary } from '../use-order-summary';
 import { ReadAloudButton } from './read-aloud-button';
 

@@ -6,7 +6,7 @@ import { AppButton, AppText, Notice } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useNowMs } from '@/core/time/use-now-ms';
 
-import { useOrders } from '../use-order-queries';
+import { useOrders } from '../order-queries';
 
 /** A unit's valid corrections, because its crew may hold the original on paper. */
 export function OrderCorrections(): ReactNode {

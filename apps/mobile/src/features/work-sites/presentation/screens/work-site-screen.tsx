@@ -8,7 +8,7 @@ import { useApiQuery } from '@/core/queries/use-api-query';
 import { PlanContact } from '@/features/construction-plans/presentation/components/plan-contact';
 import { PlanHistory } from '@/features/construction-plans/presentation/components/plan-history';
 import { PlanRow } from '@/features/construction-plans/presentation/components/plan-row';
-import { usePlanDetail } from '@/features/construction-plans/presentation/use-plans';
+import { usePlanDetail } from '@/features/construction-plans/presentation/plan-queries';
 
 import { ReportButtons } from '../components/report-buttons';
 import { WorkSiteCard } from '../components/work-site-card';

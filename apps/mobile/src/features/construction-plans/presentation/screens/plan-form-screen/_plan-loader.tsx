@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ScreenLoader } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 
-import { usePlanDetail } from '../../use-plans';
+import { usePlanDetail } from '../../plan-queries';
 
 interface PlanLoaderProps {
   readonly planId: string;

@@ -9,7 +9,7 @@ import { useApiQuery } from '@/core/queries/use-api-query';
 import { useLineDate } from '@/core/time/use-line-time';
 
 import type { PlanInput } from '../../../domain/plan-input';
-import { usePlanRepository } from '../../use-plans';
+import { usePlanRepository } from '../../plan-queries';
 
 export type PlanFormState = UseFormReturn<PlanInput>;
 

@@ -13,7 +13,7 @@ import {
   linkWeeklyPlan,
   toPlanInput,
 } from '../../../domain/plan-input';
-import { useUnsentPlans } from '../../use-plans';
+import { useUnsentPlans } from '../../plan-queries';
 import { PlanForm } from './_plan-form';
 import { PlanLoader } from './_plan-loader';
 

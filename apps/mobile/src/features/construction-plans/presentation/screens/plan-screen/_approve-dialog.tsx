@@ -8,7 +8,7 @@ import { FormError, showFormError, TextField, useAppForm } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLine } from '@/core/live-line/use-live-line';
 
-import { usePlanDecision } from '../../use-plans';
+import { usePlanDecision } from '../../plan-queries';
 
 const ORDER_TEXT_LINE_COUNT = 10;
 

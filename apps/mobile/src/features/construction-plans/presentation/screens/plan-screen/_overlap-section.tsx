@@ -28,7 +28,7 @@ import { useNowMs } from '@/core/time/use-now-ms';
 import { LineStrip } from '@/features/diagram/presentation/components/line-strip';
 
 import { PlanRow } from '../../components/plan-row';
-import { usePlanRepository } from '../../use-plans';
+import { usePlanRepository } from '../../plan-queries';
 
 const MIN_STRIP_MARGIN_KM = 1;
 const STRIP_MARGIN_RATIO = 0.25;

@@ -8,7 +8,7 @@ import { useTimeFormatter } from '@/core/time/use-line-time';
 import { useTimedValue } from '@/core/time/use-now-ms';
 
 import { UnsentPlanRow } from '../../components/plan-row';
-import { useUnsentPlans } from '../../use-plans';
+import { useUnsentPlans } from '../../plan-queries';
 
 export function PlanNotices({
   plan,

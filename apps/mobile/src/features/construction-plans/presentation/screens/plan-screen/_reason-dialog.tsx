@@ -9,7 +9,7 @@ import { AppButton, AppDialog, AppText } from '@/core/components';
 import { FormError, showFormError, TextField, useAppForm } from '@/core/forms';
 import { formatMessage } from '@/core/i18n/format-message';
 
-import { usePlanDecision } from '../../use-plans';
+import { usePlanDecision } from '../../plan-queries';
 
 const SCHEMAS = { reject: rejectPlanSchema, cancel: cancelPlanSchema.unwrap() };
 

@@ -7,7 +7,7 @@ import { useUser } from '@/core/session/use-user';
 import { PlanConflicts } from '@/features/conflicts/presentation/components/plan-conflicts';
 
 import { PlanHistory } from '../../components/plan-history';
-import { usePlanDetail } from '../../use-plans';
+import { usePlanDetail } from '../../plan-queries';
 import { OverlapSection } from './_overlap-section';
 import { PlanNotices } from './_plan-notices';
 import { PlanSummary } from './_plan-summary';

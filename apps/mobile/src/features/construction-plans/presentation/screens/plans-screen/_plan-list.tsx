@@ -19,7 +19,7 @@ import { useLineDate } from '@/core/time/use-line-time';
 
 import { type PlanFilter, toPlanQuery } from '../../../domain/plan-filter';
 import { PlanRow, UnsentPlanRow } from '../../components/plan-row';
-import { usePlanRepository, useUnsentPlans } from '../../use-plans';
+import { usePlanRepository, useUnsentPlans } from '../../plan-queries';
 import { PlanFilters } from './_plan-filters';
 
 export function PlanList({ selectedId, openItem }: ListSelection): ReactNode {

@@ -17,7 +17,7 @@ import { useCsvExport } from '@/core/printing/use-csv-export';
 import { usePagedQuery } from '@/core/queries/use-api-query';
 import { useLineDate } from '@/core/time/use-line-time';
 
-import { useEventLogRepository } from '../../event-log-context';
+import { useEventLogRepository } from '../../event-log-repository-context';
 import { EventRow } from './_event-row';
 
 export function EventLogScreen(): ReactNode {

@@ -10,7 +10,7 @@ import { PrintButton } from '@/core/printing/print-button';
 import { useApiQuery } from '@/core/queries/use-api-query';
 import { useUser } from '@/core/session/use-user';
 import { useNowMs } from '@/core/time/use-now-ms';
-import { usePlanRepository } from '@/features/construction-plans/presentation/use-plans';
+import { usePlanRepository } from '@/features/construction-plans/presentation/plan-queries';
 
 import { createHandoverPrintout } from '../../handover-printout';
 import { listHandoverSections } from '../../handover-sections';

@@ -24,7 +24,7 @@ import { createOrderAnnouncement } from '../../order-speech';
 
 /** Ignores the second half of a double tap, and a tap aimed at the screen underneath. */
 const CONFIRMATION_DELAY_MS = 1000;
-const CONFIRM_BUTTON_HEIGHT = 104;
+const CONFIRM_BUTTON_HEIGHT_PX = 104;
 
 export function PopupActions({
   order,
@@ -119,7 +119,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   },
   confirmButton: {
     flexGrow: 1,
-    minHeight: CONFIRM_BUTTON_HEIGHT,
+    minHeight: CONFIRM_BUTTON_HEIGHT_PX,
     paddingHorizontal: spacing.lg,
     backgroundColor: tones.primary.solid,
   },

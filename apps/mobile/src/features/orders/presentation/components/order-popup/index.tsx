@@ -27,7 +27,7 @@ import { PopupActions } from './_popup-actions';
 /** The heading and the buttons do not scroll, so they must leave room for the text. */
 const MAX_FONT_SCALE = 1.4;
 const MAX_LARGE_TEXT_LENGTH = 120;
-const MIN_LARGE_TEXT_WINDOW_HEIGHT = 700;
+const MIN_LARGE_TEXT_WINDOW_HEIGHT_PX = 700;
 
 /** One size smaller for a long text or a short window, so that it needs less scrolling. */
 function useTextVariant(text: string): TextVariant {
@@ -35,7 +35,7 @@ function useTextVariant(text: string): TextVariant {
   const { height } = useWindowDimensions();
   const isLarge =
     text.length <= MAX_LARGE_TEXT_LENGTH &&
-    height >= MIN_LARGE_TEXT_WINDOW_HEIGHT;
+    height >= MIN_LARGE_TEXT_WINDOW_HEIGHT_PX;
   if (isWide) return isLarge ? 'display' : 'headline';
   return isLarge ? 'headline' : 'title';
 }

@@ -11,7 +11,7 @@ import { useLine, useLiveLine } from '@/core/live-line/use-live-line';
 import { useApiQuery } from '@/core/queries/use-api-query';
 import { useLineDate } from '@/core/time/use-line-time';
 import { formatPeriod } from '@/features/construction-plans/presentation/format-period';
-import { usePlanRepository } from '@/features/construction-plans/presentation/use-plans';
+import { usePlanRepository } from '@/features/construction-plans/presentation/plan-queries';
 
 import type { OrderFieldProps } from './_order-form-schema';
 

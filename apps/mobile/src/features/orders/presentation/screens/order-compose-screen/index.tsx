@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { QueryView, Screen } from '@/core/components';
+import { ScreenLoader } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { useLiveLine } from '@/core/live-line/use-live-line';
 
-import { useOrder } from '../../use-order-queries';
+import { useOrder } from '../../order-queries';
 import { OrderForm } from './_order-form';
 
 /** The entry authorisation is not copied: continuing it must be a decision. */
@@ -15,25 +15,24 @@ function CorrectionForm({
   readonly originalId: string;
 }): ReactNode {
   const query = useOrder(originalId);
-  if (!query.data) {
-    return (
-      <Screen title={formatMessage('orderCompose.correctionTitle')}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
-  const { text, zoneId, planId } = query.data;
   return (
-    <OrderForm
-      original={query.data}
-      initialValues={{
-        trainIds: [],
-        text,
-        zoneId,
-        planId,
-        supersedesOrderId: originalId,
-      }}
-    />
+    <ScreenLoader
+      title={formatMessage('orderCompose.correctionTitle')}
+      query={query}
+    >
+      {(original) => (
+        <OrderForm
+          original={original}
+          initialValues={{
+            trainIds: [],
+            text: original.text,
+            zoneId: original.zoneId,
+            planId: original.planId,
+            supersedesOrderId: originalId,
+          }}
+        />
+      )}
+    </ScreenLoader>
   );
 }
 

@@ -5,8 +5,8 @@ import { QueryView, Screen } from '@/core/components';
 import { formatMessage } from '@/core/i18n/format-message';
 import { PrintButton } from '@/core/printing/print-button';
 
+import { useOrderDocument } from '../../order-queries';
 import { createOrderPrintout } from '../../printing/order-printout';
-import { useOrderDocument } from '../../use-order-queries';
 import { DocumentPreview } from './_document-preview';
 
 export function OrderDocumentView({

@@ -21,9 +21,9 @@ import { useUser } from '@/core/session/use-user';
 import { ReadAloudButton } from '../../components/read-aloud-button';
 import { ValidityNotice } from '../../components/validity-notice';
 import { listOrderLinks } from '../../order-links';
+import { useOrder } from '../../order-queries';
 import { useOrderRepository } from '../../orders-context';
 import { useIssueTimeFormatter } from '../../use-issue-time';
-import { useOrder } from '../../use-order-queries';
 import { ReceiptList } from './_receipt-list';
 
 function OrderActions({ order }: { readonly order: DispatchOrder }): ReactNode {

@@ -20,7 +20,7 @@ import { useUser } from '@/core/session/use-user';
 import { spacing } from '@/core/theme/theme';
 
 import { OrderRow } from '../../components/order-row';
-import { useOrders } from '../../use-order-queries';
+import { useOrders } from '../../order-queries';
 
 const FILTERS = {
   all: {},

@@ -24,7 +24,7 @@ import { describeConflict } from '@/features/conflicts/presentation/describe-con
 import type { ChartContent, ChartMarker } from '../../chart/chart-content';
 import { getDayViewport } from '../../chart/chart-viewport';
 import { SpaceTimeChart } from '../../chart/space-time-chart';
-import { createDiagramDocument } from '../../printing/diagram-document';
+import { createDiagramPrintout } from '../../printing/diagram-printout';
 import {
   type PlannedTrip,
   useZoneOccupancies,
@@ -160,7 +160,7 @@ export function DiagramView({
       <Column style={styles.actions}>
         <ButtonRow>
           <NextTripButton date={date} trips={trips} focusedTrip={focusedTrip} />
-          <PrintButton createDocument={() => createDiagramDocument(content)} />
+          <PrintButton createDocument={() => createDiagramPrintout(content)} />
         </ButtonRow>
       </Column>
     </ScrollView>

@@ -12,7 +12,7 @@ import { spacing } from '@/core/theme/theme';
 import { useBreakpoint } from '@/core/theme/use-breakpoint';
 
 import { createTimetables } from '../../../domain/timetable';
-import { createTimetableDocument } from '../../printing/timetable-document';
+import { createTimetablePrintout } from '../../printing/timetable-printout';
 import {
   type PlannedTrip,
   useRunningPlanRepository,
@@ -68,7 +68,7 @@ export function TimetableView({ date, trips }: TimetableViewProps): ReactNode {
           />
           <PrintButton
             createDocument={(nowMs) =>
-              createTimetableDocument({ line, date, nowMs }, timetables)
+              createTimetablePrintout({ line, date, nowMs }, timetables)
             }
           />
         </>

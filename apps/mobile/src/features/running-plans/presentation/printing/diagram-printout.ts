@@ -88,7 +88,7 @@ function renderPage(content: ChartContent, time: AxisWindow): HtmlFragment {
 }
 
 /** One page for each six hours in which a train is planned or recorded. */
-export function createDiagramDocument(
+export function createDiagramPrintout(
   content: ChartContent
 ): PrintableDocument {
   const { line, date, trips, trajectories } = content;

@@ -48,7 +48,7 @@ function renderTimetable(timetable: Timetable): HtmlFragment[] {
   });
 }
 
-export function createTimetableDocument(
+export function createTimetablePrintout(
   day: PrintedDay,
   timetables: readonly Timetable[]
 ): PrintableDocument {
