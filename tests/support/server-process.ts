@@ -5,11 +5,16 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { createHttpClient } from '@railhead/dev-support/api-session';
 
+const START_ARGUMENTS = [
+  '--max-old-space-size=1024',
+  '--max-semi-space-size=16',
+  'apps/server/dist/main.js',
+];
 const HEALTH_POLL_INTERVAL_MS = 50;
 
 /** Runs what `npm start` runs, and resolves once its health route answers. */
 export async function startServerProcess(settings: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, ['apps/server/dist/main.js'], {
+  const child = spawn(process.execPath, START_ARGUMENTS, {
     env: { ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

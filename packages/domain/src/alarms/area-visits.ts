@@ -4,6 +4,7 @@ import type { AlarmOccurrence } from './alarm-latch.ts';
 import { hasEnteredArea, isClearOfArea } from './area-entry.ts';
 import { createEntryOccurrence } from './evaluate-alarms.ts';
 import type { ProtectedArea } from './line-occupancy.ts';
+import { joinRanges } from './range-distance.ts';
 import {
   resolveOccupancyAtFix,
   type TrainFormation,
@@ -98,13 +99,34 @@ function listVisitsOfArea(
   return visits;
 }
 
+/** Omits each area that the whole of `trajectory` is clear of, so it needs no check for each fix. */
+function listNearbyAreas(
+  trajectory: readonly TrainOccupancy[],
+  areas: readonly TimedArea[],
+  tunnels: readonly ChainageRange[]
+): TimedArea[] {
+  const [first] = trajectory;
+  if (!first) return [];
+  const sweptTrain = {
+    ...first,
+    ...trajectory.reduce<ChainageRange>(joinRanges, first),
+  };
+  return areas.filter((area) => {
+    const widestBounds = area.replacedBounds?.reduce<ChainageRange>(
+      joinRanges,
+      area
+    );
+    return !isClearOfArea(sweptTrain, { ...area, ...widestBounds }, tunnels);
+  });
+}
+
 /** Replays the fixes that a terminal recorded offline against `areas`. */
 export function listAreaVisits(
   backlog: Backlog,
   areas: readonly TimedArea[]
 ): AreaVisit[] {
   const trajectory = replayBacklog(backlog);
-  return areas.flatMap((area) =>
+  return listNearbyAreas(trajectory, areas, backlog.tunnels).flatMap((area) =>
     listVisitsOfArea(trajectory, area, backlog.tunnels)
   );
 }
