@@ -6,7 +6,10 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { holdLineLock } from '../support/line-lock.ts';
 import { startProductionServer } from '../support/production-server.ts';
-import { createTestLineWithTrain } from '../support/test-line.ts';
+import {
+  createFixReading,
+  createTestLineWithTrain,
+} from '../support/test-line.ts';
 import { issueTestOrder } from '../support/test-orders.ts';
 
 async function startScenario() {
@@ -24,10 +27,10 @@ async function countWaitingWriters(server) {
 }
 
 /** Returns the result of a write that is waiting for the line lock at SIGTERM. */
-async function terminateDuringWrite({ server, line }, sendWrite) {
+async function terminateDuringWrite({ server, line }, sendTwoWrites) {
   const releaseLock = await holdLineLock(server, line.id);
   // The alarm monitor may wait too, so only a second writer proves that a write arrived.
-  const result = Promise.any([sendWrite(), sendWrite()]);
+  const result = Promise.any(sendTwoWrites());
   await expect.poll(() => countWaitingWriters(server)).toBeGreaterThan(1);
   const exitCode = server.serverProcess.stop('SIGTERM');
   await releaseLock();
@@ -37,7 +40,10 @@ async function terminateDuringWrite({ server, line }, sendWrite) {
 test('a request in progress at SIGTERM is answered', async () => {
   const scenario = await startScenario();
   expect(
-    await terminateDuringWrite(scenario, () => issueTestOrder(scenario))
+    await terminateDuringWrite(scenario, () => [
+      issueTestOrder(scenario),
+      issueTestOrder(scenario),
+    ])
   ).toMatchObject({ result: { kind: 'running' }, exitCode: 0 });
 });
 
@@ -45,11 +51,13 @@ test('an event in progress at SIGTERM is acknowledged', async () => {
   const scenario = await startScenario();
   const order = await issueTestOrder(scenario);
   const socket = await scenario.driver.connectSocket();
+  const reading = createFixReading(scenario.line, 5, Date.now());
   expect(
-    await terminateDuringWrite(scenario, () =>
-      socket.emitWithAck('order:confirm', { orderId: order.id })
-    )
-  ).toEqual({ result: { ok: true }, exitCode: 0 });
+    await terminateDuringWrite(scenario, () => [
+      socket.emitWithAck('order:confirm', { orderId: order.id }),
+      socket.emitWithAck('fix', { trainId: scenario.train.id, ...reading }),
+    ])
+  ).toMatchObject({ result: { ok: true }, exitCode: 0 });
 });
 
 test('a request that never completes does not prevent the exit', async () => {
