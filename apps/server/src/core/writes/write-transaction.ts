@@ -17,6 +17,8 @@ interface AuditDetails {
   /** The sentence that the event log shows. Never contains contact data. */
   readonly summary: string;
   readonly trainIds?: readonly string[];
+  /** Defaults to the actor of the transaction. */
+  readonly actor?: Actor | null;
 }
 
 interface TransactionOptions {
@@ -45,18 +47,18 @@ export class WriteTransaction {
     this.now = toIsoInstant(nowMs);
   }
 
-  async recordAudit({
-    trainIds = [],
-    ...details
-  }: AuditDetails): Promise<void> {
-    await this.manager.insert(AuditEntryEntity, {
-      ...details,
-      trainIds: [...trainIds],
-      lineId: this.lineId,
-      occurredAt: this.now,
-      actorId: this.actor?.id ?? null,
-      actorName: this.actor?.name ?? null,
-    });
+  async recordAudit(...entries: readonly AuditDetails[]): Promise<void> {
+    const rows = entries.map(
+      ({ actor = this.actor, trainIds = [], ...details }) => ({
+        ...details,
+        trainIds: [...trainIds],
+        lineId: this.lineId,
+        occurredAt: this.now,
+        actorId: actor?.id ?? null,
+        actorName: actor?.name ?? null,
+      })
+    );
+    await this.manager.insert(AuditEntryEntity, rows);
   }
 
   runAfterCommit(callback: () => void): void {
@@ -97,9 +99,9 @@ export class LineTransaction extends WriteTransaction {
       : this.revision;
   }
 
-  override recordAudit(details: AuditDetails): Promise<void> {
-    this.changeNames.push(details.action);
-    return super.recordAudit(details);
+  override recordAudit(...entries: readonly AuditDetails[]): Promise<void> {
+    this.changeNames.push(...entries.map(({ action }) => action));
+    return super.recordAudit(...entries);
   }
 
   /** Emits `change` with the new revision after the commit. */

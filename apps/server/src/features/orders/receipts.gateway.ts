@@ -48,7 +48,7 @@ export class ReceiptsGateway {
     status: CreateReceipt['status']
   ): Promise<Acknowledgement> {
     await this.rateLimiter.consumeUserQuota(actor.id);
-    await this.receipts.recordReceipt({ actor }, { orderId, status });
+    await this.receipts.enqueueReport({ driver: actor, orderId, status });
     return { ok: true };
   }
 }

@@ -1,117 +1,59 @@
 import { Injectable } from '@nestjs/common';
 import type { CreateReceipt, OrderReceipt } from '@railhead/contracts';
-import { advanceReceipt } from '@railhead/domain';
+import { invariant, memoize } from 'es-toolkit';
 
-import type { LineActor } from '../../core/access/actor.ts';
-import {
-  ForbiddenError,
-  NotFoundError,
-} from '../../core/errors/request-error.ts';
-import { TaskQueue } from '../../core/queues/task-queue.ts';
-import { getLineRoom, getRoleRoom } from '../../core/realtime/rooms.ts';
+import { BatchQueue } from '../../core/queues/batch-queue.ts';
 import type { LineWriteRequest } from '../../core/writes/write-request.ts';
 import { WriteRunner } from '../../core/writes/write-runner.ts';
-import type { LineTransaction } from '../../core/writes/write-transaction.ts';
-import { getAssignmentEndMs } from '../trains/driver-assignments.ts';
-import { TrainEntity } from '../trains/train.entities.ts';
-import { DispatchOrderEntity, OrderReceiptEntity } from './order.entities.ts';
+import {
+  applyReceiptReports,
+  type ReceiptReport,
+} from './apply-receipt-reports.ts';
 
-/** A socket event omits `trainId`: the train of the driver is implied. */
-type ReceiptReport = Omit<CreateReceipt, 'trainId'> & {
-  readonly trainId?: string;
-};
-
-async function saveReceipt(
-  transaction: LineTransaction,
-  order: DispatchOrderEntity,
-  receipt: OrderReceipt
-): Promise<void> {
-  const { manager, lineId } = transaction;
-  const { orderId, trainId, trainCode, status } = receipt;
-  const isConfirmed = status === 'confirmed';
-  await manager.update(
-    OrderReceiptEntity,
-    { orderId, trainId },
-    isConfirmed ? { ...receipt, dueAt: null } : receipt
-  );
-  await transaction.recordAudit({
-    action: `order.${status}`,
-    subjectId: orderId,
-    trainIds: [trainId],
-    summary: isConfirmed
-      ? `Confirmed order ${order.number} on ${trainCode}`
-      : `Order ${order.number} reached the terminal of ${trainCode}`,
-  });
-  transaction.publishEvent(
-    [getRoleRoom(lineId, 'dispatcher')],
-    'order:status',
-    { receipt }
-  );
-  if (isConfirmed && order.authorisesEntry) {
-    transaction.publishEvent([getLineRoom(lineId)], 'line:changed', {});
-  }
-}
-
-async function applyReport(
-  transaction: LineTransaction,
-  { id: driverUserId, name }: LineActor,
-  report: ReceiptReport
-): Promise<OrderReceipt> {
-  const { manager, lineId, now } = transaction;
-  const ownTrain = await manager.findOneBy(TrainEntity, { driverUserId });
-  const { orderId, trainId = ownTrain?.id, occurredAt = now } = report;
-  const assignmentEndMs = trainId
-    ? await getAssignmentEndMs(manager, trainId, driverUserId)
-    : -Infinity;
-  if (Date.parse(occurredAt) >= assignmentEndMs) {
-    throw new ForbiddenError('You are not the driver of this train.');
-  }
-  const order = await manager.findOneBy(DispatchOrderEntity, {
-    id: orderId,
-    lineId,
-  });
-  const current = await manager.findOneBy(OrderReceiptEntity, {
-    orderId,
-    trainId,
-  });
-  if (!order || !current || Date.parse(order.issuedAt) >= assignmentEndMs)
-    throw new NotFoundError('order');
-
-  const progress = advanceReceipt(current, {
-    status: report.status,
-    occurredAt,
-    issuedAt: order.issuedAt,
-    receivedAt: now,
-  });
-  if (!progress) return current;
-
-  const confirmer = progress.confirmedAt
-    ? { confirmedBy: driverUserId, confirmerName: name }
-    : {};
-  const receipt = { ...current, ...progress, ...confirmer };
-  await saveReceipt(transaction, order, receipt);
-  return receipt;
-}
+const MAX_PENDING_REPORT_COUNT = 2000;
 
 @Injectable()
 export class ReceiptsService {
-  private readonly queue = new TaskQueue({
-    concurrency: 1,
-    maxPendingCount: 2000,
-  });
+  private readonly getLineQueue = memoize(
+    (lineId: string) =>
+      new BatchQueue<ReceiptReport, OrderReceipt>(
+        (reports) =>
+          this.writeRunner.runLineWrite(
+            { actor: null },
+            lineId,
+            (transaction) => applyReceiptReports(transaction, reports)
+          ),
+        MAX_PENDING_REPORT_COUNT
+      )
+  );
 
   constructor(private readonly writeRunner: WriteRunner) {}
 
-  /** A repeated or outdated report succeeds and changes nothing. */
+  /** Every recipient of an order reports at once, so those reports share a transaction. */
+  enqueueReport(report: ReceiptReport): Promise<OrderReceipt> {
+    return this.getLineQueue(report.driver.lineId).enqueueItem(report);
+  }
+
+  /** Has its own transaction, which stores the response for the idempotency key. */
   recordReceipt(
     request: LineWriteRequest,
-    report: ReceiptReport
+    input: CreateReceipt
   ): Promise<OrderReceipt> {
-    const { actor } = request;
-    return this.queue.runTask(() =>
-      this.writeRunner.runLineWrite(request, actor.lineId, (transaction) =>
-        applyReport(transaction, actor, report)
-      )
+    const driver = request.actor;
+    return this.writeRunner.runLineWrite(
+      request,
+      driver.lineId,
+      async (transaction) => {
+        const [result] = await applyReceiptReports(transaction, [
+          { ...input, driver },
+        ]);
+        invariant(
+          result,
+          'applyReceiptReports returned no result for reports[0]'
+        );
+        if (result instanceof Error) throw result;
+        return result;
+      }
     );
   }
 }

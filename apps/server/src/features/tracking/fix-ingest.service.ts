@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { FixOutcome } from '@railhead/contracts';
 import type { FixReading } from '@railhead/domain';
+import { memoize } from 'es-toolkit';
 
 import type { LineActor } from '../../core/access/actor.ts';
 import { ForbiddenError } from '../../core/errors/request-error.ts';
@@ -26,8 +27,6 @@ export interface FixSubmission {
   readonly readings: readonly FixReading[];
 }
 
-type SubmissionQueue = BatchQueue<FixSubmission, FixOutcome[]>;
-
 export class WrongTrainError extends ForbiddenError {
   constructor() {
     super('You are not the driver of this train.');
@@ -37,7 +36,18 @@ export class WrongTrainError extends ForbiddenError {
 /** Writes fixes in batches, each in one transaction under the lock of its line. */
 @Injectable()
 export class FixIngestService {
-  private readonly queues = new Map<string, SubmissionQueue>();
+  private readonly getLineQueue = memoize(
+    (lineId: string) =>
+      new BatchQueue<FixSubmission, FixOutcome[]>(
+        (submissions) =>
+          this.writeRunner.runLineWrite(
+            { actor: null },
+            lineId,
+            (transaction) => this.writeBatch(transaction, submissions)
+          ),
+        MAX_PENDING_SUBMISSION_COUNT
+      )
+  );
 
   constructor(
     private readonly writeRunner: WriteRunner,
@@ -50,21 +60,7 @@ export class FixIngestService {
 
   /** Resolves after the commit, with one outcome for each reading. */
   ingestFixes(submission: FixSubmission): Promise<FixOutcome[]> {
-    const { lineId } = submission.actor;
-    const queue = this.queues.get(lineId) ?? this.openQueue(lineId);
-    return queue.enqueueItem(submission);
-  }
-
-  private openQueue(lineId: string): SubmissionQueue {
-    const queue: SubmissionQueue = new BatchQueue(
-      (submissions) =>
-        this.writeRunner.runLineWrite({ actor: null }, lineId, (transaction) =>
-          this.writeBatch(transaction, submissions)
-        ),
-      MAX_PENDING_SUBMISSION_COUNT
-    );
-    this.queues.set(lineId, queue);
-    return queue;
+    return this.getLineQueue(submission.actor.lineId).enqueueItem(submission);
   }
 
   private async writeBatch(
