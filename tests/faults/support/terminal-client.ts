@@ -20,7 +20,11 @@ function confirmEveryOrder(inbox, outbox) {
 /** An app client that also buffers and sends fixes, and confirms each order at once. */
 export async function startTerminalClient({ train, driver }, serverUrl) {
   const client = await startAppClient(driver, serverUrl);
-  const inbox = new OrderInbox({ ...client, storageKey: 'confirmations' });
+  const inbox = new OrderInbox({
+    ...client,
+    userId: client.user.id,
+    storageKey: 'confirmations',
+  });
   const buffer = new FixBuffer(client.fileStorage, train.id);
   const uploader = new FixUploader({
     trainId: train.id,
