@@ -3,6 +3,7 @@ import { toIsoInstant } from '@railhead/domain';
 import type { EntityManager } from 'typeorm';
 
 import type { Actor } from '../access/actor.ts';
+import { insertRows } from '../database/insert-rows.ts';
 import type { EventPublisher } from '../realtime/event-publisher.ts';
 import { AuditEntryEntity } from './audit-entry.entity.ts';
 import type { LineStateEntity } from './line-state.entity.ts';
@@ -58,7 +59,7 @@ export class WriteTransaction {
         actorName: actor?.name ?? null,
       })
     );
-    await this.manager.insert(AuditEntryEntity, rows);
+    await insertRows(this.manager, AuditEntryEntity, rows);
   }
 
   runAfterCommit(callback: () => void): void {

@@ -9,6 +9,7 @@ import {
 } from '@railhead/domain';
 import { compact } from 'es-toolkit';
 
+import { insertRows } from '../../core/database/insert-rows.ts';
 import type { LineTransaction } from '../../core/writes/write-transaction.ts';
 import { LineEntity } from '../lines/line.entities.ts';
 import { findCurrentSealVersion } from '../seals/read-seals.ts';
@@ -83,7 +84,7 @@ async function insertReceipts(
     status: 'sent',
     dueAt,
   }));
-  await manager.insert(OrderReceiptEntity, receipts);
+  await insertRows(manager, OrderReceiptEntity, receipts);
 }
 
 /** Numbers, seals, stores and publishes an order in the name of the actor of `transaction`. */
