@@ -100,7 +100,7 @@ function locateLocomotive(
   position: TrainPosition,
   { tunnels, nowMs }: OccupancyContext
 ): { status: TrainOccupancy['status']; range: ChainageRange } {
-  const lastKnownRange = createRange(position.km);
+  const lastKnownRange = { fromKm: position.km, toKm: position.km };
   const trainStatus = resolveTrainStatus(position, tunnels, nowMs);
   if (trainStatus.kind !== 'tunnel') {
     return { status: trainStatus.kind, range: lastKnownRange };
@@ -121,7 +121,7 @@ export function resolveTrainOccupancy(
   context: OccupancyContext
 ): TrainOccupancy {
   const { status, range } = locateLocomotive(position, context);
-  const { fromKm, toKm } = extendByWagons(range, train);
+  const occupiedRange = extendByWagons(range, train);
   const silenceMs = context.nowMs - Date.parse(position.receivedAt);
   const projectedKm = projectChainage(position, context.nowMs);
   return {
@@ -130,15 +130,15 @@ export function resolveTrainOccupancy(
     track: train.track,
     lengthM: train.lengthM,
     wagonSide: train.wagonSide,
-    fromKm,
-    toKm,
+    fromKm: occupiedRange.fromKm,
+    toKm: occupiedRange.toKm,
     position,
     status,
     isEstimated: status !== 'live' || silenceMs > MAX_CURRENT_AGE_MS,
-    projectedRange: extendByWagons(
-      joinRanges(range, createRange(projectedKm)),
-      train
-    ),
+    projectedRange:
+      range.fromKm <= projectedKm && projectedKm <= range.toKm
+        ? occupiedRange
+        : extendByWagons(joinRanges(range, createRange(projectedKm)), train),
   };
 }
 

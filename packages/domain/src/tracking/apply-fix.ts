@@ -1,6 +1,10 @@
 import { round } from 'es-toolkit';
 
-import { type ChainageRange, containsChainage } from '../common/index.ts';
+import {
+  type ChainageRange,
+  containsChainage,
+  roundChainage,
+} from '../common/index.ts';
 import {
   appendSample,
   EMPTY_MOTION,
@@ -32,10 +36,9 @@ export interface TrackingState {
 
 /** A boundary between two segments belongs to the one that starts there. */
 function findGradient({ gradients }: LineProfile, km: number): number | null {
-  return (
-    gradients.findLast((segment) => containsChainage(segment, km))?.permille ??
-    null
-  );
+  const roundedKm = roundChainage(km);
+  const segment = gradients.findLast(({ fromKm }) => fromKm <= roundedKm);
+  return segment && containsChainage(segment, km) ? segment.permille : null;
 }
 
 function applyTunnelFix(
