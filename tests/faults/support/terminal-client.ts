@@ -1,4 +1,4 @@
-import { reportDeliveries } from '@/features/orders/data/report-deliveries';
+import { reportOrderDeliveries } from '@/features/orders/data/report-order-deliveries';
 import { enqueueConfirmation } from '@/features/orders/domain/queued-confirmations';
 import { OrderInbox } from '@/features/orders/presentation/stores/order-inbox';
 import { ServerFixRepository } from '@/features/terminal/data/server-fix-repository';
@@ -36,7 +36,7 @@ export async function startTerminalClient({ train, driver }, serverUrl) {
   const stopCallbacks = [
     confirmEveryOrder(inbox, client.outbox),
     inbox.watchOrders(),
-    reportDeliveries(client),
+    reportOrderDeliveries(client),
     uploader.startUploading(),
     client.stop,
   ];

@@ -10,7 +10,7 @@ import { HttpEventLogRepository } from '@/features/event-log/data/http-event-log
 import { EventLogRepositoryContext } from '@/features/event-log/presentation/event-log-repository-context';
 import { HttpOrderRepository } from '@/features/orders/data/http-order-repository';
 import { OrderCache } from '@/features/orders/data/order-cache';
-import { reportDeliveries } from '@/features/orders/data/report-deliveries';
+import { reportOrderDeliveries } from '@/features/orders/data/report-order-deliveries';
 import { announceCorrections } from '@/features/orders/presentation/announce-corrections';
 import { announceOrders } from '@/features/orders/presentation/announce-orders';
 import { OrderPopup } from '@/features/orders/presentation/components/order-popup';
@@ -67,7 +67,7 @@ function TerminalOrdersProvider({ children }: PropsWithChildren): ReactNode {
   );
   useEffect(() => inbox.watchOrders(), [inbox]);
   useEffect(
-    () => reportDeliveries({ socket, lineSynchronizer }),
+    () => reportOrderDeliveries({ socket, lineSynchronizer }),
     [socket, lineSynchronizer]
   );
   return <OrderInboxContext value={inbox}>{children}</OrderInboxContext>;

@@ -10,7 +10,7 @@ import { getReceiptKey } from '../domain/queued-confirmations';
  * Reports each order as delivered once it is on disk. A report that fails is
  * repeated at the next change of the line, which each heartbeat causes.
  */
-export function reportDeliveries({
+export function reportOrderDeliveries({
   socket,
   lineSynchronizer,
 }: Pick<UserDependencies, 'socket' | 'lineSynchronizer'>): Unsubscribe {
