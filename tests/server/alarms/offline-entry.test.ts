@@ -173,3 +173,12 @@ test('a single late fix inside a zone raises no alarm', async () => {
   await terminal.sendFix(10, 5);
   expect(await listOpenAlarms(dispatcher)).toEqual([]);
 });
+
+test('one upload that spans two outages raises an alarm for each entry', async () => {
+  const { dispatcher, terminal } = await createZonedLine(server);
+  const firstOutage = await recordOutage(terminal, [9.6, 9.85, 9.9]);
+  await server.advanceTime(10_000);
+  const secondOutage = await recordOutage(terminal, [9.6, 9.85, 9.9, 9.6]);
+  await reconnectTerminal(terminal, [...firstOutage, ...secondOutage]);
+  expect(await listOpenAlarms(dispatcher)).toHaveLength(2);
+});

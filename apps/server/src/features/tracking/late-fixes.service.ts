@@ -16,11 +16,10 @@ import { LineReader } from '../lines/line-reader.ts';
 import type { FixSubmission } from './fix-ingest.service.ts';
 import { createFixRow, type FixRow, insertFixRows } from './fix-rows.ts';
 import { PositionFixEntity } from './position-fix.entity.ts';
+import { MAX_ADJOINING_GAP_MS, splitIntoOutages } from './split-outages.ts';
 
 /** Enough stored fixes to continue the speed window across two requests. */
 const PRECEDING_FIX_COUNT = 3;
-/** A stored fix this soon after a backlog shows that no batch is missing between them. */
-const MAX_ADJOINING_GAP_MS = 5000;
 const FOLLOWING_FIX_COUNT = 600;
 /** A single late fix was reordered in transit. It is not a run made offline. */
 const MIN_OFFLINE_RUN_FIX_COUNT = 2;
@@ -95,18 +94,9 @@ export class LateFixesService {
   }: FixSubmission): Promise<number> {
     const line = await this.lineReader.getLine(this.manager, actor.lineId);
     const fixes = locateReadings(line, readings);
-    const [oldestFix] = fixes;
-    if (!oldestFix) return 0;
-
-    const precedingFixes = await this.listPrecedingFixes(
-      trainId,
-      oldestFix.time
-    );
-    const rows = deriveFixRows(line, trainId, [...precedingFixes, ...fixes]);
-    await insertFixRows(this.manager, rows.slice(precedingFixes.length));
-
-    if (fixes.length >= MIN_OFFLINE_RUN_FIX_COUNT) {
-      const offlineRun = [...precedingFixes.slice(-1), ...fixes];
+    for (const outage of await splitIntoOutages(this.manager, trainId, fixes)) {
+      const offlineRun = await this.storeOutage(line, trainId, outage);
+      if (fixes.length < MIN_OFFLINE_RUN_FIX_COUNT) continue;
       await this.writeRunner.runLineWrite(
         { actor: null },
         line.id,
@@ -119,6 +109,24 @@ export class LateFixesService {
       );
     }
     return fixes.length;
+  }
+
+  /** Returns `fixes`, preceded by the last fix before the outage. */
+  private async storeOutage(
+    line: Line,
+    trainId: string,
+    fixes: readonly LocatedReading[]
+  ): Promise<LocatedReading[]> {
+    const [oldestFix] = fixes;
+    if (!oldestFix) return [];
+
+    const precedingFixes = await this.listPrecedingFixes(
+      trainId,
+      oldestFix.time
+    );
+    const rows = deriveFixRows(line, trainId, [...precedingFixes, ...fixes]);
+    await insertFixRows(this.manager, rows.slice(precedingFixes.length));
+    return [...precedingFixes.slice(-1), ...fixes];
   }
 
   private async listPrecedingFixes(
