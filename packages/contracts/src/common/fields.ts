@@ -19,6 +19,9 @@ const TIME_WITHOUT_SECONDS = /T\d\d:\d\d(?=[Z+-])/;
 /** NUL and unpaired surrogates, which PostgreSQL text and jsonb refuse. */
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 
+/** The form that the app sends, which needs no conversion. */
+const UTC_WITH_MILLISECONDS = /\.\d{3}Z$/;
+
 function hasSupportedYear(isoText: string): boolean {
   const year = Number(isoText.slice(0, 4));
   return year >= MIN_YEAR && year <= MAX_YEAR;
@@ -31,7 +34,9 @@ export const instantSchema = z
   .string(INSTANT_MESSAGE)
   .overwrite((text) => text.replace(TIME_WITHOUT_SECONDS, '$&:00'))
   .check(z.iso.datetime({ offset: true, abort: true, error: INSTANT_MESSAGE }))
-  .overwrite(toIsoInstant)
+  .overwrite((text) =>
+    UTC_WITH_MILLISECONDS.test(text) ? text : toIsoInstant(text)
+  )
   .refine(hasSupportedYear, YEAR_MESSAGE);
 
 /** A `YYYY-MM-DD` date in the time zone of the line. */

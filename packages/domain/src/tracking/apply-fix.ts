@@ -37,7 +37,15 @@ export interface TrackingState {
 /** A boundary between two segments belongs to the one that starts there. */
 function findGradient({ gradients }: LineProfile, km: number): number | null {
   const roundedKm = roundChainage(km);
-  const segment = gradients.findLast(({ fromKm }) => fromKm <= roundedKm);
+  // A binary search for the first segment that starts after `km`.
+  let low = 0;
+  let high = gradients.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((gradients[middle]?.fromKm ?? Infinity) <= roundedKm) low = middle + 1;
+    else high = middle;
+  }
+  const segment = gradients[low - 1];
   return segment && containsChainage(segment, km) ? segment.permille : null;
 }
 

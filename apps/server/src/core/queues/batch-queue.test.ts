@@ -3,53 +3,55 @@ import { expect, test, vi } from 'vitest';
 import { UnavailableError } from '../errors/request-error.ts';
 import { BatchQueue } from './batch-queue.ts';
 
-const MAX_PENDING_COUNT = 10;
+/** Enqueues 1, 2 and 3 at once, and returns each result or `'rejected'`. */
+function enqueueItems(processBatch, maxPendingCount = 10) {
+  const queue = new BatchQueue(processBatch, maxPendingCount);
+  return Promise.all(
+    [1, 2, 3].map((item) => queue.enqueueItem(item).catch(() => 'rejected'))
+  );
+}
 
-test('items that arrive during a batch share the next one', async () => {
-  const processBatch = vi.fn(async (items: readonly number[]) => items);
-  const queue = new BatchQueue(processBatch, MAX_PENDING_COUNT);
-  await Promise.all([1, 2, 3].map((item) => queue.enqueueItem(item)));
-  expect(processBatch.mock.calls).toEqual([[[1]], [[2, 3]]]);
+/** The result of each item is the size of its batch. */
+async function countItems(takeItems) {
+  const items = takeItems();
+  return items.map(() => items.length);
+}
+
+test('items that arrive after takeItems share the next batch', async () => {
+  expect(await enqueueItems(countItems)).toEqual([1, 2, 2]);
+});
+
+test('items that arrive before takeItems join the batch', async () => {
+  const countLater = (takeItems) => Promise.resolve(takeItems).then(countItems);
+  expect(await enqueueItems(countLater)).toEqual([3, 3, 3]);
 });
 
 test('an error result fails only its own item', async () => {
-  const queue = new BatchQueue(
-    async (items: readonly number[]) =>
-      items.map((item) => (item === 2 ? new Error('refused') : item)),
-    MAX_PENDING_COUNT
-  );
-  const results = await Promise.allSettled(
-    [1, 2, 3].map((item) => queue.enqueueItem(item))
-  );
-  expect(results.map(({ status }) => status)).toEqual([
-    'fulfilled',
-    'rejected',
-    'fulfilled',
-  ]);
+  const refuseSecond = async (takeItems) =>
+    takeItems().map((item) => (item === 2 ? new Error('refused') : item));
+  expect(await enqueueItems(refuseSecond)).toEqual([1, 'rejected', 3]);
 });
 
 test('the queue continues after a failed batch', async () => {
-  const processBatch = vi
-    .fn(async (items: readonly number[]) => items)
-    .mockRejectedValueOnce(new UnavailableError('connection lost'));
-  const queue = new BatchQueue(processBatch, MAX_PENDING_COUNT);
-  const results = await Promise.allSettled(
-    [1, 2].map((item) => queue.enqueueItem(item))
-  );
-  expect(results.map(({ status }) => status)).toEqual([
+  const failOnce = vi
+    .fn(countItems)
+    .mockImplementationOnce(async (takeItems) => {
+      takeItems();
+      throw new UnavailableError('connection lost');
+    });
+  expect(await enqueueItems(failOnce)).toEqual(['rejected', 2, 2]);
+});
+
+test('a failure before takeItems rejects every waiting item', async () => {
+  const failToConnect = () =>
+    Promise.reject(new UnavailableError('connection refused'));
+  expect(await enqueueItems(failToConnect)).toEqual([
     'rejected',
-    'fulfilled',
+    'rejected',
+    'rejected',
   ]);
 });
 
 test('an item past maxPendingCount is refused', async () => {
-  const queue = new BatchQueue(async (items: readonly number[]) => items, 1);
-  const results = await Promise.allSettled(
-    [1, 2, 3].map((item) => queue.enqueueItem(item))
-  );
-  expect(results.map(({ status }) => status)).toEqual([
-    'fulfilled',
-    'fulfilled',
-    'rejected',
-  ]);
+  expect(await enqueueItems(countItems, 1)).toEqual([1, 1, 'rejected']);
 });

@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import { ServerBusyError } from '../errors/request-error.ts';
 import { toRequestError } from '../errors/to-request-error.ts';
 
@@ -6,9 +8,10 @@ interface PendingItem<Item, Result> extends PromiseWithResolvers<Result> {
 }
 
 /**
- * Group commit: one batch runs at a time, and every item that arrives meanwhile
- * joins the next. `processBatch` returns one result for each item, in order; an
- * `Error` as a result fails only that item.
+ * Group commit: one batch runs at a time. `processBatch` calls `takeItems` when
+ * it is ready to write, so the items that arrive while it waits for a lock join
+ * it. It returns one result for each item, in order; an `Error` as a result
+ * fails only that item.
  */
 export class BatchQueue<Item, Result> {
   private readonly pendingItems: PendingItem<Item, Result>[] = [];
@@ -16,7 +19,7 @@ export class BatchQueue<Item, Result> {
 
   constructor(
     private readonly processBatch: (
-      items: readonly Item[]
+      takeItems: () => readonly Item[]
     ) => Promise<readonly (Result | Error)[]>,
     private readonly maxPendingCount: number
   ) {}
@@ -34,16 +37,18 @@ export class BatchQueue<Item, Result> {
   private async drainQueue(): Promise<void> {
     this.isDraining = true;
     while (this.pendingItems.length > 0) {
-      await this.settleBatch(this.pendingItems.splice(0));
+      await this.settleBatch();
     }
     this.isDraining = false;
   }
 
-  private async settleBatch(
-    batch: readonly PendingItem<Item, Result>[]
-  ): Promise<void> {
+  private async settleBatch(): Promise<void> {
+    const takeBatch = once(() => this.pendingItems.splice(0));
     try {
-      const results = await this.processBatch(batch.map(({ item }) => item));
+      const results = await this.processBatch(() =>
+        takeBatch().map(({ item }) => item)
+      );
+      const batch = takeBatch();
       for (const [index, result] of results.entries()) {
         if (result instanceof Error) batch[index]?.reject(result);
         else batch[index]?.resolve(result);
@@ -51,7 +56,7 @@ export class BatchQueue<Item, Result> {
     } catch (error) {
       // Converting here logs a failed batch once, not once for each item.
       const requestError = toRequestError(error);
-      for (const { reject } of batch) reject(requestError);
+      for (const { reject } of takeBatch()) reject(requestError);
     }
   }
 }

@@ -17,11 +17,11 @@ export class ReceiptsService {
   private readonly getLineQueue = memoize(
     (lineId: string) =>
       new BatchQueue<ReceiptReport, OrderReceipt>(
-        (reports) =>
+        (takeReports) =>
           this.writeRunner.runLineWrite(
             { actor: null },
             lineId,
-            (transaction) => applyReceiptReports(transaction, reports)
+            (transaction) => applyReceiptReports(transaction, takeReports())
           ),
         MAX_PENDING_REPORT_COUNT
       )

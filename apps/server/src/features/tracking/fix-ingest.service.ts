@@ -39,11 +39,11 @@ export class FixIngestService {
   private readonly getLineQueue = memoize(
     (lineId: string) =>
       new BatchQueue<FixSubmission, FixOutcome[]>(
-        (submissions) =>
+        (takeSubmissions) =>
           this.writeRunner.runLineWrite(
             { actor: null },
             lineId,
-            (transaction) => this.writeBatch(transaction, submissions)
+            (transaction) => this.writeBatch(transaction, takeSubmissions())
           ),
         MAX_PENDING_SUBMISSION_COUNT
       )

@@ -1,31 +1,31 @@
 import { Inject } from '@nestjs/common';
-import {
-  ConnectedSocket,
-  MessageBody,
-  SubscribeMessage,
-} from '@nestjs/websockets';
+import { type OnGatewayConnection, WebSocketGateway } from '@nestjs/websockets';
 import {
   type Acknowledgement,
-  type FixEvent,
   fixEventSchema,
   type FixOutcome,
 } from '@railhead/contracts';
-import { invariant } from 'es-toolkit';
+import { invariant, isFunction } from 'es-toolkit';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
-import { AllowRoles } from '../../core/access/access-rule.ts';
+import { assertAccess } from '../../core/access/access-rule.ts';
 import type { LineActor } from '../../core/access/actor.ts';
 import {
   SERVER_CONFIG,
   type ServerConfig,
 } from '../../core/config/server-config.ts';
 import { RateLimitError } from '../../core/errors/request-error.ts';
-import { EventGateway } from '../../core/realtime/event-gateway.ts';
+import { toRequestError } from '../../core/errors/to-request-error.ts';
+import { parseInput } from '../../core/errors/validation.pipe.ts';
 import type { ActorSocket } from '../../core/realtime/socket-types.ts';
 import { FixIngestService } from './fix-ingest.service.ts';
 
-@EventGateway()
-export class FixGateway {
+/**
+ * Listens on the socket itself, because the pipeline of `@SubscribeMessage` is a
+ * fifth of the cost of a fix. No guard, pipe or filter applies here.
+ */
+@WebSocketGateway()
+export class FixGateway implements OnGatewayConnection {
   private readonly rateLimiter: RateLimiterMemory;
 
   constructor(
@@ -38,13 +38,25 @@ export class FixGateway {
     });
   }
 
-  @SubscribeMessage('fix')
-  @AllowRoles('driver')
-  async receiveFix(
-    @ConnectedSocket() socket: ActorSocket<LineActor>,
-    @MessageBody({ schema: fixEventSchema }) fix: FixEvent
+  handleConnection(socket: ActorSocket<LineActor>): void {
+    socket.on('fix', async (...eventArguments: unknown[]) => {
+      const reply = await this.receiveFix(
+        socket.data.actor,
+        eventArguments[0]
+      ).catch((error: unknown) => ({
+        ok: false,
+        ...toRequestError(error).body,
+      }));
+      eventArguments.find(isFunction)?.(reply);
+    });
+  }
+
+  private async receiveFix(
+    actor: LineActor,
+    payload: unknown
   ): Promise<Acknowledgement<FixOutcome>> {
-    const { actor } = socket.data;
+    assertAccess(['driver'], actor);
+    const fix = parseInput(fixEventSchema, payload);
     // A driver has one train. Keyed by `trainId`, another driver could use up its quota.
     await this.rateLimiter.consume(actor.id).catch(() => {
       throw new RateLimitError('This train is sending positions too quickly.');

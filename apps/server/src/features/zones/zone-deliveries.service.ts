@@ -35,7 +35,7 @@ function findReportError(
 @Injectable()
 export class ZoneDeliveriesService {
   private readonly queue = new BatchQueue<DeliveryReport, null>(
-    (reports) => this.insertDeliveries(reports),
+    (takeReports) => this.insertDeliveries(takeReports()),
     MAX_PENDING_REPORT_COUNT
   );
 
