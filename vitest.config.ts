@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import { availableParallelism } from 'node:os';
+import path from 'node:path';
 
 import { defineConfig } from 'vitest/config';
 
