@@ -148,11 +148,24 @@ test('the sound test speaks', async () => {
   );
 });
 
+/** A heartbeat can overtake a position, because the server paces both. */
+function sendHeartbeatsUntilCached({ adapters }, km) {
+  return waitFor(
+    async () => {
+      await server.advanceTime(HEARTBEAT_INTERVAL_MS);
+      const [, snapshotJson] = [...adapters.fileStorage.items].find(([key]) =>
+        key.endsWith(':snapshot')
+      );
+      expect(JSON.parse(snapshotJson).positions[0].km).toBeCloseTo(km);
+    },
+    { interval: 500 }
+  );
+}
+
 test('an offline restart continues from the position at the last heartbeat', async () => {
   const terminal = await launchTerminal(server);
   await driveTrain(terminal, 8.8, 8.9);
-  await waitFor(async () => expect(await terminal.countStoredFixes()).toBe(2));
-  await terminal.advanceTime(HEARTBEAT_INTERVAL_MS);
+  await sendHeartbeatsUntilCached(terminal, 8.9);
   terminal.goOffline();
   await screen.findByText('Offline');
   await terminal.restartApp();
